@@ -1,0 +1,50 @@
+import type { DoseForm, FoodRule, MedicineType, Release, Route } from '@medq/knowledge';
+import type { Product } from '../contracts/product';
+
+export interface Recognised {
+  status: 'recognised';
+  product: Product;
+  /** The product's proper name, without strength or directions: "Toprol-XL", "ibuprofen". */
+  displayName: string;
+  /** The strength as typed, tidied: "200 mg", "5/325 mg". */
+  strength?: string;
+  form: DoseForm;
+  type: MedicineType;
+  foodRule: FoodRule;
+  /** Set when no route was given and the drug has several: the routes that were not assumed. */
+  otherRoutes: Route[];
+}
+
+export type Resolution = Recognised | { status: 'uncertain'; suggestions: string[] } | { status: 'unknown' };
+
+/** A product that an imported label adds to those in the pack. */
+export interface ImportedName {
+  /** A brand or generic name, as the label gives it. */
+  name: string;
+  ingredients: string[];
+  route: Route;
+  release: Release;
+  salt?: string;
+  form: DoseForm;
+  type: MedicineType;
+}
+
+export interface SearchHit extends Recognised {
+  genericName: string;
+}
+
+/** A medicine named in running text. */
+export interface NameInText {
+  start: number;
+  end: number;
+  resolution: Exclude<Resolution, { status: 'unknown' }>;
+}
+
+export interface Resolver {
+  /** Reads one typed name. A near spelling is `uncertain`, never assumed. */
+  resolve(name: string): Resolution;
+  /** Products for a name being typed, best first, one row each. */
+  search(query: string, limit?: number): SearchHit[];
+  /** Every medicine that a question, a label or a discharge paper names, in order. */
+  findIn(text: string): NameInText[];
+}

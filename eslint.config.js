@@ -1,0 +1,41 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const forbid = (message, ...group) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/']),
+  {
+    files: ['**/*.{js,mjs,ts}'],
+    ignores: ['app/**'],
+    extends: [js.configs.recommended, typescript.configs.recommended],
+  },
+  { files: ['app/**/*.{js,ts,tsx}'], extends: [expo] },
+  { files: ['app/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['scripts/**'],
+    languageOptions: { globals: { console: 'readonly', process: 'readonly', URL: 'readonly' } },
+  },
+  { files: ['app/**'], rules: forbid('The app reaches the server over HTTP only.', '**/server/src/**') },
+  {
+    files: ['server/**'],
+    rules: forbid('The server does not import the app.', '@medq/app', '**/app/app/**'),
+  },
+  {
+    files: ['core/**'],
+    ignores: tests,
+    rules: forbid(
+      'core is pure: it takes the pack, the record and the clock as arguments.',
+      'node:*',
+      '@medq/knowledge/pack',
+      '**/server/**',
+      '**/app/**',
+    ),
+  },
+  { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+);

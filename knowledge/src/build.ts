@@ -1,0 +1,13 @@
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { compilePack } from './compile';
+
+const here = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
+
+const pack = compilePack(here('../data'));
+// Written beside the target and renamed, so that a running bundler never reads half a file.
+const draft = here(`../dist/pack.${process.pid}.tmp`);
+mkdirSync(here('../dist'), { recursive: true });
+writeFileSync(draft, JSON.stringify(pack));
+renameSync(draft, here('../dist/pack.json'));
+console.log(`Compiled the knowledge pack: ${Object.keys(pack.ingredients).length} ingredients.`);

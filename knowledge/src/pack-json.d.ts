@@ -1,0 +1,4 @@
+import type { Pack } from './schema/pack';
+
+declare const pack: Pack;
+export default pack;

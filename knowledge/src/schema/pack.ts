@@ -1,0 +1,24 @@
+import type { z } from 'zod';
+import { conditionSchema } from './condition';
+import { ingredientSchema, productSchema } from './ingredient';
+import { summarySchema } from './summary';
+import { drugClassSchema, propertySchema } from './vocabulary';
+
+/** Each section is the entries of every YAML file in `data/<section in kebab case>/`, by key. */
+export const sectionSchemas = {
+  properties: propertySchema,
+  classes: drugClassSchema,
+  ingredients: ingredientSchema,
+  products: productSchema,
+  conditions: conditionSchema,
+  summaries: summarySchema,
+};
+
+type Sections = typeof sectionSchemas;
+
+export type Pack = {
+  readonly [Name in keyof Sections]: Readonly<Record<string, z.infer<Sections[Name]>>>;
+} & {
+  /** A hash of the content; what is derived from the pack and stored is redone when it changes. */
+  readonly version: string;
+};

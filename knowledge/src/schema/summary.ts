@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import {
+  medicineTypeSchema,
+  passageLocatorSchema,
+  referenceTo,
+  releaseSchema,
+  routeSchema,
+  setIdSchema,
+  text,
+} from './common';
+
+// prettier-ignore
+export const summaryTopicSchema = z.enum([
+  'uses', 'dose', 'howToTake', 'missedDose', 'sideEffects', 'warnings', 'interactions', 'food', 'alcohol',
+  'whoShouldNot', 'stopping', 'howItWorks', 'onset', 'storage', 'pregnancy', 'breastfeeding', 'children', 'overdose',
+]);
+export type SummaryTopic = z.infer<typeof summaryTopicSchema>;
+
+const noteSchema = passageLocatorSchema.extend({ text });
+export type SummaryNote = z.infer<typeof noteSchema>;
+
+/** One label's main topics in our own plain words. */
+export const summarySchema = z.strictObject({
+  ingredients: z.array(referenceTo('ingredients')).min(1),
+  route: routeSchema.default('oral'),
+  release: releaseSchema.default('immediate'),
+  salt: text.optional(),
+  type: medicineTypeSchema.default('rx'),
+  label: z.strictObject({ setId: setIdSchema, name: text, date: z.iso.date() }),
+  topics: z.partialRecord(summaryTopicSchema, noteSchema),
+  /** The mild effects that the label lists as common, in the section of the `sideEffects` topic, by the label's term. */
+  commonEffects: z.array(text).optional(),
+  /** What the label says about other drugs and about conditions; the check cites these when no label is imported. */
+  cautions: z
+    .array(
+      noteSchema.extend({
+        about: z.array(referenceTo('ingredients', 'classes', 'properties', 'conditions')).min(1),
+      }),
+    )
+    .optional(),
+});
+export type Summary = z.infer<typeof summarySchema>;
