@@ -1,4 +1,10 @@
 import type { z } from 'zod';
+import { askSections } from './ask-sections';
+import { calculatorSections } from './calculator-sections';
+import { checkSections } from './check-sections';
+import { nameSections } from './name-sections';
+import { scanSections } from './scan-sections';
+import { triageSections } from './triage-sections';
 import { conditionSchema } from './condition';
 import { ingredientSchema, productSchema } from './ingredient';
 import { summarySchema } from './summary';
@@ -12,6 +18,12 @@ export const sectionSchemas = {
   products: productSchema,
   conditions: conditionSchema,
   summaries: summarySchema,
+  ...askSections,
+  ...calculatorSections,
+  ...checkSections,
+  ...nameSections,
+  ...scanSections,
+  ...triageSections,
 };
 
 type Sections = typeof sectionSchemas;
