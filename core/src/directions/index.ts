@@ -1,1 +1,2 @@
-export {};
+export { parseAmount, type ParsedAmount } from './amount';
+export * from './contract';
