@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { pharmacistCredentialSchema } from './account';
+import { citationSchema } from './check';
+import { idSchema, requiredText, timestampSchema } from './fields';
+import { questionSchema } from './question';
+
+export const MAX_QUEUE_ITEMS = 200;
+
+export const queueItemSchema = questionSchema
+  .pick({ id: true, text: true, kind: true, reasons: true, status: true, createdAt: true })
+  .extend({
+    emergency: z.boolean(),
+    /** About a missed, doubled or imminent dose. */
+    timeSensitive: z.boolean(),
+    dueAt: timestampSchema,
+    overdue: z.boolean(),
+    claimedBy: idSchema.nullable(),
+    claimExpiresAt: timestampSchema.nullable(),
+  });
+export type QueueItem = z.infer<typeof queueItemSchema>;
+
+export const replyRequestSchema = z.object({
+  id: idSchema.optional(),
+  body: requiredText('A reply', 10_000, 'Write your reply.'),
+  /** The server looks each one up, and refuses a label or a quote that it does not hold. */
+  citations: z
+    .array(citationSchema.partial({ verbatim: true }))
+    .max(10, 'A reply can have at most 10 citations.')
+    .optional(),
+});
+export type ReplyRequest = z.infer<typeof replyRequestSchema>;
+
+export const listedPharmacistSchema = pharmacistCredentialSchema.extend({
+  email: z.string(),
+  createdAt: timestampSchema,
+});
+export type ListedPharmacist = z.infer<typeof listedPharmacistSchema>;
+
+/** One look by a pharmacist or an admin at what a patient wrote. */
+export const accessRecordSchema = z.object({
+  id: idSchema,
+  actorId: idSchema,
+  actorEmail: z.string().nullable(),
+  action: z.enum(['list_queue', 'read_thread', 'claim', 'release', 'reply', 'list_requests']),
+  /** The questions or requests that were shown. */
+  subjectIds: z.array(idSchema),
+  createdAt: timestampSchema,
+});
+export type AccessRecord = z.infer<typeof accessRecordSchema>;
