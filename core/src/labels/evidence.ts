@@ -26,6 +26,8 @@ export interface LabelEvidence {
   labelDate?: string;
   /** False when only some sections are held, so that a missing statement means nothing. */
   complete: boolean;
+  /** False when the label is of another release form, salt, age group or brand by the same route. */
+  exact?: boolean;
   /**
    * The best few warning passages, best first, for each thing that the label names, by the id of an ingredient, class,
    * property or condition. Passages that only reassure ("no clinically significant interaction") are left out.
