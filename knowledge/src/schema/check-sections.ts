@@ -1,1 +1,121 @@
-export const checkSections = {};
+import { z } from 'zod';
+import { referenceTo, routeSchema, selectorsSchema, severitySchema, text } from './common';
+
+/** In `why` and `advice`, {a} and {b} stand for the medicines that the rule's sides picked. */
+const wording = {
+  /** A few words on what can happen. */
+  title: text,
+  why: text,
+  advice: text,
+  watchFor: text.optional(),
+  /** The reference that is named where no label passage is found. */
+  source: text,
+};
+const ownWording = z.strictObject(wording).partial();
+
+/** Lower-case word stems, one of which a label passage holds if it speaks of this risk. */
+const cues = z.array(text);
+
+const interactionRuleSchema = ownWording.extend({
+  a: selectorsSchema,
+  b: selectorsSchema,
+  /** `none` excepts these medicines from the rules below it. */
+  severity: z.union([severitySchema, z.literal('none')]),
+  /** Hours to keep between the two. */
+  hoursApart: z.number().positive().optional(),
+});
+
+/** One way in which two medicines interact. Its first rule that fits speaks, so specific rules stand first. */
+const mechanismSchema = z.strictObject({
+  ...wording,
+  cues,
+  /** The two sides do the same thing, so a rule that fits either way round speaks for the pair. */
+  mutual: z.boolean().optional(),
+  /** It goes on while side `a` is washing out after its last dose (either side, if mutual). */
+  lingers: z.boolean().optional(),
+  rules: z.array(interactionRuleSchema).min(1),
+});
+export type Mechanism = z.infer<typeof mechanismSchema>;
+
+/** A risk of three or more ingredients together: one from each of `groups`, or `atLeast` medicines from the one group. */
+const regimenRuleSchema = z.strictObject({
+  ...wording,
+  cues,
+  groups: z.array(selectorsSchema).min(1),
+  atLeast: z.int().min(3).optional(),
+  severity: severitySchema,
+});
+
+const drugRuleSchema = ownWording.extend({
+  drugs: selectorsSchema,
+  /** Only by these routes. */
+  routes: z.array(routeSchema).optional(),
+  severity: z.union([severitySchema, z.literal('none')]),
+});
+export type DrugRule = z.infer<typeof drugRuleSchema>;
+
+/** Rules about one medicine, {a}. The first that fits speaks. */
+const drugRules = { ...wording, rules: z.array(drugRuleSchema).min(1) };
+
+const conditionRuleSchema = z.strictObject({
+  ...drugRules,
+  title: text.optional(),
+  advice: text.optional(),
+  source: text.optional(),
+  conditions: z.array(referenceTo('conditions')).min(1),
+});
+
+const foodRuleSchema = z.strictObject({
+  ...drugRules,
+  food: text,
+  /** The pack's ids for the food, by which a label passage about it is found. */
+  namedAs: z.array(referenceTo('ingredients', 'properties')).optional(),
+  lingers: z.boolean().optional(),
+});
+
+const ageRuleSchema = z.strictObject({
+  ...wording,
+  advice: text.optional(),
+  drugs: selectorsSchema,
+  routes: z.array(routeSchema).optional(),
+  underMonths: z.int().positive().optional(),
+  fromYears: z.int().positive().optional(),
+  severity: severitySchema,
+});
+export type AgeRule = z.infer<typeof ageRuleSchema>;
+
+/** What people name as an allergy, besides an ingredient, a brand or a class's own name. */
+const allergenSchema = z.strictObject({
+  name: text,
+  aliases: z.array(text).optional(),
+  /** The classes or ingredients that it stands for. Left out for a food, a material or an inactive ingredient. */
+  means: z.array(referenceTo('classes', 'ingredients')).optional(),
+  /** Lower-case words by which labels name it as an inactive ingredient. */
+  labelWords: z.array(text).optional(),
+});
+
+/** A cross-reaction. The first rule that fits speaks; {a} is the medicine and {b} the allergy. */
+const allergyRuleSchema = z.strictObject({
+  /** Applies when the allergy and the medicine are both in one of these families. */
+  within: z.array(z.array(referenceTo('classes', 'ingredients')).min(1)).optional(),
+  /** Or when the allergy is one of these and the medicine one of `drugs`. */
+  allergies: z.array(referenceTo('classes', 'ingredients', 'allergens')).optional(),
+  drugs: selectorsSchema.optional(),
+  routes: z.array(routeSchema).optional(),
+  severity: severitySchema,
+  /** The severity when the recorded reaction was severe. */
+  ifSevere: severitySchema.optional(),
+  why: text,
+  source: text,
+});
+export type AllergyRule = z.infer<typeof allergyRuleSchema>;
+
+export const checkSections = {
+  interactionRules: mechanismSchema,
+  regimenRules: regimenRuleSchema,
+  conditionRules: conditionRuleSchema,
+  ageRules: ageRuleSchema,
+  foodRules: foodRuleSchema,
+  allergens: allergenSchema,
+  allergyRules: allergyRuleSchema,
+};
