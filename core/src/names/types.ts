@@ -40,11 +40,16 @@ export interface NameInText {
   resolution: Exclude<Resolution, { status: 'unknown' }>;
 }
 
+export interface FindOptions {
+  /** Whether near spellings are reported, as `uncertain`. Printed text is read faster without. Default: true. */
+  misspellings?: boolean;
+}
+
 export interface Resolver {
   /** Reads one typed name. A near spelling is `uncertain`, never assumed. */
   resolve(name: string): Resolution;
   /** Products for a name being typed, best first, one row each. */
   search(query: string, limit?: number): SearchHit[];
   /** Every medicine that a question, a label or a discharge paper names, in order. */
-  findIn(text: string): NameInText[];
+  findIn(text: string, options?: FindOptions): NameInText[];
 }

@@ -1,0 +1,95 @@
+import type { Pack } from '@medq/knowledge';
+import { perPack } from '../pack/per-pack';
+import { combinationKey, NameIndex, type NameEntry } from './name-index';
+import { completed, presentationsOf } from './presentations';
+import type { ImportedName } from './types';
+import { keyOf } from './words';
+
+const UNRANKED_TIER = 5;
+export const IMPORTED_RANK = 10;
+/** Within a tier the generic name leads, then its first brand, then every other name. */
+const STEP = { firstBrand: 0.5, other: 1.6 };
+
+/** A brand that is listed on several variants of one drug is sold in all those forms. */
+const withBothPresentations = (earlier: NameEntry, later: NameEntry): NameEntry =>
+  earlier.kind === 'brand' &&
+  later.kind === 'brand' &&
+  earlier.ingredients.join() === later.ingredients.join()
+    ? { ...earlier, presentations: [...earlier.presentations, ...later.presentations] }
+    : earlier;
+
+/** Every name in the pack. Families come first and products next, as the more exact account of a name. */
+export const catalogueOf = perPack((pack: Pack) => {
+  const index = new NameIndex();
+  const tiers = new Map(
+    Object.values(pack.popularity).flatMap(({ tier, ingredients }) => ingredients.map((id) => [id, tier])),
+  );
+  const tierOf = (id: string) => tiers.get(id) ?? UNRANKED_TIER;
+
+  for (const [family, { aliases = [], members }] of Object.entries(pack.nameFamilies))
+    for (const name of [family, ...aliases]) index.add({ kind: 'family', name, members, rank: 3 });
+
+  for (const [namedProduct, product] of Object.entries(pack.products)) {
+    const { ingredients, forChildren, brands = [] } = product;
+    const shared = { ingredients, forChildren, namedProduct, presentations: [completed(product)] };
+    const tier = Math.min(...ingredients.map(tierOf));
+    for (const name of [namedProduct, ...brands]) {
+      const rank = tier + (name === namedProduct ? 1 : 2.5);
+      index.add({ kind: 'brand', name, displayName: name, rank, ...shared });
+    }
+  }
+
+  for (const [id, ingredient] of Object.entries(pack.ingredients)) {
+    const presentations = presentationsOf(ingredient);
+    const ingredients = [id];
+    for (const name of [id, ...(ingredient.aliases ?? [])]) {
+      const rank = tierOf(id) + (name === id ? 0 : STEP.other);
+      index.add({ kind: 'generic', name, displayName: id, rank, ingredients, presentations });
+    }
+    for (const presentation of presentations) {
+      presentation.brands?.forEach((name, position) => {
+        const rank = tierOf(id) + (position === 0 ? STEP.firstBrand : STEP.other);
+        const brand = { name, displayName: name, rank, ingredients, presentations: [presentation] };
+        index.add({ kind: 'brand', ...brand }, withBothPresentations);
+      });
+    }
+  }
+  return index;
+});
+
+const choicesOf = (entry: NameEntry) =>
+  entry.kind === 'family' ? entry.members : [entry.ingredients.join(' / ')];
+
+/** Makers share names such as "Allergy Relief" between different drugs, and such a name settles nothing. */
+function mergeImported(earlier: NameEntry, later: NameEntry): NameEntry {
+  if (
+    earlier.kind === 'family' ||
+    later.kind === 'family' ||
+    combinationKey(earlier.ingredients) !== combinationKey(later.ingredients)
+  ) {
+    const { name, key, rank } = earlier;
+    return { kind: 'family', name, key, rank, members: [...new Set([earlier, later].flatMap(choicesOf))] };
+  }
+  const added = later.presentations.filter(
+    (next) =>
+      !earlier.presentations.some(({ route, release }) => route === next.route && release === next.release),
+  );
+  const presentations = [...earlier.presentations, ...added];
+  presentations.sort((a, b) => Number(b.route === 'oral') - Number(a.route === 'oral'));
+  return { ...earlier, presentations };
+}
+
+/** The names that labels add, and the generic name of each drug that only they know. */
+export function importedCatalogue(pack: Pack, names: Iterable<ImportedName>): NameIndex {
+  const index = new NameIndex();
+  const known = catalogueOf(pack);
+  for (const { name, ingredients, ...presentation } of names) {
+    const [only, second] = ingredients;
+    if (only === undefined) continue;
+    const shared = { ingredients, rank: IMPORTED_RANK, presentations: [presentation] };
+    if (second === undefined && !known.get(keyOf(only)))
+      index.add({ kind: 'generic', name: only, displayName: only, ...shared }, mergeImported);
+    index.add({ kind: 'brand', name, displayName: name, ...shared }, mergeImported);
+  }
+  return index;
+}

@@ -1,0 +1,105 @@
+import type { FullPresentation } from './presentations';
+import { soundOf } from './spelling';
+import { SortedKeys } from './sorted-keys';
+import { textsOf } from './words';
+
+interface Named {
+  name: string;
+  key: string;
+  /** Lower comes first. */
+  rank: number;
+}
+
+export interface MedicineName extends Named {
+  kind: 'generic' | 'brand';
+  /** The name to show: the US generic name for an abbreviation or an international name. */
+  displayName: string;
+  ingredients: string[];
+  /** What is sold under this name, the usual one first. */
+  presentations: FullPresentation[];
+  namedProduct?: string;
+  forChildren?: boolean;
+}
+
+export interface FamilyName extends Named {
+  kind: 'family';
+  members: string[];
+}
+
+export type NameEntry = MedicineName | FamilyName;
+type Unkeyed = Omit<MedicineName, 'key'> | Omit<FamilyName, 'key'>;
+
+export const combinationKey = (ingredients: readonly string[]) => [...new Set(ingredients)].sort().join('|');
+
+const anyOrderKey = (words: readonly string[]) => [...words].sort().join(' ');
+
+/** Names by key. The sorted lists are built only once a search or a misspelling needs them. */
+export class NameIndex {
+  private readonly byKey = new Map<string, NameEntry>();
+  private readonly byWordsInAnyOrder = new Map<string, NameEntry>();
+  private readonly openings = new Set<string>();
+  private readonly byIngredients = new Map<string, MedicineName[]>();
+  private spellings?: SortedKeys<NameEntry>;
+  private sounds?: SortedKeys<NameEntry>;
+  private laterWords?: SortedKeys<NameEntry>;
+
+  /** Adds a name. Where its key is taken, `merge` decides what stands there; by default the earlier one. */
+  add(unkeyed: Unkeyed, merge: (earlier: NameEntry, later: NameEntry) => NameEntry = (earlier) => earlier) {
+    const words = textsOf(unkeyed.name);
+    const entry = { ...unkeyed, key: words.join('') };
+    if (!entry.key) return;
+    const earlier = this.byKey.get(entry.key);
+    this.byKey.set(entry.key, earlier ? merge(earlier, entry) : entry);
+    for (let count = 1; count < words.length; count++) this.openings.add(words.slice(0, count).join(''));
+    if (entry.kind === 'family' || (earlier && earlier.kind !== 'family' && entry.namedProduct)) return;
+    if (entry.namedProduct && words.length > 1) this.byWordsInAnyOrder.set(anyOrderKey(words), entry);
+    if (entry.ingredients.length > 1) {
+      const key = combinationKey(entry.ingredients);
+      const products = this.byIngredients.get(key);
+      if (products) products.push(entry);
+      else this.byIngredients.set(key, [entry]);
+    }
+  }
+
+  get(key: string): NameEntry | undefined {
+    return this.byKey.get(key);
+  }
+
+  /** Finds "Tylenol Extra Strength" from "extra strength Tylenol". */
+  getInAnyOrder(words: readonly string[]): NameEntry | undefined {
+    return this.byWordsInAnyOrder.get(anyOrderKey(words));
+  }
+
+  /** Whether a longer name begins with these whole words. */
+  continues(key: string): boolean {
+    return this.openings.has(key);
+  }
+
+  /** The products made of exactly these ingredients. */
+  combinationsOf(ingredients: readonly string[]): readonly MedicineName[] {
+    return this.byIngredients.get(combinationKey(ingredients)) ?? [];
+  }
+
+  get bySpelling(): SortedKeys<NameEntry> {
+    return (this.spellings ??= this.sortedBy((entry) => [entry.key]));
+  }
+
+  get bySound(): SortedKeys<NameEntry> {
+    return (this.sounds ??= this.sortedBy((entry) => [soundOf(entry.key)]));
+  }
+
+  /** Finds "insulin glargine" from "glarg". */
+  get byLaterWord(): SortedKeys<NameEntry> {
+    return (this.laterWords ??= this.sortedBy((entry) =>
+      textsOf(entry.name)
+        .map((_, index, words) => words.slice(index).join(''))
+        .slice(1),
+    ));
+  }
+
+  private sortedBy(keysOf: (entry: NameEntry) => string[]) {
+    return new SortedKeys(
+      [...this.byKey.values()].flatMap((entry) => keysOf(entry).map((key) => [key, entry] as const)),
+    );
+  }
+}

@@ -1,0 +1,86 @@
+import type { Pack } from '@medq/knowledge';
+import type { Product } from '../contracts/product';
+import { entryOf } from '../pack/traits';
+import { describeProduct } from './describe-product';
+import type { MedicineName } from './name-index';
+import { bestOf, presentationsOf, USUAL_FORM, type FullPresentation } from './presentations';
+import type { Qualifier } from './qualifiers';
+import type { Reading } from './read-name';
+import type { Recognised } from './types';
+
+type Details = Pick<Reading, 'salts' | 'qualifiers' | 'laterQualifiers'>;
+
+const NO_DETAILS: Details = { salts: [], qualifiers: [], laterQualifiers: [] };
+const RELEASE_SUFFIX = { immediate: '', extended: 'ER', delayed: 'DR' };
+
+const firstOf = <Field extends keyof Qualifier>(qualifiers: Qualifier[], field: Field) =>
+  qualifiers.find((qualifier) => qualifier[field] !== undefined)?.[field];
+
+/** The qualifier that says most about the route: "eye" says more than "ointment". */
+const routeQualifier = (qualifiers: Qualifier[]) =>
+  bestOf(
+    qualifiers.filter((qualifier) => qualifier.routes),
+    ({ routes = [], namesRoute }) => (namesRoute ? 10 : 0) - routes.length,
+  );
+
+/** A brand's own presentations, then its ingredient's others: "Benadryl cream" is diphenhydramine on the skin. */
+function candidatesFor(pack: Pack, { kind, ingredients, presentations }: MedicineName): FullPresentation[] {
+  const ingredient =
+    kind === 'brand' && ingredients.length === 1 && entryOf(pack.ingredients, ingredients[0]!);
+  return ingredient ? [...presentations, ...presentationsOf(ingredient)] : presentations;
+}
+
+/** The product that a name stands for, given the words around it. */
+export function recognise(pack: Pack, entry: MedicineName, details: Details = NO_DETAILS): Recognised {
+  const { salts, qualifiers, laterQualifiers } = details;
+  const stated = routeQualifier(qualifiers);
+  const { routes = [], namesRoute } = stated ?? routeQualifier(laterQualifiers) ?? {};
+  const release = firstOf(qualifiers, 'release');
+  const form = firstOf(qualifiers, 'form');
+  const hasSalt = ({ salt }: FullPresentation) =>
+    salt?.split(' ').every((part) => salts.includes(part)) ?? false;
+
+  const chosen = bestOf(
+    candidatesFor(pack, entry),
+    (candidate) =>
+      (routes.includes(candidate.route) ? 32 : 0) +
+      (hasSalt(candidate) ? 16 : 0) +
+      (candidate.release === release ? 8 : 0) +
+      (entry.presentations.includes(candidate) ? 4 : 0) +
+      (candidate.form === form && candidate.release === entry.presentations[0]!.release ? 2 : 0) +
+      (candidate.route === routes[0] ? 1 : 0),
+  )!;
+  const isKnownRoute = !namesRoute || routes.includes(chosen.route);
+  const route = isKnownRoute ? chosen.route : routes[0]!;
+  const forChildren = entry.forChildren ?? firstOf(qualifiers, 'forChildren');
+  const product: Product = {
+    ingredients: entry.ingredients,
+    route,
+    release: release ?? (isKnownRoute ? chosen.release : 'immediate'),
+    ...(chosen.salt && isKnownRoute && { salt: chosen.salt }),
+    ...(entry.namedProduct && isKnownRoute && { namedProduct: entry.namedProduct }),
+    ...(forChildren && { forChildren }),
+  };
+
+  const isUsualRelease = product.release === entry.presentations[0]!.release;
+  const isRouteAssumed = routes.length === 0 && !hasSalt(chosen);
+  const otherRoutes = isRouteAssumed ? entry.presentations.map((presentation) => presentation.route) : [];
+  return {
+    status: 'recognised',
+    product,
+    displayName: [
+      entry.displayName,
+      hasSalt(chosen) && entry.kind === 'generic' ? chosen.salt : '',
+      isUsualRelease || !release ? '' : RELEASE_SUFFIX[release],
+    ]
+      .filter(Boolean)
+      .join(' '),
+    form: form ?? (isKnownRoute ? chosen.form : USUAL_FORM[route]),
+    type:
+      chosen.type === 'rx' || chosen.type === 'otc'
+        ? (firstOf(qualifiers, 'type') ?? chosen.type)
+        : chosen.type,
+    foodRule: describeProduct(pack, product).foodRule,
+    otherRoutes: [...new Set(otherRoutes)].filter((other) => other !== route),
+  };
+}

@@ -1,0 +1,32 @@
+import type { Pack } from '@medq/knowledge';
+import { catalogueOf, importedCatalogue } from './catalogue';
+import { findNames } from './find-in-text';
+import { recogniseIn, suggestFor, type Indexes } from './resolve';
+import { saltsOf } from './salts';
+import { createSearch } from './search';
+import type { ImportedName, Resolution, Resolver } from './types';
+
+const LONGEST_NAME = 400;
+const USUAL_LIMIT = 10;
+
+/** The one reader of medicine names. It costs nothing until it is first asked. */
+export function createResolver(pack: Pack, imported: Iterable<ImportedName> = []): Resolver {
+  let built: Indexes | undefined;
+  const indexes = () => (built ??= [catalogueOf(pack), importedCatalogue(pack, imported)]);
+
+  // The pack is asked alone first, so that importing labels never changes a name that it recognises.
+  const recognise = (text: string) =>
+    recogniseIn(pack, text, [catalogueOf(pack)]) ?? recogniseIn(pack, text, indexes());
+
+  const resolve = (text: string): Resolution =>
+    text.length > LONGEST_NAME
+      ? { status: 'unknown' }
+      : (recognise(text) ?? suggestFor(pack, text, indexes()));
+
+  const search = createSearch(pack, indexes, resolve, recognise);
+  return {
+    resolve,
+    search: (query, limit = USUAL_LIMIT) => (query.length > LONGEST_NAME ? [] : search(query, limit)),
+    findIn: (text, options = {}) => findNames(text, indexes(), saltsOf(pack), resolve, options),
+  };
+}

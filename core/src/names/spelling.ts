@@ -1,0 +1,27 @@
+import { distance } from 'fastest-levenshtein';
+
+const SOUND_ALIKES: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/^x|z|c(?=[eiy])/g, 's'],
+  [/x/g, 'ks'],
+  [/[cq]/g, 'k'],
+  [/^[aeiouy]/, '*'],
+  [/[aeiouyh]/g, ''],
+  [/(.)\1+/g, '$1'],
+];
+
+/** A name's consonants as they are spoken, which most misspellings keep: "zanax" and "Xanax" share theirs. */
+export const soundOf = (key: string): string =>
+  SOUND_ALIKES.reduce((sound, [letters, spoken]) => sound.replace(letters, spoken), key);
+
+function isOneSwap(a: string, b: string): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at++;
+  return a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2);
+}
+
+/** The slips between two spellings, where two letters swapped count as one. */
+export function slipsBetween(a: string, b: string): number {
+  const edits = distance(a, b);
+  return edits === 2 && isOneSwap(a, b) ? 1 : edits;
+}

@@ -1,0 +1,51 @@
+import type { NameEntry, NameIndex } from './name-index';
+import { slipsBetween, soundOf } from './spelling';
+
+const SHORTEST_MISSPELLING = 4;
+const RANK_WEIGHT = 0.12;
+const SAME_SOUND_BONUS = 0.7;
+/** A suggestion this much worse than the best one only distracts. */
+const SPREAD = 1.6;
+
+const slipsAllowed = (length: number) => (length < 6 ? 1 : length < 9 ? 2 : 3);
+
+export interface NearName {
+  entry: NameEntry;
+  slips: number;
+  soundsAlike: boolean;
+}
+
+/** Those of the candidates that a misspelling could stand for, best first: closest, then commonest. */
+export function closestNames(key: string, candidates: Iterable<NameEntry>): NearName[] {
+  const allowed = slipsAllowed(key.length);
+  const sound = soundOf(key);
+  const near: (NearName & { cost: number })[] = [];
+  for (const entry of candidates) {
+    if (Math.abs(entry.key.length - key.length) > allowed) continue;
+    const slips = slipsBetween(key, entry.key);
+    if (slips > allowed + 1 || near.some((other) => other.entry === entry)) continue;
+    const soundsAlike = soundOf(entry.key) === sound;
+    if (slips > allowed && !soundsAlike) continue;
+    const cost = slips - (soundsAlike ? SAME_SOUND_BONUS : 0) + entry.rank * RANK_WEIGHT;
+    near.push({ entry, slips, soundsAlike, cost });
+  }
+  near.sort((a, b) => a.cost - b.cost);
+  return near.filter(({ cost }) => cost <= near[0]!.cost + SPREAD);
+}
+
+/** Names that a misspelling could stand for. All of the pack is compared; of the labels' many names, the nearest. */
+export function namesNear(key: string, [known, imported]: readonly [NameIndex, NameIndex]): NameEntry[] {
+  if (key.length < SHORTEST_MISSPELLING) return [];
+  const candidates = [
+    ...known.bySpelling.startingWith(''),
+    ...imported.bySpelling.startingNearly(key, 3),
+    ...imported.bySound.startingWith(soundOf(key), 10),
+  ];
+  return closestNames(key, candidates).map(({ entry }) => entry);
+}
+
+export const byRank = (a: NameEntry, b: NameEntry) => a.rank - b.rank || a.key.length - b.key.length;
+
+/** What to offer for a name: itself, or a family's members. */
+export const offersFor = (entry: NameEntry): string[] =>
+  entry.kind === 'family' ? entry.members : [entry.displayName];
