@@ -43,7 +43,7 @@ const stepSchema = z.object({
   dose: doseSchema.optional(),
   /** The same dose in another unit: "2 tablets (20 mg total)". */
   sameAs: doseSchema.optional(),
-  /** Always set when parts of the day, clock times or weekdays are, unless the step is `once`. */
+  /** Set whenever parts of the day, clock times or weekdays are, unless `once`. With weekdays it counts per week. */
   frequency: frequencySchema.optional(),
   /** A second statement that agrees with the frequency: "twice daily (every 12 hours)". */
   hoursApart: rangeSchema.optional(),
@@ -62,7 +62,17 @@ const stepSchema = z.object({
   /** "For up to 5 days" is 0 to 5. */
   duration: rangeSchema.extend({ unit: z.enum([...periodSchema.options, 'dose']) }).optional(),
   food: foodTimingSchema.optional(),
+  /** "30 minutes before bedtime". Bedtime is then among the parts of the day too. */
+  before: z
+    .object({
+      event: z.enum(['bedtime', 'sex', 'procedure', 'exercise', 'travel']),
+      minutes: rangeSchema.optional(),
+    })
+    .optional(),
+  /** "May repeat once after 2 hours". */
+  repeat: rangeSchema.extend({ unit: periodSchema, onlyOnce: z.boolean() }).optional(),
   asNeeded: z.boolean(),
+  reasons: z.array(z.string()),
 });
 export type DirectionStep = z.infer<typeof stepSchema>;
 
@@ -85,6 +95,7 @@ export type DoseSite = z.infer<typeof doseSiteSchema>;
 export const directionNoteSchema = z.enum([
   'as_directed', 'until_finished', 'with_water', 'with_full_glass', 'thin_layer', 'swallow_whole', 'do_not_crush',
   'shake_well', 'rinse_mouth', 'same_time', 'then_stop', 'mix_in_liquid', 'remove_old_patch', 'rotate_sites',
+  'on_empty_stomach', 'apart_from_meals', 'food_or_milk', 'at_onset', 'while_awake',
 ]);
 export type DirectionNote = z.infer<typeof directionNoteSchema>;
 
@@ -104,10 +115,14 @@ export const directionsSchema = z.object({
   site: doseSiteSchema.optional(),
   /** A medicine that the directions name, as typed, with its strength: "amoxicillin 500 mg". */
   medicine: z.string().optional(),
+  /** What each tablet holds: "two 500 mg tablets". */
+  strength: doseSchema.optional(),
   /** "No more than 8 tablets in 24 hours". The unit `dose` counts doses. */
   maxPerDay: z.object({ amount: z.number(), unit: doseUnitSchema.optional() }).optional(),
   /** How much was supplied: "28 tablets". */
   supply: doseSchema.optional(),
+  /** "Mix in 8 ounces of water", "with 8 ounces of water". */
+  water: rangeSchema.extend({ unit: z.enum(['ounce', 'mL']), mixed: z.boolean() }).optional(),
   notes: z.array(directionNoteSchema),
 });
 export type Directions = z.infer<typeof directionsSchema>;

@@ -1,0 +1,80 @@
+import type { DoseAction } from '../contract';
+import { means } from './phrase';
+import { exactly, rangeOf, rule, rulesFor, scaled, unitOf } from './rule';
+
+const ACTIONS: Record<DoseAction, string> = {
+  take: 'take | tk | takes | taking | drink | swallow | (to be)? taken',
+  give: 'give | to be given | administer',
+  use: 'use | spray | to be (used | sprayed)',
+  apply: 'apply | to be applied',
+  inhale: 'inhale | inh | to be inhaled | breathe in',
+  inject: 'inject | inj | to be injected',
+  insert: '(unwrap and)? insert | to be inserted',
+  place: 'place | put | instill | to be (instilled | placed | put)',
+  chew: 'chew (and swallow)? | to be chewed',
+  dissolve: 'dissolve | to be dissolved | (allow to | let) dissolve',
+};
+
+const FORM = '(oral | chewable | whole | level | full | er | xr | xl | sr | dr | ec)?';
+const STRENGTH = `(NUMBER (dash NUMBER)? | FRACTION) (mg | mcg | g | meq | unit | percent)
+  (slash NUMBER? (ml | mg | mcg | hour | dose | puff))?`;
+const NO_MORE_THAN = `max fullstop? (of | dose)? | not to exceed | nte | limit (of | to)? | up to (a? max (of | dose of)?)?
+  | (do not | dont | never) (exceed | (take | use | give) more than) | (take | use)? (no | not) more than
+  | to a max of`;
+
+const doseOf = (range: string, unit = '', upTo = '') =>
+  means('dose', { ...rangeOf(range, upTo), ...unitOf(unit) });
+const maxOf = (amount: string, unit: string) => [
+  means('max', { amount: rangeOf(amount).max, ...unitOf(unit === 'time' ? 'dose' : unit) }),
+];
+
+export const doseRules = [
+  ...rulesFor(ACTIONS, (action) => [means('action', action)]),
+  rule('(may | can) [take | use]', (verb) => [means('action', verb as DoseAction), means('asNeeded', true)]),
+
+  rule(`[up to]? [RANGE] (dash? (of? (a | an))? ${FORM} [UNIT])?`, (upTo, range, unit) => [
+    doseOf(range, unit, upTo),
+  ]),
+  rule('[RANGE] [MEASURE] (tablet | capsule | pill | dose)', (range, unit) => [doseOf(range, unit)]),
+  rule('[NUMBER] [UNIT] (dash | to | or) [NUMBER] [UNIT]', (from, unit, to, sameUnit) =>
+    unit === sameUnit ? [doseOf(`${from} ${to}`, unit)] : undefined,
+  ),
+  rule('[NUMBER] [NUMBER] [COUNTED]', (word, digits, unit) =>
+    word === digits ? [doseOf(word, unit)] : undefined,
+  ),
+  rule('(a | an | a single) [COUNTED | teaspoon | tablespoon]', (unit) => [doseOf('#1', unit)]),
+  rule('a [tablet | pill | teaspoon] and [NUMBER]', (unit, part) =>
+    part === '#0.5' ? [doseOf('#1.5', unit)] : undefined,
+  ),
+  rule('[i | ii | iii] [COUNTED]', (numeral, unit) => [doseOf(`#${numeral.length}`, unit)]),
+  rule('[RANGE] [UNIT] total | total (dose)? (of)? [RANGE] [UNIT]', (range, unit, laterRange, laterUnit) => [
+    means('dose', { ...rangeOf(range || laterRange), ...unitOf(unit || laterUnit), isTotal: true }),
+  ]),
+  rule('[RANGE] (x [NUMBER] ml spoon? | [NUMBER] ml spoon)', (count, size, spoonSize) => [
+    means('dose', { ...scaled(rangeOf(count), rangeOf(size || spoonSize).max), unit: 'mL' }),
+  ]),
+  rule('[RANGE] (x | of a)? [NUMBER] [mg | mcg | g | meq | unit] [COUNTED]', (count, size, measure, unit) => [
+    doseOf(count, unit),
+    means('strength', { ...rangeOf(size), ...unitOf(measure) }),
+  ]),
+  rule('[RANGE] (a | per | slash) day', (range) => [means('perDay', rangeOf(range))]),
+  // Morning, midday and night, as South Asian prescriptions write them.
+  rule('[NUMBER] dash [NUMBER] dash [NUMBER]', (...counts) =>
+    (['morning', 'noon', 'night'] as const).flatMap((part, index) => {
+      const count = rangeOf(counts[index]!).max;
+      return count > 0 ? [means('dose', exactly(count)), means('dayPart', part)] : [];
+    }),
+  ),
+
+  rule(`of? NAME (${STRENGTH})? (tablet | capsule)?`, [means('medicine', true)]),
+
+  rule(`(${NO_MORE_THAN}) [NUMBER] [UNIT]? total? PERDAY`, maxOf),
+  rule(
+    `(max of? | (no | not) more than | (do not | dont) (take | use) more than) [NUMBER] [time] PERDAY`,
+    maxOf,
+  ),
+  rule('(mdd | max daily (dose | amount)? | daily max) (of | is)? [NUMBER] [UNIT]?', maxOf),
+  rule('qty fullstop? [NUMBER] [UNIT]?', (amount, unit) => [
+    means('supply', { ...rangeOf(amount), ...unitOf(unit) }),
+  ]),
+];

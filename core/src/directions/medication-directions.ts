@@ -1,0 +1,69 @@
+import type { FoodRule, Route } from '@medq/knowledge';
+import type { Directions, DirectionStep, DoseSite } from './contract';
+import { dosesPerDay } from './daily-amounts';
+import { exactly } from './grammar/rule';
+import { readDirections } from './read';
+
+export const UNTIMED_STEP: DirectionStep = {
+  phase: 0,
+  dayParts: [],
+  clockTimes: [],
+  weekdays: [],
+  once: false,
+  asNeeded: false,
+  reasons: [],
+};
+
+/**
+ * A medication's directions. Its text decides; `frequencyPerDay` says how often where the text does not, and is a
+ * contradiction where it asks for more doses than the text allows.
+ */
+export function directionsOf(medication: {
+  doseText?: string | null;
+  frequencyPerDay?: number | null;
+}): Directions {
+  const directions = readDirections(medication.doseText ?? '');
+  const times = medication.frequencyPerDay;
+  if (!times) return directions;
+
+  const [step = UNTIMED_STEP, ...others] = directions.steps;
+  if (others.length === 0 && !step.frequency && !step.once) {
+    return {
+      ...directions,
+      understood: directions.unread.length === 0 && directions.problems.length === 0,
+      steps: [{ ...step, frequency: { times: exactly(times), every: exactly(1), period: 'day' } }],
+    };
+  }
+  if (times <= Math.ceil(dosesPerDay(directions)?.max ?? times)) return directions;
+  const problem = `The directions do not agree with ${times} times a day.`;
+  return { ...directions, understood: false, problems: [problem] };
+}
+
+/** The food rule that the directions themselves give. */
+export function foodRuleOf({ steps }: Directions): FoodRule | undefined {
+  const relation = steps.find(({ food }) => food)?.food?.relation;
+  if (!relation) return undefined;
+  if (relation === 'with_or_without') return 'none';
+  return relation === 'with' || relation === 'after' ? 'with_food' : 'empty_stomach';
+}
+
+const SITES_OF_ROUTE: [Route, DoseSite[]][] = [
+  ['oral', ['mouth', 'on_tongue', 'feeding_tube']],
+  ['sublingual', ['under_tongue', 'cheek']],
+  ['inhaled', ['lungs', 'nebulizer']],
+  ['nasal', ['nose', 'each_nostril', 'one_nostril']],
+  ['ophthalmic', ['eye', 'each_eye', 'left_eye', 'right_eye', 'affected_eye']],
+  ['otic', ['ear', 'each_ear', 'left_ear', 'right_ear', 'affected_ear']],
+  ['topical', ['skin', 'affected_area', 'face', 'scalp']],
+  ['injection', ['under_skin', 'muscle', 'vein']],
+  ['rectal', ['rectum']],
+  ['vaginal', ['vagina']],
+];
+
+/** The route that the directions themselves give. */
+export function routeOf({ action, site, steps }: Directions): Route | undefined {
+  if (steps.some(({ dose }) => dose?.unit === 'patch')) return 'transdermal';
+  if (action === 'inhale' && (!site || site === 'mouth')) return 'inhaled';
+  if (action === 'inject') return 'injection';
+  return SITES_OF_ROUTE.find(([, sites]) => site && sites.includes(site))?.[0];
+}

@@ -1,0 +1,161 @@
+import type { Resolver } from '../names/types';
+import { isTiming, splitClauses, type Clause } from './clauses';
+import type { Directions, DirectionStep, DoseAction, DoseAmount, DoseSite } from './contract';
+import { stepDosesPerDay } from './daily-amounts';
+import { parsePhrases } from './grammar/parse';
+import { distinctValuesOf, means, soleValueOf, valuesOf, type Phrase } from './grammar/phrase';
+import { exactly } from './grammar/rule';
+import { arrangePhases } from './phases';
+import { readStep } from './step';
+import { tokenise } from './tokenise';
+import { isMeasured, isSameUnit } from './units';
+
+export const MAX_DIRECTIONS_LENGTH = 1000;
+/** A count this large with no timing of its own, after the directions, is what was supplied. */
+const MIN_SUPPLY = 14;
+
+/** A site that another, more exact one may stand beside: "apply topically to the affected area". */
+const WIDER_SITES: Partial<Record<DoseSite, DoseSite[]>> = {
+  skin: ['affected_area', 'face', 'scalp'],
+  mouth: ['lungs', 'nebulizer', 'on_tongue', 'under_tongue', 'cheek'],
+  lungs: ['nebulizer'],
+  nose: ['each_nostril', 'one_nostril'],
+};
+
+function readSite(phrases: Phrase[], problems: string[]) {
+  const stated = distinctValuesOf(phrases, 'site');
+  const sites = stated.filter((site) => !WIDER_SITES[site]?.some((exact) => stated.includes(exact)));
+  if (sites.length > 1) problems.push('The directions name more than one place or way to take it.');
+  return sites.at(0);
+}
+
+function readAction(phrases: Phrase[], problems: string[]): DoseAction | undefined {
+  const stated = distinctValuesOf(phrases, 'action');
+  const exact = stated.filter((action) => !['take', 'use', 'give', 'place'].includes(action));
+  if (exact.length > 1) problems.push('The directions name more than one way to take it.');
+  return exact.at(0) ?? stated.at(0);
+}
+
+function withOdRead(phrases: Phrase[], problems: string[]): Phrase[] {
+  const isDrops =
+    valuesOf(phrases, 'dose').some(({ unit }) => unit === 'drop') && !valuesOf(phrases, 'site').length;
+  return phrases.map((phrase) => {
+    if (phrase.kind !== 'dailyOrRightEye') return phrase;
+    if (
+      isDrops &&
+      !phrases.some((other) => other !== phrase && ['frequency', 'dayPart'].includes(other.kind))
+    )
+      problems.push('"OD" can mean the right eye or once a day. Write out the one you mean.');
+    const daily = means('frequency', { times: exactly(1), every: exactly(1), period: 'day' });
+    return { ...(isDrops ? means('site', 'right_eye') : daily), text: phrase.text };
+  });
+}
+
+function takeSupply(clauses: Clause[]): DoseAmount | undefined {
+  const said = clauses.at(-1)!.phrases.filter(({ kind }) => kind !== 'link');
+  const [dose] = valuesOf(said, 'dose');
+  const isCount = dose?.unit && !isMeasured(dose.unit) && dose.min >= MIN_SUPPLY;
+  if (clauses.length < 2 || clauses.at(-1)!.afterThen || said.length > 1 || !isCount) return undefined;
+  clauses.pop();
+  return dose;
+}
+
+/** A closing "Take with food" of its own is about every dose. */
+function shareClosingFood(clauses: Clause[], steps: DirectionStep[]) {
+  const kinds = clauses.at(-1)!.phrases.map(({ kind, value }) => (value === 'stop' ? 'action' : kind));
+  const food = kinds.lastIndexOf('food');
+  if (food < 1 || kinds[food - 1] !== 'action' || kinds[food + 1] === 'dayPart') return;
+  for (const step of steps) step.food ??= steps.at(-1)!.food;
+}
+
+function problemsWithMax({ maxPerDay, steps }: Directions): string[] {
+  if (!maxPerDay) return [];
+  if (!maxPerDay.unit && steps.some(({ dose }) => isMeasured(dose?.unit)))
+    return ['Give the unit of the daily maximum, such as doses or mL.'];
+  const isExceeded = steps.some((step) => {
+    const doses = step.asNeeded ? 1 : (stepDosesPerDay(step)?.min ?? 1);
+    // An interval with a daily limit ("every 4 hours, at most 4 doses") is a least gap, not a count.
+    const due = step.frequency?.period === 'day' ? doses : Math.min(doses, 1);
+    if (maxPerDay.unit === 'dose') return due > maxPerDay.amount;
+    return step.dose && isSameUnit(step.dose.unit, maxPerDay.unit) && due * step.dose.min > maxPerDay.amount;
+  });
+  return isExceeded ? ['The doses add up to more than the daily maximum.'] : [];
+}
+
+const isAboutADose = (phrase: Phrase) =>
+  isTiming(phrase) || ['dose', 'food', 'asNeeded', 'reason', 'before', 'repeat'].includes(phrase.kind);
+
+function assemble(stated: Phrase[], unread: string[], problemsWithWords: string[]): Directions {
+  const problems = [...problemsWithWords];
+  const phrases = withOdRead(stated, problems);
+  problems.push(...valuesOf(phrases, 'problem'));
+  const clauses = splitClauses(phrases);
+  const supply = takeSupply(clauses) ?? soleValueOf(phrases, 'supply', 'the quantity', problems);
+  const saysNothing = ({ phrases }: Clause) => !phrases.some(isAboutADose);
+  if (phrases.at(-1)?.value === 'and' || (clauses.length > 1 && clauses.some(saysNothing)))
+    problems.push('The directions seem to be cut off.');
+
+  const read = clauses
+    .filter((clause) => !saysNothing(clause))
+    .map(({ phrases, afterThen }) => ({
+      ...readStep(phrases, problems),
+      afterThen,
+      onOtherDays: valuesOf(phrases, 'otherDays').length > 0,
+    }));
+  const steps = arrangePhases(read, problems);
+  shareClosingFood(clauses, steps);
+
+  const implied = read.flatMap(({ maxDoses, onEmptyStomach }) => [
+    ...(maxDoses ? [means('max', { amount: maxDoses, unit: 'dose' })] : []),
+    ...(onEmptyStomach ? [means('note', 'on_empty_stomach')] : []),
+  ]);
+  const names = new Set(
+    phrases.filter(({ kind }) => kind === 'medicine').map(({ text }) => text.replace(/^of /i, '')),
+  );
+  if (names.size > 1) problems.push('The directions name more than one medicine.');
+  const asides = read.flatMap(({ aside }) => aside ?? []);
+  if (asides.length > 0 && steps.length > 1 && read[0]!.aside !== asides.at(-1))
+    problems.push('It is not clear whether that strength is for each tablet or for the whole dose.');
+
+  const directions: Directions = {
+    understood: false,
+    unread,
+    problems,
+    steps,
+    asNeeded: steps.length > 0 && steps.every((step) => step.asNeeded),
+    reasons: distinctValuesOf(phrases, 'reason'),
+    action: readAction(phrases, problems),
+    site: readSite(phrases, problems),
+    medicine: [...names, ...asides.slice(0, 1)].join(' ') || undefined,
+    strength: soleValueOf(phrases, 'strength', 'the strength', problems),
+    maxPerDay: soleValueOf([...phrases, ...implied], 'max', 'the daily maximum', problems),
+    supply,
+    water: soleValueOf(phrases, 'water', 'the amount of water', problems),
+    notes: distinctValuesOf([...phrases, ...implied], 'note'),
+  };
+  // With words missing, a seeming contradiction may be none.
+  directions.problems = [
+    ...new Set(unread.length > 0 ? problemsWithWords : [...problems, ...problemsWithMax(directions)]),
+  ];
+  const saysSomething = steps.length > 0 || directions.notes.length > 0 || directions.maxPerDay !== undefined;
+  directions.understood = saysSomething && unread.length === 0 && directions.problems.length === 0;
+  return directions;
+}
+
+/** The one reader of dosing directions. With a resolver, a medicine that they name is understood too. */
+export function readDirections(typed: string, resolver?: Pick<Resolver, 'findIn'>): Directions {
+  if (typed.length > MAX_DIRECTIONS_LENGTH)
+    return assemble([], [], [`Directions can have at most ${MAX_DIRECTIONS_LENGTH} characters.`]);
+  const text = typed
+    .replace(/[\u200B-\u200D\uFEFF]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const read = (medicines: { start: number; end: number }[]) => {
+    const { phrases, unread, problems } = parsePhrases(text, tokenise(text, medicines));
+    return assemble(phrases, unread, problems);
+  };
+  const directions = read([]);
+  if (!resolver || directions.unread.length === 0) return directions;
+  const named = resolver.findIn(text).filter(({ resolution }) => resolution.status === 'recognised');
+  return read(named.map(({ start, end }) => ({ start, end })));
+}

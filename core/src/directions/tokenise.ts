@@ -1,0 +1,71 @@
+import { AMOUNT_PATTERN, parseAmount } from './amount';
+import { grammarWordOf } from './vocabulary';
+
+export interface Token {
+  /** A word of the grammar, a number as "#1.5", or whatever else was typed. */
+  word: string;
+  start: number;
+  end: number;
+  /** Why it cannot be read, for a number that is ambiguous. */
+  problem?: string;
+}
+
+export interface TextSpan {
+  start: number;
+  end: number;
+}
+
+/** No typed word can equal it, since words are lower-cased. */
+export const MEDICINE_WORD = 'NAME';
+
+const TOKEN = new RegExp(
+  [
+    '(\\d{1,2}:\\d\\d|\\d{1,2}\\.[0-5]\\d(?= ?[ap]\\.?m\\b))',
+    '(q\\.(?=\\d)|(?:[a-z]\\.)+[a-z](?![a-z])\\.?|w/o\\b|w/)',
+    '(\\d+)(?:st|nd|rd|th)\\b',
+    `(${AMOUNT_PATTERN})`,
+    "([a-zµμ]+(?:['’][a-z]+)?)(?:\\(e?s\\))?",
+    '[^\\s()[\\]:*"“”]',
+  ].join('|'),
+  'gi',
+);
+
+function numberToken(typed: string, before: string): Pick<Token, 'word' | 'problem'> {
+  if (typed.startsWith('.') && /[a-z]/i.test(before))
+    return {
+      word: typed,
+      problem: `"${typed}" could be 0${typed} or ${typed.slice(1)}. Write the one you mean.`,
+    };
+  const amount = parseAmount(typed);
+  return amount.ok ? { word: `#${amount.value}` } : { word: typed, problem: amount.message };
+}
+
+function wordOf(match: RegExpMatchArray, text: string): Pick<Token, 'word' | 'problem'> {
+  const [all, clock, dotted, ordinal, number, letters] = match;
+  if (clock) return { word: clock.replace('.', ':') };
+  if (dotted) return { word: grammarWordOf(dotted.toLowerCase().replace(/[./]/g, '')) };
+  if (ordinal) return { word: `${Number(ordinal)}th` };
+  if (number) return numberToken(number, text.charAt(match.index! - 1));
+  return { word: grammarWordOf((letters ?? all).toLowerCase()) };
+}
+
+/** Pharmacies write a number twice: "2 (two) times". */
+const repeatsInBrackets = (token: Token, previous: Token | undefined, text: string) =>
+  token.word.startsWith('#') &&
+  token.word === previous?.word &&
+  text[token.start - 1] === '(' &&
+  text[token.end] === ')';
+
+/** Splits text whose white space is single spaces. Each of the `medicines` becomes one token. */
+export function tokenise(text: string, medicines: readonly TextSpan[]): Token[] {
+  const tokens: Token[] = [];
+  for (const match of text.matchAll(TOKEN)) {
+    const token = { ...wordOf(match, text), start: match.index, end: match.index + match[0].length };
+    const previous = tokens.at(-1);
+    const medicine = medicines.find(({ start, end }) => token.start >= start && token.end <= end);
+    if (medicine) {
+      if (previous?.start !== medicine.start) tokens.push({ word: MEDICINE_WORD, ...medicine });
+    } else if (!repeatsInBrackets(token, previous, text)) tokens.push(token);
+  }
+  return tokens;
+}
