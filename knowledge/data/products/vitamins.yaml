@@ -1,0 +1,66 @@
+# Vitamin and mineral blends, by the ingredients that matter to other medicines.
+
+Centrum:
+  brands: [Centrum Adults, Centrum Women, Centrum Men, Centrum Silver, One A Day, One A Day Women's, One A Day Men's, Theragran-M, Thera-M, Ocuvite Adult 50+]
+  ingredients: [multivitamin]
+  type: supplement
+  use: making up for vitamins and minerals that the diet lacks
+Flintstones:
+  brands: [Flintstones Complete, Flintstones vitamins]
+  ingredients: [multivitamin]
+  type: supplement
+  form: chewable
+  forChildren: true
+  use: making up for vitamins and minerals that the diet lacks
+Emergen-C:
+  ingredients: [ascorbic acid]
+  type: supplement
+  form: powder
+  use: making up for vitamins and minerals that the diet lacks
+Vitron-C:
+  ingredients: [carbonyl iron, ascorbic acid]
+  type: supplement
+  use: iron deficiency
+
+Caltrate:
+  brands: [Caltrate 600+D, Caltrate 600+D3, Os-Cal, Os-Cal + D, Oysco 500+D, calcium + D, calcium + D3, calcium with D, calcium 600 + D, calcium 600 + D3, calcium with vitamin D, calcium + vitamin D, calcium plus vitamin D]
+  ingredients: [calcium carbonate, cholecalciferol]
+  type: supplement
+  food: with_food
+  use: bone health
+Citracal:
+  brands: [Citracal + D, Citracal + D3, Citracal Petites, Citracal Maximum Plus]
+  ingredients: [calcium citrate, cholecalciferol]
+  type: supplement
+  use: bone health
+Viactiv:
+  ingredients: [calcium carbonate, cholecalciferol, vitamin k]
+  type: supplement
+  form: chewable
+  food: with_food
+  use: bone health
+
+Osteo Bi-Flex:
+  brands: [Cosamin DS, Move Free]
+  ingredients: [glucosamine, chondroitin]
+  type: supplement
+  allergens: [shellfish]
+  use: joint pain
+
+PreserVision AREDS 2:
+  brands: [PreserVision, AREDS 2, AREDS]
+  ingredients: [ascorbic acid, vitamin e, zinc, copper, lutein]
+  type: supplement
+  form: capsule
+  use: slowing age-related macular degeneration
+
+Folbic:
+  brands: [Foltx, Folbee]
+  ingredients: [folic acid, pyridoxine, vitamin b12]
+  type: supplement
+  use: low levels of B vitamins
+Metanx:
+  ingredients: [levomefolate, pyridoxine, vitamin b12]
+  type: supplement
+  form: capsule
+  use: low levels of B vitamins
