@@ -1,1 +1,2 @@
-export {};
+export * from './contract';
+export { findSymptoms, type SymptomInText } from './symptoms/find-symptoms';

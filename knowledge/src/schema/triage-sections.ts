@@ -1,1 +1,66 @@
-export const triageSections = {};
+import { z } from 'zod';
+import { referenceTo, selectorsSchema, text } from './common';
+
+const symptomIds = z.array(referenceTo('symptoms')).min(1);
+
+/**
+ * Parts joined by `+` stand near each other in any order. A part is alternatives joined by `|`, and an alternative is
+ * words in that order, where `$name` is any entry of that group in `symptom-words`: `chest + $pain|tight`.
+ * Word endings are ignored.
+ */
+const phrasesSchema = z.array(text).min(1);
+
+/** Keyed by its everyday name, with hyphens for spaces. */
+const symptomSchema = z.strictObject({
+  /** The terms by which labels name it. People may use these too. */
+  label: z.array(text).optional(),
+  /** How people say it. */
+  says: phrasesSchema.optional(),
+  /** Words that, close by, show that something else is meant. */
+  unless: z.array(text).optional(),
+  /** Wider symptoms that someone with this one also has: hives are a rash. */
+  implies: symptomIds.optional(),
+  /** It can be mild enough to be an expected side effect. */
+  mild: z.boolean().optional(),
+  /** A fact about the person, such as a pregnancy, rather than a complaint. */
+  circumstance: z.boolean().optional(),
+  /** Asking about it is itself the warning sign. */
+  evenIfAsked: z.boolean().optional(),
+});
+export type Symptom = z.infer<typeof symptomSchema>;
+
+export const emergencyKindSchema = z.enum(['self-harm', 'danger', 'poisoning']);
+export type EmergencyKind = z.infer<typeof emergencyKindSchema>;
+
+const dangerSignSchema = z.strictObject({
+  /** `call` is no emergency, but is never an expected side effect either. */
+  kind: z.enum([...emergencyKindSchema.options, 'call']).default('danger'),
+  signs: symptomIds,
+  /** How many of `signs` it takes. */
+  atLeast: z.int().positive().default(1),
+  /** One of these must be present too. */
+  with: symptomIds.optional(),
+  /** Who it applies to: anyone who fits one of these. Left out, everyone. */
+  who: z
+    .strictObject({
+      /** In the record or named in the text. */
+      medicines: selectorsSchema.optional(),
+      /** Only the medicine that the text is about. */
+      namedMedicines: selectorsSchema.optional(),
+      conditions: z.array(referenceTo('conditions')).optional(),
+      /** Circumstances that the text states. */
+      said: symptomIds.optional(),
+      underMonths: z.int().positive().optional(),
+      fromYears: z.int().positive().optional(),
+    })
+    .optional(),
+  /** Why it matters, and any first aid, in a sentence or two. It never names a diagnosis as certain. */
+  reason: text,
+});
+export type DangerSign = z.infer<typeof dangerSignSchema>;
+
+export const triageSections = {
+  symptoms: symptomSchema,
+  symptomWords: z.array(text).min(1),
+  dangerSigns: dangerSignSchema,
+};

@@ -1,0 +1,62 @@
+import { distance } from 'fastest-levenshtein';
+
+const SHORTEST_CORRECTED = 5;
+const LONGEST_CORRECTED = 24;
+const TWO_SLIPS_FROM = 9;
+const SHORTEST_HALF = 4;
+
+/** What is left of a word when it is spelled by ear: "seisure" and "seizure" agree. */
+const soundOf = (word: string) =>
+  word
+    .replace(/ph/g, 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/ck|c(?!h)/g, 'k')
+    .replace(/(?!^)[aeiouy]|(?<=r)h/g, '')
+    .replace(/(.)\1+/g, '$1');
+
+function isSwapOf(a: string, b: string): boolean {
+  if (a.length !== b.length) return false;
+  const at = [...a].findIndex((letter, index) => letter !== b[index]);
+  return a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2);
+}
+
+/** Gives the known word or two that a misspelled or run-together word stands for, or nothing. */
+export function createSpeller(knownWords: ReadonlySet<string>): (word: string) => string[] | undefined {
+  const byInitial = new Map<string, { word: string; sound: string }[]>();
+  for (const word of knownWords) {
+    if (word.length < SHORTEST_HALF) continue;
+    if (!byInitial.has(word.charAt(0))) byInitial.set(word.charAt(0), []);
+    byInitial.get(word.charAt(0))!.push({ word, sound: soundOf(word) });
+  }
+
+  function nearest(typed: string): string | undefined {
+    const sound = soundOf(typed);
+    let best: { word: string; cost: number } | undefined;
+    for (const known of byInitial.get(typed.charAt(0)) ?? []) {
+      if (Math.abs(known.word.length - typed.length) > 2) continue;
+      const slips = isSwapOf(typed, known.word) ? 0.5 : distance(typed, known.word);
+      const soundsAlike = known.sound === sound;
+      // One changed consonant in a short word is usually another word: "check" is not "cheek".
+      const allowed = soundsAlike ? Math.floor(typed.length / 3.5) : typed.length >= TWO_SLIPS_FROM ? 2 : 1;
+      const isOtherWord = slips === 1 && !soundsAlike && Math.max(typed.length, known.word.length) <= 5;
+      const cost = slips - (soundsAlike ? 0.75 : 0);
+      if (slips <= allowed && !isOtherWord && cost < (best?.cost ?? Infinity))
+        best = { word: known.word, cost };
+    }
+    return best?.word;
+  }
+
+  function halves(typed: string): string[] | undefined {
+    for (let at = SHORTEST_HALF; at <= typed.length - SHORTEST_HALF; at++) {
+      const parts = [typed.slice(0, at), typed.slice(at)];
+      if (parts.every((part) => knownWords.has(part))) return parts;
+    }
+    return undefined;
+  }
+
+  return (typed) => {
+    if (typed.length < SHORTEST_CORRECTED || typed.length > LONGEST_CORRECTED) return undefined;
+    const word = nearest(typed);
+    return word ? [word] : halves(typed);
+  };
+}

@@ -1,0 +1,1 @@
+# Signs that are an emergency in anyone.

@@ -1,0 +1,65 @@
+# How sentences are built. The reader looks these groups up by name.
+
+# "typed > read as": contractions, irregular forms, and misspellings too short or too far off to be corrected.
+rewrites: [cant > cannot, cnt > cannot, cannt > cannot, cnat > cannot, couldnt > cannot, unable > cannot, dont > do not, doesnt > do not, didnt > do not,
+  does > do, did > do, isnt > is not, arent > is not, wasnt > was not, werent > was not, aint > is not, havent > have not, hasnt > have not, hadnt > had not,
+  wouldnt > wont, shouldnt > should not, im > i is, am > is, are > is, ive > i have, hes > he is, shes > she is, its > it is, theyre > they is, thats > that is,
+  theres > there is, whats > what is, has > have, were > was, wanna > want to, gonna > going to, n > and, w > with, u > you, cuz > because, yr > year, yrs > year, yo > year old,
+  wk > week, wks > week, mo > month, mos > month, hr > hour, hrs > hour, feet > foot, teeth > tooth, calves > calf, children > child, felt > feel, threw > throw, thrown > throw,
+  throwin > throw, swollen > swell, swolen > swell, swole > swell, swoll > swell, swelled > swell, bled > bleed, blead > bleed, bleding > bleed, blod > blood, blud > blood, bloody > blood,
+  dying > die, dieing > die, woke > wake, woken > wake, awaken > wake, slept > sleep, fell > fall, fallen > fall, lost > lose, loss > lose, loosing > lose, went > go, gone > go, goin > go,
+  got > get, gotten > get, shook > shake, broke > break, broken > break, spat > spit, thought > think, kept > keep, made > make, saw > see, heard > hear, began > start, begun > start,
+  eaten > ate, drunk > drank, taken > took, tooke > took, given > gave, tried > try, pian > pain, pane > pain, pein > pain, payn > pain, chst > chest, cest > chest, ches > chest,
+  brth > breath, breth > breath, brethe > breath, breeth > breath, breethe > breath, tung > tongue, toung > tongue, tounge > tongue, thoat > throat, troat > throat, hart > heart, hert > hurt,
+  hed > head, numm > numb, num > numb, rach > rash, kil > kill, blak > black, blck > black, fevr > fever, feaver > fever, stoll > stool, od > overdose,
+  oded > overdose, sob > short of breath, bp > blood pressure, meds > medicine, med > medicine, medication > medicine, medications > medicine, myslef > myself, mysef > myself, diarea > diarrhea]
+
+# Words whose ending changes the meaning, so it is kept: "swallowed pills" is not "swallow pills".
+exact: [swallowed, chewed, fainted, causing, caused, confusing, responsible, response, fitting, having, using, helping, working, being, lying, one, his, was, is, this, as, us, shots, living, lightly, hardly, evening, ones, hanging, cutting]
+
+# Set phrases whose words mean nothing apart: the "blood" of "blood pressure" is not bleeding.
+compounds: [blood pressure, blood sugar, blood glucose, blood thinner, blood thinning, blood test, blood work, blood level, blood count, blood draw, blood flow, blood cell, blood vessel,
+  pain $medicine, pain relief, pain reliever, pain killer, pain patch, pain clinic, seizure $medicine, seizure disorder, seizure threshold, anti seizure, heart $medicine, heart burn, heart doctor, heart failure,
+  heart problem, heart condition, heart disease, sleep $medicine, sleep aid, cough $medicine, cough drop, eye drop, ear drop, stool softener, hay fever, fever reducer, fever blister, cold sore, bad breath, chest cold,
+  chest congestion, chest infection, chest x ray, breathing treatment, breath test, confused about, confused by, confused on, confused as to, confused whether, confused how, confused with, confusion about,
+  killing me, black cohosh, black box, black seed, black tea, black coffee, blue $medicine, purple $medicine, gray $medicine, yellow $medicine, red $medicine, black $medicine, yellow fever, food poisoning,
+  poison ivy, poison oak, poison control, stroke risk, stroke prevention, hard candy, hard stool, hard time, brain zap, morning after, birth control, water $medicine, throat lozenge, face wash, face cream, lip balm,
+  by mouth, panic attack, fall asleep, fall out, falling out, back to, come back, came back, side effect, heavy period, light headed, short term, short acting, first time, sun poisoning, in half, right now, right after, right away]
+
+negation: ['no', not, never, without, deny, denies, neither, nor, zero, none]
+# May stand between a negation and what it denies. Any other word ends its reach: "not stop bleeding" denies nothing.
+negation-reaches-over: [have, having, had, any, been, be, is, feel, get, experience, notice, a, an, the, sign of, symptom of, history of, real, really, actual, actually, other, currently, even, at all, seem, to be, on, taking, take, in, my, his, her, see, new]
+# After a denied symptom these make it present: "never had chest pain like this".
+negation-undone-by: [like this, like that, this bad, so bad, that bad, this severe, this strong, this much, so much, before, until, till, til, except, other than, as bad]
+# A new statement starts here, so a denied list has ended.
+restarts: [i, he, she, they, it, we, my, and, just, only, now, with, have, is, plus, also]
+clause-breaks: [but, however, although, though, yet, except, whereas]
+
+# Not counted when measuring how far apart the parts of a phrase are.
+filler: [a, an, the, my, his, her, their, our, your, i, he, she, it, they, me, him, is, was, be, been, being, have, having, had, do, in, 'on', of, at, to, up, all, and, or, so, very, really, like, feel, get, keep,
+  that, this, some, bit, little, kind, sort, look, seem, go, turn, become, start, now, just, both, there, left, right, quite, pretty, super, extremely, suddenly]
+
+# Adds nothing to a mild symptom. A description with any other word is not fully understood.
+harmless: [a, an, the, my, his, her, i, he, she, it, me, him, is, was, be, been, being, have, having, had, do, in, 'on', of, at, to, up, and, or, but, nor, with, also, too, plus, feel, get, some, any, bit, little, kind of, kinda,
+  sort of, like, seem, just, only, mild, mildly, slight, slightly, minor, light, tiny, small, somewhat, touch, tad, occasional, occasionally, sometimes, now and then, once in a while, from time to time, at times, on and off, off and on,
+  comes and goes, brief, briefly, temporary, initial, initially, at first, first day, first few days, first couple of days, first week, first dose, in the beginning, beginning, since, start, after, when, take, took, dose, $medicine, new, this, that,
+  from, make, give, gave, cause, caused, causing, notice, experience, think, maybe, possibly, probably, perhaps, today, yesterday, morning, afternoon, evening, night, last night, tonight, bedtime, daytime, during the day, meal, eat, breakfast, lunch, dinner,
+  for, a day, an hour, a while, 2 days, 3 days, two days, three days, few days, couple of days, couple days, few hours, few minutes, ago, lately, recently, than usual, than normal, more, side effect, normal, expected, common, otherwise fine, otherwise ok,
+  otherwise well, fine otherwise, nothing else, nothing serious, nothing severe, nothing major, not severe, not bad, not too bad, not serious, no other symptoms, manageable, tolerable, go away, pass, getting better, improving, better, hi, hello, please, thanks, there, about, usually, then, which, dull]
+severe: [severe, severely, bad, badly, terrible, terribly, horrible, horribly, horrendous, awful, extreme, extremely, intense, intensely, unbearable, excruciating, agony, agonizing, worst, very, really, violent, violently, massive, major, serious, debilitating, crippling, excessive, excessively, profuse, profusely, uncontrollable, uncontrollably, a lot, lots, killing me, splitting, blinding, insane]
+lasting: [persistent, persist, constant, constantly, continuous, continuously, chronic, nonstop, non stop, always, all the time, all day, all night, every day, every night, everyday, daily, still, keep, worse, worsening, wont stop, wont go away, not stop, not go away, cannot stop, for week, for month, for days, month, repeated, repeatedly, again]
+not-severe: [not severe, not bad, not too bad, not serious, nothing serious, nothing severe, nothing major]
+
+# In a question, the nearest of these before a symptom says whether it is happening or only asked about.
+reporting: [$person have, $person having, $person had, $person is, $person was, $person feel, $person get, $person keep, $person cannot, $person wont, $person just, $person took, $person start, $person wake, $person notice, $person think,
+  $person want, $person wish, $person do not, $person ate, $person swallowed, $person drank, $person fall, $person hit, $person accidentally, $person may have, $person might have, $person gave, $person develop,
+  is having, been having, is experiencing, is causing, be causing, caused, gave me, giving me, making me, making my, now, suddenly, woke up, wake up with, why is my, why do my, why do i, why is i, why cannot,
+  do if, do if $person have, do if $person is, do if $person get, do for, do about, can i take for, should i take for, can i give for, should i give for, do i take for, normal to, normal that, normal for, worry, worried that, help me, is i having, is this, could this be]
+asking: [cause, lead to, result in, trigger, side effect, sign of, symptom of, warning sign, risk, chance, likely, prevent, prevention, avoid, treat, treatment, for, against, help with, good for, protect, reverse, linked, associated, related to, known to,
+  if, if $person have, if $person get, if $person is, if $person feel, if $person had, if $person start, if $person notice, in case, in the event, history of, after a, after my, since my, prone to, afraid of, scared of, worried about, concerned about,
+  read that, read about, hear that, hear about, label say, leaflet say, warn, warning, watch for, look for, possible to, can you, can i, can someone, can a, could i, could you, will i, would i, give you, make you, people, tell me about, information, info, what is, define, mean, caused by, stop a]
+question-openers: [can, could, do, is, will, would, should, may, might, what, which, who, when, where, how, why]
+# Anywhere in a question, these say that what it names is happening.
+happening: [$person have it, $person have that, $person have this now, $person have both, $person have them, $person have one, $person have some now, having it, having that, having one, having them, having this, having both, $person feel it, is happening, it happened, just happened,
+  not helping, not working, do not help, do not work, not go away, wont go away, still have, still hurt, because mine, mine is, mine do, it start, getting worse, go to the er, call 911, an ambulance, please help]
+long-ago: [year ago, years back, month ago, last year, as a child, as a kid, in the past, long ago, used to, history of, when i was, survivor, previous, prior]
