@@ -112,7 +112,7 @@ propofol:
   form: injection
   brands: [Diprivan]
   classes: [general-anesthetics]
-  properties: {prolongs-qt: weak, slows-pulse: weak}
+  properties: {prolongs-qt: strong, slows-pulse: weak}
   use: anesthesia and sedation
 
 fospropofol:

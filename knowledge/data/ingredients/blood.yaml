@@ -6,7 +6,7 @@ warfarin:
   properties: {cyp2c9-substrate: moderate, cyp3a-substrate: weak, cyp1a2-substrate: weak, needs-liver: moderate}
   use: preventing and treating blood clots
   timeOfDay: evening
-  maxDaily: 30 mg
+  maxDaily: 10 mg
   washoutDays: 5
 
 apixaban:
@@ -19,7 +19,7 @@ apixaban:
 rivaroxaban:
   brands: [Xarelto]
   classes: [direct-anticoagulants]
-  properties: {cyp3a-substrate: moderate, pgp-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, needs-kidneys: moderate, needs-liver: strong, harms-fetus: moderate, harms-nursing: moderate, withdrawal: strong}
+  properties: {cyp3a-substrate: moderate, pgp-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, bcrp-substrate: weak, needs-kidneys: moderate, needs-liver: strong, harms-fetus: moderate, harms-nursing: moderate, withdrawal: strong}
   use: preventing strokes in atrial fibrillation, and treating and preventing blood clots
   food: with_food
   maxDaily: 30 mg
@@ -189,7 +189,7 @@ clopidogrel:
   classes: [p2y12-inhibitors]
   properties: {cyp2c19-prodrug: strong, cyp2c8-inhibitor: moderate, cyp2b6-inhibitor: weak}
   use: preventing heart attacks, strokes and clots in stents
-  maxDaily: 600 mg
+  maxDaily: 300 mg
   washoutDays: 5
 
 ticagrelor:
@@ -197,7 +197,7 @@ ticagrelor:
   classes: [p2y12-inhibitors]
   properties: {cyp3a-substrate: strong, cyp3a-inhibitor: weak, pgp-inhibitor: weak, bcrp-inhibitor: weak, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, narrow-margin: moderate, slows-pulse: weak, needs-liver: strong, harms-nursing: strong}
   use: preventing heart attacks, strokes and clots in stents
-  maxDaily: 270 mg
+  maxDaily: 180 mg
 
 prasugrel:
   brands: [Effient]
@@ -226,7 +226,7 @@ ticlopidine:
 cilostazol:
   brands: [Pletal]
   classes: [antiplatelets]
-  properties: {cyp3a-substrate: moderate, cyp2c19-substrate: moderate, cyp3a-inhibitor: weak, weakens-heart: strong, prolongs-qt: moderate}
+  properties: {cyp3a-substrate: moderate, cyp2c19-substrate: moderate, cyp3a-inhibitor: weak, weakens-heart: strong, prolongs-qt: strong}
   use: leg pain on walking from poor circulation
   food: empty_stomach
   maxDaily: 200 mg
@@ -355,6 +355,7 @@ tranexamic acid:
     - {route: injection, form: injection, brands: [Cyklokapron]}
 
 aminocaproic acid:
+  aliases: [6-aminocaproic acid]
   brands: [Amicar]
   classes: [clotting-agents]
   properties: {needs-kidneys: moderate, harms-muscles: weak}
@@ -379,7 +380,7 @@ factor viia:
   use: bleeding in hemophilia
 
 factor viii:
-  aliases: [antihemophilic factor, octocog alfa]
+  aliases: [antihemophilic factor, octocog alfa, efmoroctocog alfa, damoctocog alfa pegol]
   route: injection
   form: injection
   brands: [Advate, Adynovate, Eloctate, Kogenate FS, Kovaltry, Jivi, Altuviiio, Xyntha, Novoeight, Nuwiq, Afstyla, Esperoct, Recombinate]
@@ -423,7 +424,7 @@ factor xiii:
   use: inherited factor XIII deficiency
 
 anti-inhibitor coagulant complex:
-  aliases: [activated prothrombin complex concentrate]
+  aliases: [activated prothrombin complex concentrate, factor viii inhibitor bypassing activity]
   route: injection
   form: injection
   brands: [FEIBA]
@@ -432,6 +433,7 @@ anti-inhibitor coagulant complex:
   use: bleeding in hemophilia
 
 von willebrand factor:
+  aliases: [vonicog alfa]
   route: injection
   form: injection
   brands: [Vonvendi]
@@ -641,3 +643,18 @@ hemin:
   brands: [Panhematin]
   properties: {bleeding: weak}
   use: attacks of acute porphyria
+
+efbemalenograstim alfa:
+  route: injection
+  form: injection
+  brands: [Ryzneuta]
+  classes: [white-cell-stimulants]
+  properties: {}
+  use: a low white blood cell count after chemotherapy
+  weekly: true
+
+rilzabrutinib:
+  brands: [Wayrilz]
+  properties: {cyp3a-substrate: strong, cyp3a-inhibitor: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, needs-stomach-acid: strong, suppresses-immunity: moderate, harms-liver: moderate, harms-fetus: strong, harms-nursing: strong, needs-liver: strong}
+  use: a low platelet count from immune thrombocytopenia
+  maxDaily: 800 mg

@@ -43,9 +43,9 @@ topiramate:
   classes: [antiseizure-drugs, carbonic-anhydrase-inhibitors]
   properties: {cyp3a-inducer: weak, sedating: moderate, harms-fetus: strong, needs-kidneys: moderate}
   use: seizures and preventing migraine
-  maxDaily: 1600 mg
+  maxDaily: 400 mg
   variants:
-    - {release: extended, form: capsule, brands: [Trokendi XR, Qudexy XR]}
+    - {release: extended, form: capsule, brands: [Trokendi XR, Trokendi, Qudexy XR, Qudexy]}
 
 levetiracetam:
   brands: [Keppra, Roweepra, Spritam]
@@ -75,7 +75,7 @@ oxcarbazepine:
   use: seizures
   maxDaily: 2400 mg
   variants:
-    - {release: extended, brands: [Oxtellar XR], food: empty_stomach, maxDaily: 2400 mg}
+    - {release: extended, brands: [Oxtellar XR, Oxtellar], food: empty_stomach, maxDaily: 2400 mg}
 
 carbamazepine:
   aliases: [CBZ]
@@ -96,6 +96,7 @@ phenytoin:
   classes: [aromatic-antiseizure-drugs]
   properties: {cyp3a-inducer: strong, cyp1a2-inducer: moderate, cyp2c19-inducer: moderate, cyp2c9-inducer: weak, cyp2b6-inducer: weak, cyp2c8-inducer: weak, pgp-inducer: moderate, ugt-inducer: moderate, cyp2c9-substrate: moderate, cyp2c19-substrate: moderate, narrow-margin: strong, easily-bound: moderate, harms-liver: weak, raises-sugar: weak, raises-inr: moderate, triggers-porphyria: moderate, harms-fetus: strong, needs-liver: moderate}
   use: seizures
+  maxDaily: 600 mg
   washoutDays: 14
   variants:
     - {route: injection, form: injection, properties: {slows-pulse: moderate, lowers-pressure: moderate}}
@@ -1017,3 +1018,36 @@ piracetam:
   brands: [Nootropil]
   properties: {bleeding: weak, needs-kidneys: strong}
   use: muscle jerks, in some countries
+
+letibotulinumtoxina:
+  route: injection
+  form: injection
+  brands: [Letybo]
+  classes: [botulinum-toxins]
+  properties: {}
+  use: frown lines
+  weekly: true
+
+casimersen:
+  route: injection
+  form: injection
+  brands: [Amondys 45]
+  properties: {harms-kidneys: weak}
+  use: Duchenne muscular dystrophy
+  weekly: true
+
+golodirsen:
+  route: injection
+  form: injection
+  brands: [Vyondys 53]
+  properties: {harms-kidneys: weak}
+  use: Duchenne muscular dystrophy
+  weekly: true
+
+viltolarsen:
+  route: injection
+  form: injection
+  brands: [Viltepso]
+  properties: {harms-kidneys: weak}
+  use: Duchenne muscular dystrophy
+  weekly: true

@@ -193,6 +193,7 @@ icosapent ethyl:
   maxDaily: 4 g
 
 omega-3-acid ethyl esters:
+  aliases: [omega-3 acid ethyl esters (usp)]
   form: capsule
   brands: [Lovaza, Omtryg]
   classes: [cholesterol-drugs]

@@ -21,7 +21,7 @@ febuxostat:
   classes: [xanthine-oxidase-inhibitors]
   properties: {bcrp-inhibitor: moderate, harms-liver: weak, needs-kidneys: moderate}
   use: preventing gout
-  maxDaily: 120 mg
+  maxDaily: 80 mg
 
 probenecid:
   brands: [Benemid]
@@ -185,7 +185,7 @@ vibegron:
 tolterodine:
   brands: [Detrol]
   classes: [bladder-antimuscarinics]
-  properties: {cyp2d6-substrate: moderate, cyp3a-substrate: moderate, prolongs-qt: moderate, needs-kidneys: moderate, needs-liver: moderate}
+  properties: {cyp2d6-substrate: strong, cyp3a-substrate: moderate, prolongs-qt: moderate, needs-kidneys: moderate, needs-liver: moderate}
   use: an overactive bladder
   maxDaily: 4 mg
   variants:

@@ -19,7 +19,7 @@ losartan:
   classes: [arbs]
   properties: {cyp2c9-substrate: weak, needs-liver: moderate}
   use: high blood pressure and protecting the kidneys in diabetes
-  maxDaily: 150 mg
+  maxDaily: 100 mg
 
 metoprolol:
   salt: tartrate
@@ -30,7 +30,7 @@ metoprolol:
   food: with_food
   maxDaily: 450 mg
   variants:
-    - {salt: succinate, release: extended, brands: [Toprol-XL, Toprol, Kapspargo Sprinkle], use: "high blood pressure, chest pain and heart failure", food: none, maxDaily: 400 mg}
+    - {salt: succinate, release: extended, brands: [Toprol-XL, Toprol, Kapspargo Sprinkle, Kapspargo], use: "high blood pressure, chest pain and heart failure", food: none, maxDaily: 400 mg}
     - {route: injection, form: injection}
 
 hydrochlorothiazide:
@@ -40,7 +40,7 @@ hydrochlorothiazide:
   properties: {}
   use: high blood pressure and fluid buildup
   timeOfDay: morning
-  maxDaily: 200 mg
+  maxDaily: 100 mg
 
 furosemide:
   aliases: [frusemide]
@@ -119,7 +119,7 @@ diltiazem:
   use: high blood pressure, chest pain and a fast heart rate
   maxDaily: 480 mg
   variants:
-    - {release: extended, form: capsule, brands: [Cardizem CD, Cardizem LA, Cartia XT, Tiazac, Taztia XT, Dilt-XR, Dilacor XR, Matzim LA, Tiadylt ER], maxDaily: 540 mg}
+    - {release: extended, form: capsule, brands: [Cardizem CD, Cardizem LA, Cartia XT, Tiazac, Taztia XT, Dilt-XR, Cartia, Dilacor XR, Matzim LA, Tiadylt ER], maxDaily: 540 mg}
     - {route: injection, form: injection}
 
 benazepril:
@@ -368,6 +368,7 @@ candesartan:
   maxDaily: 32 mg
 
 azilsartan:
+  aliases: [azilsartan medoxomil]
   brands: [Edarbi]
   classes: [arbs]
   properties: {}
@@ -712,7 +713,7 @@ acetazolamide:
   classes: [carbonic-anhydrase-inhibitors]
   properties: {lowers-potassium: moderate, needs-kidneys: strong, needs-liver: strong}
   use: glaucoma, altitude sickness and fluid buildup
-  maxDaily: 4000 mg
+  maxDaily: 1000 mg
   variants:
     - {release: extended, form: capsule, brands: [Diamox Sequels]}
 
@@ -1039,7 +1040,7 @@ disopyramide:
   classes: [class-1a-antiarrhythmics]
   properties: {avoid-qt-drugs: strong, cyp3a-substrate: moderate, anticholinergic: strong, weakens-heart: strong, lowers-sugar: weak, needs-kidneys: moderate, needs-liver: moderate}
   use: a dangerous heart rhythm
-  maxDaily: 1600 mg
+  maxDaily: 800 mg
   variants:
     - {release: extended, form: capsule, brands: [Norpace CR]}
 
@@ -1081,7 +1082,7 @@ regadenoson:
   use: heart stress tests
 
 epinephrine:
-  aliases: [adrenaline, epi]
+  aliases: [adrenaline]
   route: injection
   form: injection
   brands: [EpiPen, EpiPen Jr, Auvi-Q, Adrenaclick, Adrenalin, Symjepi]
@@ -1174,7 +1175,7 @@ terlipressin:
   form: injection
   brands: [Terlivaz]
   classes: [pressors]
-  properties: {boosts-norepinephrine: none, prolongs-qt: moderate, harms-fetus: strong}
+  properties: {boosts-norepinephrine: none, prolongs-qt: strong, harms-fetus: strong}
   use: kidney failure caused by liver disease
 
 angiotensin ii:
@@ -1308,3 +1309,14 @@ sodium tetradecyl sulfate:
   brands: [Sotradecol]
   properties: {causes-clots: weak}
   use: varicose veins
+
+baxdrostat:
+  classes: [antihypertensives]
+  properties: {raises-potassium: moderate, lowers-sodium: weak}
+  use: high blood pressure that other medicines do not control
+
+pamabrom:
+  type: otc
+  brands: [Diurex Max]
+  properties: {}
+  use: bloating before a period

@@ -1,19 +1,19 @@
 # Graded from each drug's US label and FDA's table of enzyme and transporter roles; drugs sold only abroad, from their labels there.
 
 levothyroxine:
-  aliases: [thyroxine, L-thyroxine, T4]
+  aliases: [thyroxine, L-thyroxine]
   brands: [Synthroid, Levoxyl, Unithroid, Euthyrox, Tirosint, Tirosint-SOL, Levo-T, Levothroid, Thyquidity, Ermeza]
   classes: [thyroid-hormones]
   properties: {needs-stomach-acid: weak}
   use: an underactive thyroid
   food: empty_stomach
   timeOfDay: morning
-  maxDaily: 400 mcg
+  maxDaily: 300 mcg
   variants:
     - {route: injection, form: injection}
 
 thyroid (usp):
-  aliases: [thyroid, desiccated thyroid, thyroid extract, natural thyroid]
+  aliases: [thyroid usp, desiccated thyroid, thyroid extract, natural thyroid]
   brands: [Armour Thyroid, NP Thyroid, Nature-Throid, Westhroid, WP Thyroid, Adthyza]
   classes: [thyroid-hormones]
   properties: {}
@@ -23,7 +23,7 @@ thyroid (usp):
   maxDaily: 300 mg
 
 liothyronine:
-  aliases: [T3, triiodothyronine]
+  aliases: [triiodothyronine]
   brands: [Cytomel]
   classes: [thyroid-hormones]
   properties: {}
@@ -94,7 +94,7 @@ fluticasone:
   properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate}
   use: nasal allergies
   variants:
-    - {route: inhaled, form: inhaler, type: rx, brands: [Flovent, Flovent HFA, Flovent Diskus, Arnuity Ellipta, ArmonAir], classes: [inhaled-corticosteroids], properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate}, use: preventing asthma attacks, maxDaily: 2000 mcg}
+    - {route: inhaled, form: inhaler, type: rx, brands: [Flovent, Flovent HFA, Flovent Diskus, Arnuity Ellipta, Arnuity, ArmonAir], classes: [inhaled-corticosteroids], properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate}, use: preventing asthma attacks, maxDaily: 2000 mcg}
     - {route: topical, form: cream, type: rx, brands: [Cutivate, Beser], classes: [topical-corticosteroids], use: eczema and other itchy rashes}
 
 budesonide:
@@ -166,7 +166,6 @@ betamethasone:
     - {route: topical, form: cream, brands: [Diprolene, Diprolene AF, Luxiq, Sernivo, Valisone, Diprosone], classes: [topical-corticosteroids], use: "psoriasis, eczema and other itchy rashes"}
 
 hydrocortisone:
-  aliases: [cortisol]
   brands: [Cortef, Alkindi Sprinkle, Khindivi]
   classes: [corticosteroids]
   properties: {cyp3a-substrate: weak}
@@ -201,7 +200,7 @@ beclomethasone:
   use: preventing asthma attacks
   maxDaily: 640 mcg
   variants:
-    - {route: nasal, form: spray, brands: [Qnasl, Beconase AQ], classes: [nasal-corticosteroids], use: nasal allergies}
+    - {route: nasal, form: spray, brands: [Qnasl, Beconase AQ, Beconase], classes: [nasal-corticosteroids], use: nasal allergies}
 
 ciclesonide:
   route: inhaled
@@ -225,7 +224,7 @@ flunisolide:
     - {route: inhaled, form: inhaler, brands: [Aerospan, AeroBid], classes: [inhaled-corticosteroids], use: preventing asthma attacks}
 
 cortisone:
-  brands: [Cortone]
+  brands: [Cortone Acetate]
   classes: [corticosteroids]
   properties: {cyp3a-substrate: weak}
   use: adrenal insufficiency and inflammation
@@ -317,7 +316,7 @@ somatropin:
   aliases: [growth hormone, somatotropin, HGH]
   route: injection
   form: injection
-  brands: [Genotropin, Humatrope, Norditropin, Nutropin AQ, Omnitrope, Saizen, Serostim, Zomacton]
+  brands: [Genotropin, Humatrope, Norditropin, Nutropin AQ, Nutropin, Omnitrope, Saizen, Serostim, Zomacton]
   classes: [growth-hormones]
   properties: {}
   use: growth hormone deficiency and short stature
@@ -798,7 +797,7 @@ cetrorelix:
   use: fertility treatment
 
 chorionic gonadotropin:
-  aliases: [hCG, choriogonadotropin alfa, human chorionic gonadotropin]
+  aliases: [chorionic gonadotrophin, hCG, choriogonadotropin alfa, human chorionic gonadotropin]
   route: injection
   form: injection
   brands: [Novarel, Pregnyl, Ovidrel]
@@ -806,7 +805,7 @@ chorionic gonadotropin:
   use: fertility treatment and low testosterone
 
 follicle stimulating hormone:
-  aliases: [follitropin, follitropin alfa, follitropin beta, urofollitropin, FSH]
+  aliases: [follitropin, follitropin alfa, follitropin beta, urofollitropin]
   route: injection
   form: injection
   brands: [Gonal-f, Follistim AQ, Bravelle]
@@ -1031,10 +1030,9 @@ burosumab:
   use: inherited low phosphate
   weekly: true
 
-strontium ranelate:
-  form: powder
-  brands: [Protelos]
-  properties: {causes-clots: moderate, bound-by-metals: moderate, metal-ion: moderate, needs-kidneys: strong}
-  use: osteoporosis
+macimorelin:
+  form: liquid
+  brands: [Macrilen]
+  properties: {prolongs-qt: moderate, avoid-qt-drugs: strong, cyp3a-substrate: moderate}
+  use: testing for growth hormone deficiency
   food: empty_stomach
-  timeOfDay: bedtime

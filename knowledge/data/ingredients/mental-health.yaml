@@ -22,7 +22,7 @@ bupropion:
   use: depression and quitting smoking
   maxDaily: 450 mg
   variants:
-    - {release: extended, brands: [Wellbutrin SR, Wellbutrin XL, Zyban, Aplenzin, Forfivo XL, Budeprion SR], maxDaily: 522 mg}
+    - {release: extended, brands: [Wellbutrin SR, Wellbutrin XL, Zyban, Aplenzin, Forfivo XL, Forfivo, Budeprion SR], maxDaily: 522 mg}
 
 fluoxetine:
   form: capsule
@@ -553,7 +553,7 @@ chlorpromazine:
   classes: [antipsychotics, phenothiazines]
   properties: {prolongs-qt: strong, anticholinergic: strong, cyp2d6-substrate: moderate, cyp2d6-inhibitor: weak, lowers-pressure: moderate, raises-sugar: weak, needs-liver: moderate}
   use: schizophrenia, nausea and hiccups
-  maxDaily: 2000 mg
+  maxDaily: 1000 mg
   variants:
     - {route: injection, form: injection}
 
@@ -1049,7 +1049,7 @@ amphetamine:
   timeOfDay: morning
   maxDaily: 60 mg
   variants:
-    - {release: extended, brands: [Adzenys XR-ODT, Dyanavel XR], timeOfDay: morning}
+    - {release: extended, brands: [Adzenys XR-ODT, Adzenys, Dyanavel XR, Dyanavel], timeOfDay: morning}
 
 methylphenidate:
   brands: [Ritalin, Methylin]
@@ -1058,7 +1058,7 @@ methylphenidate:
   use: ADHD and narcolepsy
   maxDaily: 60 mg
   variants:
-    - {release: extended, brands: [Concerta, Ritalin LA, Ritalin SR, Metadate CD, Metadate ER, Aptensio XR, Quillivant XR, QuilliChew ER, Cotempla XR-ODT, Jornay PM, Relexxii, Adhansia XR], maxDaily: 108 mg}
+    - {release: extended, brands: [Concerta, Ritalin LA, Ritalin SR, Metadate CD, Metadate ER, Aptensio XR, Quillivant XR, QuilliChew ER, Cotempla XR-ODT, Jornay PM, Jornay, Quillivant, QuilliChew, Cotempla, Aptensio, Relexxii, Adhansia XR], maxDaily: 100 mg}
     - {route: transdermal, form: patch, brands: [Daytrana], timeOfDay: morning}
 
 lisdexamfetamine:
@@ -1176,7 +1176,7 @@ nicotine:
     - {route: mouth, type: otc, absorbed: true}
 
 tobacco:
-  aliases: [cigarettes, smoking, tobacco smoking]
+  aliases: [cigarettes, tobacco smoking]
   route: inhaled
   type: otc
   properties: {cyp1a2-inducer: moderate, raises-pressure: weak, harms-fetus: strong}
@@ -1271,3 +1271,9 @@ bremelanotide:
   properties: {raises-pressure: moderate, slows-gut: weak, harms-fetus: moderate}
   use: low sexual desire in women
   maxDaily: 1.75 mg
+
+milsaperidone:
+  brands: [Bysanti]
+  classes: [antipsychotics]
+  properties: {prolongs-qt: moderate, avoid-qt-drugs: strong, cyp2d6-substrate: moderate, cyp3a-substrate: moderate, lowers-pressure: moderate, raises-sugar: weak, lowers-seizure-threshold: weak}
+  use: schizophrenia and bipolar disorder

@@ -15,7 +15,7 @@ acetaminophen:
 
 ibuprofen:
   type: otc
-  brands: [Advil, Motrin, Motrin IB, Advil Liqui-Gels, Advil Migraine, Nuprin, Nurofen, Brufen]
+  brands: [Advil, Motrin, Motrin IB, Advil Liqui-Gels, Advil Migraine, IBU, Nuprin, Nurofen, Brufen]
   classes: [nsaids]
   properties: {cyp2c9-substrate: weak, needs-kidneys: strong}
   use: pain, fever and inflammation
@@ -65,7 +65,7 @@ celecoxib:
   classes: [cox2-inhibitors]
   properties: {cyp2c9-substrate: strong, cyp2d6-inhibitor: weak, needs-kidneys: strong, needs-liver: moderate}
   use: arthritis and other pain
-  maxDaily: 800 mg
+  maxDaily: 600 mg
 
 diclofenac:
   brands: [Cataflam, Zipsor, Cambia, Zorvolex, Lofena]
@@ -216,7 +216,7 @@ salsalate:
 
 magnesium salicylate:
   type: otc
-  brands: [Doan's, Doan's Extra Strength]
+  brands: [Doan's, Doans, Doan's Extra Strength]
   classes: [salicylates]
   properties: {bleeding: weak, metal-ion: moderate, raises-inr: moderate, needs-kidneys: strong}
   use: backache
@@ -341,14 +341,14 @@ oxycodone:
   properties: {cyp3a-substrate: moderate, needs-liver: moderate, needs-kidneys: moderate}
   use: severe pain
   variants:
-    - {release: extended, brands: [OxyContin, Xtampza ER]}
+    - {release: extended, brands: [OxyContin, Xtampza ER, Xtampza]}
 
 hydrocodone:
   classes: [opioids]
   properties: {cyp3a-substrate: moderate, needs-liver: moderate, needs-kidneys: moderate}
   use: severe pain, and cough
   variants:
-    - {release: extended, brands: [Hysingla ER, Zohydro ER], properties: {prolongs-qt: moderate}}
+    - {release: extended, brands: [Hysingla ER, Hysingla, Zohydro ER, Zohydro], properties: {prolongs-qt: moderate}}
 
 tramadol:
   brands: [Ultram, Qdolo]
@@ -553,6 +553,7 @@ levomethadyl:
 naloxone:
   route: injection
   form: injection
+  brands: [Zimhi]
   classes: [opioid-blockers]
   properties: {}
   use: reversing an opioid overdose
