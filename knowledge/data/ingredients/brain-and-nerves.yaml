@@ -267,7 +267,7 @@ fenfluramine:
   form: liquid
   brands: [Fintepla, Pondimin]
   classes: [antiseizure-drugs]
-  properties: {serotonergic: strong, cyp2d6-substrate: weak, cyp1a2-substrate: weak, raises-pressure: weak, sedating: moderate, needs-liver: moderate}
+  properties: {serotonergic: strong, cyp2d6-substrate: weak, cyp1a2-substrate: weak, avoid-cyp3a-inducers: moderate, raises-pressure: weak, sedating: moderate, needs-liver: moderate}
   use: seizures in Dravet and Lennox-Gastaut syndromes
   maxDaily: 26 mg
 

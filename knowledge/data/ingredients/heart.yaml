@@ -999,7 +999,7 @@ bretylium:
 propafenone:
   brands: [Rythmol]
   classes: [class-1c-antiarrhythmics]
-  properties: {cyp2d6-substrate: moderate, cyp3a-substrate: weak, cyp2d6-inhibitor: moderate, pgp-inhibitor: moderate, prolongs-qt: moderate, slows-pulse: moderate, raises-inr: strong, needs-liver: moderate}
+  properties: {cyp2d6-substrate: moderate, cyp3a-substrate: weak, cyp2d6-inhibitor: moderate, pgp-inhibitor: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, slows-pulse: moderate, raises-inr: strong, needs-liver: moderate}
   use: an irregular heart rhythm
   maxDaily: 900 mg
   variants:

@@ -595,7 +595,7 @@ mestranol:
 ulipristal:
   brands: [Ella]
   classes: [hormonal-contraceptives]
-  properties: {cyp3a-substrate: strong, avoid-cyp3a-inducers: strong}
+  properties: {cyp3a-substrate: strong, avoid-cyp3a-inducers: strong, harms-fetus: strong}
   use: emergency contraception
   maxDaily: 30 mg
 

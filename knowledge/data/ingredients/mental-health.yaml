@@ -28,7 +28,7 @@ fluoxetine:
   form: capsule
   brands: [Prozac, Sarafem]
   classes: [ssris]
-  properties: {cyp2d6-inhibitor: strong, cyp2c19-inhibitor: strong, cyp2d6-substrate: weak, prolongs-qt: weak, raises-inr: moderate, withdrawal: none, needs-liver: moderate, harms-nursing: moderate}
+  properties: {cyp2d6-inhibitor: strong, cyp2c19-inhibitor: strong, cyp2d6-substrate: weak, prolongs-qt: moderate, raises-inr: moderate, withdrawal: none, needs-liver: moderate, harms-nursing: moderate}
   use: depression, OCD, panic attacks and bulimia
   timeOfDay: morning
   maxDaily: 80 mg
@@ -74,7 +74,7 @@ venlafaxine:
 zolpidem:
   brands: [Ambien]
   classes: [z-drugs]
-  properties: {cyp3a-substrate: weak, needs-liver: strong}
+  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, needs-liver: strong}
   use: trouble sleeping
   food: empty_stomach
   timeOfDay: bedtime
@@ -541,7 +541,7 @@ clozapine:
 haloperidol:
   brands: [Haldol]
   classes: [antipsychotics]
-  properties: {prolongs-qt: strong, cyp2d6-substrate: moderate, cyp3a-substrate: moderate, cyp2d6-inhibitor: weak}
+  properties: {prolongs-qt: strong, avoid-qt-drugs: strong, cyp2d6-substrate: moderate, cyp3a-substrate: moderate, cyp2d6-inhibitor: weak}
   use: schizophrenia, agitation and tics
   maxDaily: 100 mg
   variants:
@@ -1143,7 +1143,7 @@ solriamfetol:
 pitolisant:
   brands: [Wakix]
   classes: [wakefulness-drugs]
-  properties: {stimulating: weak, cyp2d6-substrate: moderate, cyp3a-substrate: weak, cyp3a-inducer: weak, prolongs-qt: moderate, needs-liver: strong, needs-kidneys: moderate}
+  properties: {stimulating: weak, cyp2d6-substrate: moderate, cyp3a-substrate: weak, cyp3a-inducer: weak, prolongs-qt: moderate, avoid-qt-drugs: strong, needs-liver: strong, needs-kidneys: moderate}
   use: narcolepsy
   timeOfDay: morning
   maxDaily: 35.6 mg
