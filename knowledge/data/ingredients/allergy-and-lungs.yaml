@@ -9,7 +9,7 @@ cetirizine:
   maxDaily: 20 mg
   variants:
     - {brands: [Zerviate], route: ophthalmic, form: drops, type: rx, use: itchy eyes}
-    - {brands: [Quzyttir], route: injection, form: injection, type: rx}
+    - {brands: [Quzyttir], route: injection, form: injection, type: rx, use: allergies and hives}
 loratadine:
   brands: [Claritin, Alavert]
   type: otc
@@ -35,7 +35,7 @@ fexofenadine:
 desloratadine:
   brands: [Clarinex]
   classes: [antihistamines]
-  properties: {}
+  properties: {cyp2c8-substrate: moderate}
   use: allergies and hives
   maxDaily: 5 mg
 acrivastine:
@@ -81,7 +81,7 @@ diphenhydramine:
   maxDaily: 400 mg
   variants:
     - {brands: [Benadryl Itch Stopping], route: topical, form: cream, type: otc, use: itchy skin}
-    - {route: injection, form: injection, type: rx}
+    - {route: injection, form: injection, type: rx, use: allergies and trouble sleeping}
 hydroxyzine:
   brands: [Atarax, Vistaril]
   classes: [sedating-antihistamines]
@@ -89,7 +89,7 @@ hydroxyzine:
   use: anxiety, itching and allergies
   maxDaily: 600 mg
   variants:
-    - {route: injection, form: injection, type: rx}
+    - {route: injection, form: injection, type: rx, use: "anxiety, itching and allergies"}
 chlorpheniramine:
   aliases: [chlorphenamine]
   brands: [Chlor-Trimeton, Aller-Chlor]
@@ -253,7 +253,7 @@ phenylephrine:
   use: a stuffy nose
   maxDaily: 60 mg
   variants:
-    - {brands: [Neo-Synephrine, 4-Way], route: nasal, form: spray, type: otc, classes: [nasal-decongestants]}
+    - {brands: [Neo-Synephrine, 4-Way], route: nasal, form: spray, type: otc, classes: [nasal-decongestants], use: a stuffy nose}
     - {route: ophthalmic, form: drops, type: rx, properties: {boosts-norepinephrine: moderate, raises-pressure: weak}, use: widening the pupil}
     - {brands: [Vazculep, Biorphen], route: injection, form: injection, type: rx, classes: [pressors], use: low blood pressure during surgery}
 phenylpropanolamine:
@@ -338,6 +338,7 @@ homatropine:
   variants:
     - {route: ophthalmic, form: drops, type: rx, properties: {anticholinergic: moderate}, use: widening the pupil}
 menthol:
+  aliases: [levomenthol]
   brands: [Biofreeze, Mineral Ice]
   route: topical
   form: gel
@@ -375,7 +376,7 @@ albuterol:
   properties: {}
   use: wheezing from asthma or COPD
   variants:
-    - {brands: [VoSpire ER], route: oral, properties: {stimulating: weak}, maxDaily: 32 mg}
+    - {brands: [VoSpire ER], route: oral, properties: {stimulating: weak}, use: wheezing from asthma or COPD, maxDaily: 32 mg}
 levalbuterol:
   aliases: [levosalbutamol]
   brands: [Xopenex, Xopenex HFA]
@@ -391,7 +392,7 @@ terbutaline:
   use: asthma and COPD
   maxDaily: 15 mg
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: asthma and COPD}
 metaproterenol:
   aliases: [orciprenaline]
   brands: [Alupent]
@@ -584,8 +585,8 @@ acetylcysteine:
   properties: {}
   use: thinning mucus and treating acetaminophen overdose
   variants:
-    - {brands: [Mucomyst], route: inhaled, form: inhaler, type: rx}
-    - {brands: [Acetadote], route: injection, form: injection, type: rx}
+    - {brands: [Mucomyst], route: inhaled, form: inhaler, type: rx, use: thinning mucus and treating acetaminophen overdose}
+    - {brands: [Acetadote], route: injection, form: injection, type: rx, use: thinning mucus and treating acetaminophen overdose}
 alpha-1 proteinase inhibitor:
   aliases: [alpha 1-antitrypsin]
   brands: [Prolastin-C, Aralast NP, Zemaira, Glassia]
@@ -731,3 +732,70 @@ remibrutinib:
   brands: [Rhapsido]
   properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, bleeding: moderate, pgp-inhibitor: weak, needs-liver: strong}
   use: long-lasting hives
+thonzylamine:
+  type: otc
+  classes: [sedating-antihistamines]
+  properties: {}
+  use: allergies and cold symptoms
+carbocysteine:
+  aliases: [carbocisteine]
+  brands: [Mucodyne]
+  form: capsule
+  properties: {}
+  use: thinning mucus
+ambroxol:
+  properties: {}
+  use: thinning mucus
+bromhexine:
+  properties: {}
+  use: thinning mucus
+fenoterol:
+  brands: [Berotec]
+  route: inhaled
+  form: inhaler
+  classes: [beta-agonists]
+  properties: {}
+  use: wheezing from asthma or COPD
+isoetharine:
+  brands: [Bronkosol]
+  route: inhaled
+  form: inhaler
+  classes: [beta-agonists]
+  properties: {}
+  use: wheezing from asthma
+bitolterol:
+  brands: [Tornalate]
+  route: inhaled
+  form: inhaler
+  classes: [beta-agonists]
+  properties: {}
+  use: wheezing from asthma
+methacholine:
+  brands: [Provocholine]
+  route: inhaled
+  form: inhaler
+  properties: {cholinergic: moderate}
+  use: testing for asthma
+poractant alfa:
+  brands: [Curosurf]
+  route: inhaled
+  form: liquid
+  properties: {}
+  use: breathing trouble in premature babies
+beractant:
+  brands: [Survanta]
+  route: inhaled
+  form: liquid
+  properties: {}
+  use: breathing trouble in premature babies
+calfactant:
+  brands: [Infasurf]
+  route: inhaled
+  form: liquid
+  properties: {}
+  use: breathing trouble in premature babies
+oxygen:
+  route: inhaled
+  form: inhaler
+  properties: {}
+  use: low blood oxygen

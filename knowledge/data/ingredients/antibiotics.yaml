@@ -7,7 +7,7 @@ amoxicillin:
   classes: [penicillins, aminopenicillins]
   properties: {needs-kidneys: moderate, raises-inr: moderate, oat-substrate: weak}
   use: bacterial infections
-  maxDaily: 6000 mg
+  maxDaily: 4000 mg
 ampicillin:
   brands: [Principen, Omnipen]
   form: capsule
@@ -16,7 +16,7 @@ ampicillin:
   use: bacterial infections
   food: empty_stomach
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial infections}
 penicillin v:
   aliases: [penicillin vk, pen vk, phenoxymethylpenicillin, penicillin]
   brands: [Veetids, Pen-Vee K]
@@ -86,6 +86,7 @@ carbenicillin:
   properties: {needs-kidneys: moderate}
   use: bacterial infections
 pivmecillinam:
+  aliases: [amdinocillin pivoxil]
   brands: [Pivya]
   classes: [penicillins]
   properties: {triggers-porphyria: strong}
@@ -159,7 +160,7 @@ cefuroxime:
   use: bacterial infections
   maxDaily: 1000 mg
   variants:
-    - {brands: [Zinacef], route: injection, form: injection, maxDaily: 9000 mg}
+    - {brands: [Zinacef], route: injection, form: injection, use: bacterial infections, maxDaily: 9000 mg}
 cefadroxil:
   brands: [Duricef]
   form: capsule
@@ -550,7 +551,7 @@ azithromycin:
   use: bacterial infections
   maxDaily: 2000 mg
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial infections}
     - {brands: [AzaSite], route: ophthalmic, form: drops, use: eye infections}
 clarithromycin:
   brands: [Biaxin]
@@ -569,14 +570,13 @@ erythromycin:
   variants:
     - {brands: [Ilotycin], route: ophthalmic, form: ointment, use: eye infections}
     - {brands: [Erygel, Ery Pads], route: topical, form: gel, use: acne}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial infections}
 telithromycin:
   brands: [Ketek]
   classes: [macrolides]
   properties: {cyp3a-inhibitor: strong, pgp-inhibitor: moderate, oatp1b-inhibitor: moderate, cyp3a-substrate: moderate, prolongs-qt: moderate, harms-liver: strong, weakens-muscles: strong, needs-kidneys: moderate}
   use: bacterial infections
 troleandomycin:
-  brands: [Tao]
   form: capsule
   classes: [macrolides]
   properties: {cyp3a-inhibitor: strong, pgp-inhibitor: moderate, cyp1a2-inhibitor: moderate, harms-liver: moderate, prolongs-qt: weak}
@@ -601,7 +601,7 @@ ciprofloxacin:
     - {brands: [Cipro XR], release: extended, maxDaily: 1000 mg}
     - {brands: [Ciloxan], route: ophthalmic, form: drops, use: eye infections}
     - {brands: [Cetraxal, Otiprio], route: otic, form: drops, use: ear infections}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial infections}
 levofloxacin:
   brands: [Levaquin]
   classes: [quinolones]
@@ -610,7 +610,7 @@ levofloxacin:
   maxDaily: 750 mg
   variants:
     - {brands: [Quixin, Iquix], route: ophthalmic, form: drops, use: eye infections}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial infections}
 moxifloxacin:
   brands: [Avelox]
   classes: [quinolones]
@@ -619,7 +619,7 @@ moxifloxacin:
   maxDaily: 400 mg
   variants:
     - {brands: [Vigamox, Moxeza], route: ophthalmic, form: drops, use: eye infections}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial infections}
 ofloxacin:
   brands: [Floxin]
   classes: [quinolones]
@@ -696,7 +696,7 @@ doxycycline:
   use: bacterial infections and acne
   maxDaily: 600 mg
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial infections and acne}
 minocycline:
   brands: [Minocin, Dynacin]
   form: capsule
@@ -781,7 +781,7 @@ metronidazole:
   variants:
     - {brands: [MetroGel, MetroCream, MetroLotion, Noritate], route: topical, form: gel, use: rosacea}
     - {brands: [MetroGel-Vaginal, Vandazole, Nuvessa], route: vaginal, form: gel, properties: {alcohol-reaction: moderate, raises-inr: moderate}, use: bacterial vaginosis}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: bacterial and parasite infections}
 tinidazole:
   brands: [Tindamax]
   classes: [antibiotics, nitroimidazoles]
@@ -805,7 +805,7 @@ clindamycin:
   variants:
     - {brands: [Cleocin T, Clindagel, Evoclin], route: topical, form: gel, use: acne}
     - {brands: [Clindesse, Xaciato], route: vaginal, form: cream, use: bacterial vaginosis}
-    - {route: injection, form: injection, maxDaily: 4800 mg}
+    - {route: injection, form: injection, use: bacterial infections, maxDaily: 4800 mg}
 linezolid:
   brands: [Zyvox]
   classes: [antibiotics, maois]
@@ -814,7 +814,7 @@ linezolid:
   maxDaily: 1200 mg
   washoutDays: 14
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: serious bacterial infections}
 tedizolid:
   brands: [Sivextro]
   classes: [antibiotics]
@@ -865,6 +865,7 @@ rifaximin:
   use: traveler's diarrhea, irritable bowel and confusion from liver disease
   maxDaily: 1650 mg
 rifamycin:
+  aliases: [rifamycin sv]
   brands: [Aemcolo]
   release: delayed
   classes: [antibiotics]
@@ -894,13 +895,13 @@ rifampin:
   brands: [Rifadin, Rimactane]
   form: capsule
   classes: [tuberculosis-drugs, rifamycins]
-  properties: {cyp3a-inducer: strong, cyp2c19-inducer: strong, cyp2c9-inducer: moderate, cyp2c8-inducer: moderate, cyp2b6-inducer: moderate, cyp1a2-inducer: moderate, pgp-inducer: strong, ugt-inducer: strong, oatp1b-inhibitor: moderate, harms-liver: moderate, needs-liver: moderate, triggers-porphyria: moderate}
+  properties: {cyp3a-inducer: strong, cyp2c19-inducer: strong, cyp2c9-inducer: moderate, cyp2c8-inducer: moderate, cyp2b6-inducer: moderate, cyp1a2-inducer: moderate, pgp-inducer: strong, ugt-inducer: strong, oatp1b-inhibitor: moderate, harms-liver: moderate, needs-liver: moderate, triggers-porphyria: moderate, must-not-fail: strong}
   use: tuberculosis and other infections
   food: empty_stomach
   maxDaily: 1200 mg
   washoutDays: 14
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: tuberculosis and other infections}
 rifabutin:
   brands: [Mycobutin]
   form: capsule
@@ -916,10 +917,10 @@ rifapentine:
   food: with_food
   washoutDays: 14
 isoniazid:
-  aliases: [inh, isonicotinylhydrazide]
+  aliases: [isonicotinic acid hydrazide]
   brands: [Nydrazid]
   classes: [tuberculosis-drugs]
-  properties: {harms-liver: strong, needs-liver: strong, harms-nerves: moderate, cyp2c19-inhibitor: moderate, cyp3a-inhibitor: weak, lowers-seizure-threshold: weak, raises-inr: weak}
+  properties: {harms-liver: strong, needs-liver: strong, harms-nerves: moderate, cyp2c19-inhibitor: moderate, cyp3a-inhibitor: weak, lowers-seizure-threshold: weak, raises-inr: weak, must-not-fail: strong}
   use: tuberculosis
   food: empty_stomach
   maxDaily: 900 mg
@@ -931,7 +932,7 @@ pyrazinamide:
 ethambutol:
   brands: [Myambutol]
   classes: [tuberculosis-drugs]
-  properties: {needs-kidneys: moderate, harms-nerves: moderate, raises-uric-acid: weak, bound-by-metals: moderate}
+  properties: {needs-kidneys: moderate, harms-nerves: moderate, raises-uric-acid: weak, bound-by-metals: moderate, must-not-fail: strong}
   use: tuberculosis
 ethionamide:
   brands: [Trecator]
@@ -946,7 +947,7 @@ cycloserine:
   use: tuberculosis
   maxDaily: 1000 mg
 aminosalicylic acid:
-  aliases: [4-aminosalicylic acid, para-aminosalicylic acid]
+  aliases: [4-aminosalicylic acid, para-aminosalicylic acid, aminosalicylate sodium]
   brands: [Paser]
   form: powder
   classes: [tuberculosis-drugs]
@@ -983,3 +984,90 @@ clofazimine:
   properties: {prolongs-qt: moderate, cyp3a-inhibitor: moderate}
   use: leprosy and related infections
   food: with_food
+mezlocillin:
+  brands: [Mezlin]
+  route: injection
+  form: injection
+  classes: [penicillins]
+  properties: {needs-kidneys: moderate}
+  use: bacterial infections
+methicillin:
+  aliases: [meticillin]
+  brands: [Staphcillin]
+  route: injection
+  form: injection
+  classes: [penicillins]
+  properties: {harms-kidneys: moderate}
+  use: bacterial infections
+bacampicillin:
+  brands: [Spectrobid]
+  classes: [penicillins, aminopenicillins]
+  properties: {needs-kidneys: moderate}
+  use: bacterial infections
+cefmetazole:
+  brands: [Zefazone]
+  route: injection
+  form: injection
+  classes: [cephalosporins]
+  properties: {alcohol-reaction: moderate, raises-inr: moderate, needs-kidneys: moderate}
+  use: bacterial infections
+moxalactam:
+  aliases: [latamoxef]
+  brands: [Moxam]
+  route: injection
+  form: injection
+  classes: [cephalosporins]
+  properties: {alcohol-reaction: moderate, raises-inr: moderate, bleeding: moderate, needs-kidneys: moderate}
+  use: bacterial infections
+cefonicid:
+  brands: [Monocid]
+  route: injection
+  form: injection
+  classes: [cephalosporins]
+  properties: {needs-kidneys: moderate}
+  use: bacterial infections
+cephapirin:
+  brands: [Cefadyl]
+  route: injection
+  form: injection
+  classes: [cephalosporins]
+  properties: {needs-kidneys: moderate}
+  use: bacterial infections
+dirithromycin:
+  brands: [Dynabac]
+  classes: [macrolides]
+  properties: {raises-inr: weak}
+  use: bacterial infections
+josamycin:
+  classes: [macrolides]
+  properties: {cyp3a-inhibitor: moderate, prolongs-qt: weak}
+  use: bacterial infections
+pefloxacin:
+  classes: [quinolones]
+  properties: {cyp1a2-inhibitor: moderate}
+  use: bacterial infections
+methacycline:
+  brands: [Rondomycin]
+  form: capsule
+  classes: [tetracyclines]
+  properties: {}
+  use: bacterial infections
+lymecycline:
+  brands: [Tetralysal]
+  form: capsule
+  classes: [tetracyclines]
+  properties: {}
+  use: acne
+sulfamethizole:
+  brands: [Thiosulfil]
+  classes: [sulfa-antibiotics]
+  properties: {cyp2c9-inhibitor: moderate, needs-kidneys: strong}
+  use: bladder infections
+sulfapyridine:
+  classes: [sulfa-antibiotics]
+  properties: {suppresses-marrow: weak, needs-kidneys: moderate}
+  use: dermatitis herpetiformis
+ornidazole:
+  classes: [nitroimidazoles]
+  properties: {alcohol-reaction: weak}
+  use: parasite infections

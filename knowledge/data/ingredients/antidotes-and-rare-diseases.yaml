@@ -84,6 +84,7 @@ penicillamine:
   use: Wilson's disease, cystine stones and rheumatoid arthritis
   food: empty_stomach
 trientine:
+  aliases: [triethylenetetramine]
   brands: [Syprine, Cuvrior]
   form: capsule
   properties: {bound-by-metals: strong}
@@ -108,6 +109,7 @@ edetate calcium disodium:
   properties: {harms-kidneys: strong, needs-kidneys: strong}
   use: lead poisoning
 prussian blue:
+  aliases: [prussian blue insoluble]
   brands: [Radiogardase]
   form: capsule
   properties: {binds-drugs: weak}
@@ -226,7 +228,7 @@ dextran:
   properties: {bleeding: moderate, harms-kidneys: weak}
   use: low blood volume
 tuberculin:
-  aliases: [ppd]
+  aliases: [ppd, purified protein derivative of tuberculin]
   brands: [Tubersol, Aplisol]
   route: injection
   form: injection
@@ -313,7 +315,7 @@ diatrizoate:
   properties: {needs-kidneys: moderate}
   use: making CT scans and X-rays clearer
   variants:
-    - {brands: [Gastrografin, MD-Gastroview], route: oral, form: liquid, properties: {harms-kidneys: none, needs-kidneys: none}}
+    - {brands: [Gastrografin, MD-Gastroview], route: oral, form: liquid, properties: {harms-kidneys: none, needs-kidneys: none}, use: making CT scans and X-rays clearer}
 gadobutrol:
   brands: [Gadavist]
   route: injection
@@ -419,7 +421,7 @@ carglumic acid:
   properties: {needs-kidneys: moderate}
   use: high ammonia in metabolic disorders
 sodium phenylbutyrate:
-  aliases: [phenylbutyrate]
+  aliases: [phenylbutyrate, phenylbutyric acid]
   brands: [Buphenyl, Pheburane, Olpruva]
   properties: {oat-substrate: weak}
   use: urea cycle disorders
@@ -443,7 +445,7 @@ cysteamine:
   properties: {stomach-irritant: weak, harms-nursing: strong}
   use: cystinosis
   variants:
-    - {brands: [Cystaran, Cystadrops], route: ophthalmic, form: drops}
+    - {brands: [Cystaran, Cystadrops], route: ophthalmic, form: drops, use: cystinosis}
 triheptanoin:
   brands: [Dojolvi]
   form: liquid
@@ -576,3 +578,74 @@ lumasiran:
   properties: {}
   use: primary hyperoxaluria
   weekly: true
+asfotase alfa:
+  brands: [Strensiq]
+  route: injection
+  form: injection
+  properties: {}
+  use: hypophosphatasia
+taliglucerase alfa:
+  brands: [Elelyso]
+  route: injection
+  form: injection
+  properties: {}
+  use: Gaucher disease
+galsulfase:
+  brands: [Naglazyme]
+  route: injection
+  form: injection
+  properties: {}
+  use: mucopolysaccharidosis type VI
+elosulfase alfa:
+  brands: [Vimizim]
+  route: injection
+  form: injection
+  properties: {}
+  use: Morquio A syndrome
+sebelipase alfa:
+  brands: [Kanuma]
+  route: injection
+  form: injection
+  properties: {}
+  use: lysosomal acid lipase deficiency
+olipudase alfa:
+  brands: [Xenpozyme]
+  route: injection
+  form: injection
+  properties: {harms-fetus: strong}
+  use: acid sphingomyelinase deficiency
+sodium benzoate:
+  route: injection
+  form: injection
+  properties: {needs-kidneys: moderate}
+  use: high ammonia in urea cycle disorders
+sodium phenylacetate:
+  aliases: [phenylacetate]
+  route: injection
+  form: injection
+  properties: {needs-kidneys: moderate}
+  use: high ammonia in urea cycle disorders
+fludeoxyglucose f-18:
+  aliases: [fdg]
+  route: injection
+  form: injection
+  properties: {}
+  use: PET scans
+indocyanine green:
+  brands: [IC-Green]
+  route: injection
+  form: injection
+  properties: {}
+  use: imaging blood flow
+sincalide:
+  brands: [Kinevac]
+  route: injection
+  form: injection
+  properties: {}
+  use: gallbladder tests
+icodextrin:
+  brands: [Extraneal]
+  route: injection
+  form: injection
+  properties: {}
+  use: peritoneal dialysis

@@ -7,14 +7,15 @@ fluconazole:
   use: yeast and other fungal infections
   maxDaily: 800 mg
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: yeast and other fungal infections}
 ketoconazole:
+  brands: [Nizoral]
   classes: [azole-antifungals]
   properties: {cyp3a-inhibitor: strong, pgp-inhibitor: moderate, cyp3a-substrate: moderate, cyp2c19-inhibitor: weak, prolongs-qt: moderate, harms-liver: strong, needs-liver: strong, needs-stomach-acid: moderate, avoid-cyp3a-inducers: moderate, raises-inr: moderate, alcohol-reaction: weak}
   use: serious fungal infections
   maxDaily: 400 mg
   variants:
-    - {brands: [Nizoral, Nizoral A-D, Extina, Xolegel, Ketodan], route: topical, form: cream, use: dandruff and fungal skin infections}
+    - {brands: [Nizoral A-D, Extina, Xolegel, Ketodan], route: topical, form: shampoo, use: dandruff and fungal skin infections}
 itraconazole:
   brands: [Sporanox, Tolsura, Onmel]
   form: capsule
@@ -32,7 +33,7 @@ voriconazole:
   food: empty_stomach
   maxDaily: 800 mg
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: serious fungal infections}
 posaconazole:
   brands: [Noxafil]
   release: delayed
@@ -41,16 +42,16 @@ posaconazole:
   use: serious fungal infections
   variants:
     - {route: oral, form: liquid, properties: {needs-stomach-acid: moderate}, food: with_food}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: serious fungal infections}
 isavuconazonium:
   aliases: [isavuconazole]
   brands: [Cresemba]
   form: capsule
   classes: [azole-antifungals]
-  properties: {cyp3a-inhibitor: moderate, pgp-inhibitor: weak, cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, must-not-fail: strong, harms-fetus: strong, harms-nursing: strong}
+  properties: {cyp3a-inhibitor: moderate, pgp-inhibitor: weak, cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, must-not-fail: strong, harms-fetus: strong, harms-nursing: strong, cyp2b6-inducer: weak, oct2-inhibitor: weak}
   use: serious fungal infections
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: serious fungal infections}
 oteseconazole:
   brands: [Vivjoa]
   form: capsule
@@ -81,8 +82,8 @@ nystatin:
   properties: {}
   use: thrush and other yeast infections
   variants:
-    - {brands: [Nystop, Nyamyc], route: topical, form: powder}
-    - {route: oral}
+    - {brands: [Nystop, Nyamyc], route: topical, form: powder, use: thrush and other yeast infections}
+    - {route: oral, use: thrush and other yeast infections}
 amphotericin b:
   aliases: [amphotericin]
   brands: [Fungizone, AmBisome, Abelcet]
@@ -281,7 +282,7 @@ acyclovir:
   maxDaily: 4000 mg
   variants:
     - {brands: [Zovirax Cream], route: topical, form: cream, use: cold sores}
-    - {route: injection, form: injection, properties: {harms-kidneys: moderate}}
+    - {route: injection, form: injection, properties: {harms-kidneys: moderate}, use: "cold sores, genital herpes, chickenpox and shingles"}
     - {brands: [Sitavig], route: mouth, form: tablet, use: cold sores}
 famciclovir:
   brands: [Famvir]
@@ -467,7 +468,7 @@ ribavirin:
   variants:
     - {brands: [Virazole], route: inhaled, form: inhaler, properties: {harms-fetus: strong}, use: severe RSV infection}
 tenofovir disoproxil:
-  aliases: [tenofovir, tdf, tenofovir df]
+  aliases: [tenofovir, tdf, tenofovir df, tenofovir-df]
   brands: [Viread]
   classes: [nrtis]
   properties: {harms-kidneys: moderate, needs-kidneys: moderate, oat-substrate: weak, pgp-substrate: weak, withdrawal: strong}
@@ -508,7 +509,6 @@ zidovudine:
   properties: {suppresses-marrow: moderate, harms-muscles: weak, ugt-substrate: moderate, needs-kidneys: moderate, harms-liver: weak}
   use: HIV
 didanosine:
-  aliases: [ddi]
   brands: [Videx, Videx EC]
   form: capsule
   classes: [nrtis]
@@ -523,7 +523,6 @@ stavudine:
   properties: {harms-pancreas: strong, harms-nerves: strong, harms-liver: strong, needs-kidneys: moderate}
   use: HIV
 zalcitabine:
-  aliases: [ddc]
   brands: [Hivid]
   classes: [nrtis]
   properties: {harms-pancreas: strong, harms-nerves: strong, harms-liver: moderate, needs-kidneys: moderate}
@@ -557,7 +556,7 @@ cabotegravir:
   properties: {ugt-substrate: moderate, avoid-cyp3a-inducers: moderate}
   use: preventing and treating HIV
   variants:
-    - {brands: [Vocabria], route: oral}
+    - {brands: [Vocabria], route: oral, use: preventing and treating HIV}
 efavirenz:
   brands: [Sustiva]
   classes: [nnrtis]
@@ -574,7 +573,7 @@ rilpivirine:
   use: HIV
   food: with_food
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: HIV}
 doravirine:
   brands: [Pifeltro]
   classes: [nnrtis]
@@ -687,7 +686,7 @@ lenacapavir:
   use: treating and preventing HIV
   washoutDays: 270
   variants:
-    - {route: oral}
+    - {route: oral, use: treating and preventing HIV}
 enfuvirtide:
   brands: [Fuzeon]
   route: injection
@@ -792,7 +791,7 @@ hydroxychloroquine:
   properties: {prolongs-qt: strong, lowers-sugar: weak, lowers-seizure-threshold: weak, oxidant: weak, cyp2d6-inhibitor: weak, pgp-inhibitor: weak, bound-by-metals: moderate, triggers-porphyria: moderate, weakens-muscles: weak}
   use: lupus, rheumatoid arthritis and malaria
   food: with_food
-  maxDaily: 2000 mg
+  maxDaily: 1600 mg
 chloroquine:
   brands: [Aralen]
   classes: [antimalarials]
@@ -816,6 +815,7 @@ mefloquine:
   properties: {prolongs-qt: moderate, lowers-seizure-threshold: moderate, cyp3a-substrate: weak, slows-pulse: weak, pgp-inhibitor: weak}
   use: malaria
   food: with_food
+  weekly: true
   washoutDays: 21
 primaquine:
   classes: [antimalarials]
@@ -939,6 +939,7 @@ paromomycin:
   use: amebas in the bowel
   food: with_food
 iodoquinol:
+  aliases: [diiodohydroxyquinoline]
   brands: [Yodoxin]
   classes: [antiparasitics]
   properties: {harms-nerves: moderate, needs-liver: strong}
@@ -951,7 +952,7 @@ pentamidine:
   properties: {prolongs-qt: strong, harms-kidneys: strong, lowers-sugar: moderate, harms-pancreas: moderate, raises-potassium: moderate, lowers-pressure: moderate, lowers-calcium: moderate, suppresses-marrow: weak}
   use: pneumocystis pneumonia
   variants:
-    - {brands: [NebuPent], route: inhaled, form: inhaler}
+    - {brands: [NebuPent], route: inhaled, form: inhaler, use: pneumocystis pneumonia}
 miltefosine:
   brands: [Impavido]
   form: capsule
@@ -982,7 +983,7 @@ permethrin:
   properties: {}
   use: lice and scabies
 pyrethrins:
-  aliases: [pyrethrum extract]
+  aliases: [pyrethrum extract, pyrethrum]
   route: topical
   form: shampoo
   type: otc
@@ -1024,3 +1025,33 @@ crotamiton:
   classes: [antiparasitics]
   properties: {}
   use: scabies and itching
+islatravir:
+  classes: [hiv-drugs]
+  properties: {}
+  use: HIV
+brivudine:
+  brands: [Zostex]
+  classes: [herpes-antivirals]
+  properties: {}
+  use: shingles
+abametapir:
+  brands: [Xeglyze]
+  route: topical
+  form: cream
+  properties: {cyp3a-inhibitor: weak}
+  use: head lice
+amodiaquine:
+  classes: [antimalarials]
+  properties: {cyp2c8-substrate: moderate, cyp2d6-inhibitor: weak, prolongs-qt: weak, harms-liver: moderate, suppresses-marrow: moderate}
+  use: malaria
+piperazine:
+  classes: [antiparasitics]
+  properties: {lowers-seizure-threshold: moderate, needs-kidneys: strong}
+  use: worm infections
+sodium stibogluconate:
+  brands: [Pentostam]
+  route: injection
+  form: injection
+  classes: [antiparasitics]
+  properties: {prolongs-qt: moderate, harms-pancreas: moderate}
+  use: leishmaniasis

@@ -55,7 +55,7 @@ zanubrutinib:
   brands: [Brukinsa]
   form: capsule
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: moderate, cyp2c19-inducer: weak}
   use: leukemia and lymphoma
   maxDaily: 320 mg
 pirtobrutinib:
@@ -162,7 +162,7 @@ neratinib:
 tucatinib:
   brands: [Tukysa]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-inhibitor: strong, pgp-inhibitor: weak, oct2-inhibitor: weak, cyp2c8-substrate: moderate, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, harms-liver: moderate, needs-liver: moderate}
+  properties: {cyp3a-inhibitor: strong, pgp-inhibitor: weak, oct2-inhibitor: weak, cyp2c8-substrate: moderate, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, harms-liver: moderate, needs-liver: moderate, cyp2c8-inhibitor: weak}
   use: breast cancer
 alpelisib:
   brands: [Piqray, Vijoice]
@@ -378,7 +378,7 @@ vandetanib:
 vemurafenib:
   brands: [Zelboraf]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: weak, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp1a2-inhibitor: moderate, cyp3a-inducer: weak, pgp-inhibitor: moderate, cyp2c9-inhibitor: weak, prolongs-qt: moderate, harms-liver: moderate}
+  properties: {cyp3a-substrate: weak, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp1a2-inhibitor: moderate, cyp3a-inducer: weak, pgp-inhibitor: moderate, cyp2c9-inhibitor: weak, prolongs-qt: moderate, harms-liver: moderate, cyp2d6-inhibitor: weak}
   use: melanoma and other cancers with a BRAF change
 dabrafenib:
   brands: [Tafinlar]
@@ -630,7 +630,7 @@ belzutifan:
 tazemetostat:
   brands: [Tazverik]
   classes: [cancer-drugs]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, suppresses-marrow: weak}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, suppresses-marrow: weak, cyp2c8-inhibitor: weak}
   use: sarcoma and lymphoma
 nirogacestat:
   brands: [Ogsiveo]
@@ -660,4 +660,10 @@ bexarotene:
   use: lymphoma of the skin
   food: with_food
   variants:
-    - {route: topical, form: gel, properties: {harms-fetus: strong}}
+    - {route: topical, form: gel, properties: {harms-fetus: strong}, use: lymphoma of the skin}
+sevabertinib:
+  brands: [Hyrnuo]
+  classes: [kinase-inhibitors]
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: strong, cyp3a-inhibitor: weak, pgp-inhibitor: weak, harms-liver: moderate}
+  use: lung cancer
+  food: with_food

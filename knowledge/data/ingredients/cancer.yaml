@@ -67,7 +67,7 @@ enzalutamide:
 apalutamide:
   brands: [Erleada]
   classes: [cancer-drugs, antiandrogens]
-  properties: {cyp3a-inducer: strong, cyp2c19-inducer: strong, cyp2c9-inducer: weak, pgp-inducer: weak, ugt-inducer: weak, cyp2c8-substrate: weak, cyp3a-substrate: weak, lowers-seizure-threshold: moderate, prolongs-qt: weak}
+  properties: {cyp3a-inducer: strong, cyp2c19-inducer: moderate, cyp2c9-inducer: weak, pgp-inducer: weak, ugt-inducer: weak, cyp2c8-substrate: weak, cyp3a-substrate: weak, lowers-seizure-threshold: moderate, prolongs-qt: weak}
   use: prostate cancer
   maxDaily: 240 mg
   washoutDays: 21
@@ -172,7 +172,7 @@ cyclophosphamide:
   properties: {cyp2b6-substrate: weak, weakens-heart: moderate, lowers-sodium: weak, raises-inr: weak, needs-kidneys: moderate}
   use: cancer and severe autoimmune disease
   variants:
-    - {route: oral, form: capsule}
+    - {route: oral, form: capsule, use: cancer and severe autoimmune disease}
 ifosfamide:
   brands: [Ifex]
   route: injection
@@ -195,7 +195,7 @@ melphalan:
   properties: {needs-kidneys: moderate}
   use: myeloma
   variants:
-    - {route: oral}
+    - {route: oral, use: myeloma}
 chlorambucil:
   brands: [Leukeran]
   classes: [cytotoxics, alkylating-drugs]
@@ -207,7 +207,7 @@ busulfan:
   properties: {lowers-seizure-threshold: moderate, cyp3a-substrate: weak, harms-liver: moderate}
   use: leukemia
   variants:
-    - {brands: [Busulfex], route: injection, form: injection}
+    - {brands: [Busulfex], route: injection, form: injection, use: leukemia}
 treosulfan:
   brands: [Grafapex]
   route: injection
@@ -372,7 +372,7 @@ azacitidine:
   properties: {}
   use: myelodysplastic syndrome and leukemia
   variants:
-    - {brands: [Onureg], route: oral}
+    - {brands: [Onureg], route: oral, use: myelodysplastic syndrome and leukemia}
 decitabine:
   brands: [Dacogen]
   route: injection
@@ -393,7 +393,7 @@ cladribine:
   properties: {needs-kidneys: strong, bcrp-substrate: weak}
   use: multiple sclerosis and hairy cell leukemia
   variants:
-    - {brands: [Leustatin], route: injection, form: injection}
+    - {brands: [Leustatin], route: injection, form: injection, use: multiple sclerosis and hairy cell leukemia}
 clofarabine:
   brands: [Clolar]
   route: injection
@@ -511,14 +511,14 @@ paclitaxel:
   route: injection
   form: injection
   classes: [cytotoxics, taxanes]
-  properties: {cyp2c8-substrate: moderate, cyp3a-substrate: weak, pgp-substrate: weak, needs-liver: moderate}
+  properties: {cyp2c8-substrate: moderate, cyp3a-substrate: weak, pgp-substrate: weak, needs-liver: moderate, oatp1b-substrate: weak}
   use: cancer
 docetaxel:
   brands: [Taxotere, Docivyx]
   route: injection
   form: injection
   classes: [cytotoxics, taxanes]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, pgp-substrate: weak, needs-liver: strong}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, pgp-substrate: weak, needs-liver: strong, oatp1b-substrate: weak}
   use: cancer
 cabazitaxel:
   brands: [Jevtana]
@@ -594,7 +594,7 @@ topotecan:
   properties: {needs-kidneys: moderate}
   use: cancer
   variants:
-    - {route: oral, form: capsule, properties: {pgp-substrate: moderate, bcrp-substrate: moderate}}
+    - {route: oral, form: capsule, properties: {pgp-substrate: moderate, bcrp-substrate: moderate}, use: cancer}
 etoposide:
   aliases: [vp-16]
   brands: [Toposar, Etopophos, VePesid]
@@ -604,7 +604,7 @@ etoposide:
   properties: {cyp3a-substrate: weak, pgp-substrate: moderate, raises-inr: moderate, needs-kidneys: moderate}
   use: cancer
   variants:
-    - {route: oral, form: capsule}
+    - {route: oral, form: capsule, use: cancer}
 teniposide:
   brands: [Vumon]
   route: injection
@@ -736,6 +736,7 @@ ziv-aflibercept:
   properties: {narrow-margin: none, bleeding: moderate, raises-pressure: moderate}
   use: colorectal cancer
 porfimer:
+  aliases: [dihematoporphyrin ether]
   brands: [Photofrin]
   route: injection
   form: injection
@@ -905,6 +906,7 @@ datopotamab deruxtecan:
   properties: {suppresses-marrow: weak}
   use: breast and lung cancer
 sacituzumab govitecan:
+  aliases: [sacituzumab]
   brands: [Trodelvy]
   route: injection
   form: injection
@@ -1102,6 +1104,7 @@ polatuzumab vedotin:
   properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-nerves: strong, cyp3a-substrate: weak, narrow-margin: moderate, needs-liver: strong}
   use: lymphoma
 enfortumab vedotin:
+  aliases: [enfortumab]
   brands: [Padcev]
   route: injection
   form: injection
@@ -1109,6 +1112,7 @@ enfortumab vedotin:
   properties: {harms-nerves: strong, raises-sugar: moderate, cyp3a-substrate: weak, narrow-margin: moderate, needs-liver: strong}
   use: bladder cancer
 tisotumab vedotin:
+  aliases: [tisotumab]
   brands: [Tivdak]
   route: injection
   form: injection
@@ -1173,7 +1177,7 @@ leucovorin:
   properties: {}
   use: protecting against methotrexate and boosting fluorouracil
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: protecting against methotrexate and boosting fluorouracil}
 levoleucovorin:
   brands: [Fusilev, Khapzory]
   route: injection
@@ -1211,3 +1215,88 @@ palifermin:
   form: injection
   properties: {}
   use: preventing mouth sores during cancer treatment
+valrubicin:
+  brands: [Valstar]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none}
+  use: bladder cancer, given into the bladder
+tagraxofusp:
+  brands: [Elzonris]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, harms-liver: moderate}
+  use: a rare blood cancer
+denileukin diftitox:
+  brands: [Lymphir, Ontak]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, harms-liver: moderate}
+  use: lymphoma of the skin
+naxitamab:
+  brands: [Danyelza]
+  route: injection
+  form: injection
+  classes: [cancer-drugs, cancer-antibodies]
+  properties: {harms-nerves: moderate, raises-pressure: moderate}
+  use: neuroblastoma
+moxetumomab pasudotox:
+  brands: [Lumoxiti]
+  route: injection
+  form: injection
+  classes: [cancer-drugs, cancer-antibodies]
+  properties: {harms-kidneys: moderate, needs-kidneys: strong}
+  use: hairy cell leukemia
+idecabtagene vicleucel:
+  brands: [Abecma]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, suppresses-immunity: strong, suppresses-marrow: strong}
+  use: myeloma
+ciltacabtagene autoleucel:
+  brands: [Carvykti]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, suppresses-immunity: strong, suppresses-marrow: strong}
+  use: myeloma
+lisocabtagene maraleucel:
+  brands: [Breyanzi]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, suppresses-immunity: strong, suppresses-marrow: strong}
+  use: lymphoma
+brexucabtagene autoleucel:
+  brands: [Tecartus]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, suppresses-immunity: strong, suppresses-marrow: strong}
+  use: leukemia and lymphoma
+raltitrexed:
+  brands: [Tomudex]
+  route: injection
+  form: injection
+  classes: [cancer-drugs, cytotoxics]
+  properties: {antifolate: strong, needs-kidneys: strong}
+  use: colorectal cancer
+iobenguane:
+  aliases: [3-iodobenzylguanidine, mibg]
+  brands: [Azedra, AdreView]
+  route: injection
+  form: injection
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, suppresses-marrow: moderate}
+  use: finding and treating adrenal and nerve tumors
+sodium iodide i 131:
+  aliases: [radioactive iodine, radioiodine]
+  brands: [Hicon]
+  form: capsule
+  classes: [cancer-drugs]
+  properties: {narrow-margin: none, suppresses-marrow: weak}
+  use: an overactive thyroid and thyroid cancer

@@ -112,6 +112,7 @@ carbachol:
   properties: {cholinergic: weak}
   use: glaucoma
 echothiophate:
+  aliases: [ecothiopate]
   brands: [Phospholine Iodide]
   route: ophthalmic
   form: drops
@@ -393,3 +394,47 @@ acetic acid:
   form: drops
   properties: {}
   use: swimmer's ear
+dipivefrin:
+  brands: [Propine]
+  route: ophthalmic
+  form: drops
+  properties: {boosts-norepinephrine: weak}
+  use: glaucoma
+unoprostone:
+  aliases: [isopropyl unoprostone]
+  brands: [Rescula]
+  route: ophthalmic
+  form: drops
+  classes: [eye-prostaglandins]
+  properties: {}
+  use: glaucoma
+demecarium:
+  brands: [Humorsol]
+  route: ophthalmic
+  form: drops
+  classes: [cholinesterase-inhibitors]
+  properties: {cholinergic: moderate}
+  use: glaucoma
+acetylcholine:
+  brands: [Miochol-E]
+  route: ophthalmic
+  form: drops
+  properties: {cholinergic: weak}
+  use: narrowing the pupil during surgery
+benoxinate:
+  aliases: [oxybuprocaine]
+  route: ophthalmic
+  form: drops
+  properties: {}
+  use: numbing the eye
+pegaptanib:
+  brands: [Macugen]
+  route: ophthalmic
+  form: injection
+  properties: {}
+  use: wet macular degeneration
+thonzonium:
+  route: otic
+  form: drops
+  properties: {}
+  use: helping ear drops spread

@@ -17,7 +17,7 @@ pantoprazole:
   use: heartburn, reflux and ulcers
   maxDaily: 240 mg
   variants:
-    - {brands: [Protonix IV], route: injection, form: injection}
+    - {brands: [Protonix IV], route: injection, form: injection, use: "heartburn, reflux and ulcers"}
 esomeprazole:
   brands: [Nexium, Nexium 24HR]
   release: delayed
@@ -28,7 +28,7 @@ esomeprazole:
   food: empty_stomach
   maxDaily: 240 mg
   variants:
-    - {brands: [Nexium IV], route: injection, form: injection}
+    - {brands: [Nexium IV], route: injection, form: injection, use: "heartburn, reflux and ulcers"}
 lansoprazole:
   brands: [Prevacid, Prevacid 24HR, Prevacid SoluTab]
   release: delayed
@@ -61,11 +61,11 @@ vonoprazan:
 famotidine:
   brands: [Pepcid, Pepcid AC, Zantac 360]
   classes: [h2-blockers]
-  properties: {}
+  properties: {oat-substrate: weak}
   use: heartburn, reflux and ulcers
   maxDaily: 640 mg
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: "heartburn, reflux and ulcers"}
 cimetidine:
   brands: [Tagamet, Tagamet HB]
   classes: [h2-blockers]
@@ -157,6 +157,7 @@ bismuth subcitrate:
   properties: {metal-ion: strong, needs-kidneys: strong}
   use: H. pylori infection, with antibiotics
 lactase:
+  aliases: [tilactase]
   brands: [Lactaid]
   type: otc
   properties: {}
@@ -207,9 +208,9 @@ docusate:
   use: constipation
   maxDaily: 500 mg
   variants:
-    - {brands: [Enemeez], route: rectal, form: liquid}
+    - {brands: [Enemeez], route: rectal, form: liquid, use: constipation}
 sennosides:
-  aliases: [senna, senna glycosides]
+  aliases: [senna, senna glycosides, "sennosides, usp"]
   brands: [Senokot, Ex-Lax, Geri-Kot]
   type: otc
   classes: [laxatives, stimulant-laxatives]
@@ -225,7 +226,7 @@ bisacodyl:
   use: constipation
   maxDaily: 30 mg
   variants:
-    - {route: rectal, form: suppository, type: otc}
+    - {route: rectal, form: suppository, type: otc, use: constipation}
 castor oil:
   form: liquid
   type: otc
@@ -269,7 +270,7 @@ glycerin:
   variants:
     - {route: ophthalmic, form: drops, type: otc, use: dry eyes}
 psyllium:
-  aliases: [psyllium husk, ispaghula, plantago ovata, fiber supplement]
+  aliases: [psyllium husk, ispaghula, plantago ovata, fiber supplement, plantago seed]
   brands: [Metamucil, Konsyl]
   form: powder
   type: otc
@@ -306,6 +307,7 @@ sodium phosphate:
   variants:
     - {brands: [Fleet Enema], route: rectal, form: liquid, type: otc, properties: {harms-kidneys: moderate}, use: constipation}
 sodium picosulfate:
+  aliases: [picosulfurate]
   form: liquid
   classes: [laxatives, bowel-preps, stimulant-laxatives]
   properties: {needs-kidneys: strong, lowers-seizure-threshold: weak}
@@ -364,15 +366,15 @@ ondansetron:
   use: nausea and vomiting
   maxDaily: 32 mg
   variants:
-    - {route: injection, form: injection, maxDaily: 48 mg}
+    - {route: injection, form: injection, use: nausea and vomiting, maxDaily: 48 mg}
 granisetron:
   brands: [Kytril]
   classes: [serotonin-antiemetics]
   properties: {prolongs-qt: moderate}
   use: nausea and vomiting
   variants:
-    - {brands: [Sancuso], route: transdermal, form: patch, weekly: true}
-    - {brands: [Sustol], route: injection, form: injection}
+    - {brands: [Sancuso], route: transdermal, form: patch, use: nausea and vomiting, weekly: true}
+    - {brands: [Sustol], route: injection, form: injection, use: nausea and vomiting}
 dolasetron:
   brands: [Anzemet]
   classes: [serotonin-antiemetics]
@@ -397,8 +399,8 @@ metoclopramide:
   food: empty_stomach
   maxDaily: 60 mg
   variants:
-    - {brands: [Gimoti], route: nasal, form: spray, absorbed: true}
-    - {route: injection, form: injection}
+    - {brands: [Gimoti], route: nasal, form: spray, absorbed: true, use: "slow stomach emptying, reflux and nausea"}
+    - {route: injection, form: injection, use: "slow stomach emptying, reflux and nausea"}
 promethazine:
   brands: [Phenergan]
   classes: [phenothiazines, sedating-antihistamines]
@@ -406,8 +408,8 @@ promethazine:
   use: nausea, allergies and motion sickness
   maxDaily: 150 mg
   variants:
-    - {brands: [Promethegan, Phenadoz], route: rectal, form: suppository}
-    - {route: injection, form: injection}
+    - {brands: [Promethegan, Phenadoz], route: rectal, form: suppository, use: "nausea, allergies and motion sickness"}
+    - {route: injection, form: injection, use: "nausea, allergies and motion sickness"}
 prochlorperazine:
   brands: [Compazine]
   classes: [phenothiazines]
@@ -415,8 +417,8 @@ prochlorperazine:
   use: nausea and vomiting
   maxDaily: 150 mg
   variants:
-    - {brands: [Compro], route: rectal, form: suppository}
-    - {route: injection, form: injection}
+    - {brands: [Compro], route: rectal, form: suppository, use: nausea and vomiting}
+    - {route: injection, form: injection, use: nausea and vomiting}
 thiethylperazine:
   brands: [Torecan]
   classes: [phenothiazines]
@@ -434,7 +436,7 @@ aprepitant:
   properties: {cyp3a-inhibitor: moderate, cyp3a-substrate: moderate, cyp2c9-inducer: weak, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: moderate}
   use: preventing nausea from chemotherapy
   variants:
-    - {brands: [Cinvanti, Aponvie], route: injection, form: injection}
+    - {brands: [Cinvanti, Aponvie], route: injection, form: injection, use: preventing nausea from chemotherapy}
 fosaprepitant:
   brands: [Focinvez]
   route: injection
@@ -486,7 +488,7 @@ hyoscyamine:
   maxDaily: 1.5 mg
   variants:
     - {brands: [Levbid, Symax SR], release: extended}
-    - {brands: [Levsin SL], route: sublingual}
+    - {brands: [Levsin SL], route: sublingual, use: bowel cramps and irritable bowel}
 glycopyrrolate:
   aliases: [glycopyrronium]
   brands: [Robinul, Cuvposa, Glycate, Dartisla]
@@ -496,8 +498,9 @@ glycopyrrolate:
   variants:
     - {brands: [Seebri, Lonhala Magnair], route: inhaled, form: inhaler, classes: [inhaled-anticholinergics], use: COPD}
     - {brands: [Qbrexza], route: topical, form: cream, properties: {anticholinergic: moderate}, use: heavy underarm sweating}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: "ulcers, drooling and heavy sweating"}
 methscopolamine:
+  aliases: [methylscopolamine]
   brands: [Pamine]
   classes: [antispasmodics]
   properties: {}
@@ -566,7 +569,7 @@ mesalamine:
   maxDaily: 4800 mg
   variants:
     - {brands: [Apriso, Pentasa], release: extended, form: capsule}
-    - {brands: [Canasa, Rowasa], route: rectal, form: suppository}
+    - {brands: [Canasa, Rowasa], route: rectal, form: suppository, use: ulcerative colitis}
 sulfasalazine:
   aliases: [sulphasalazine]
   brands: [Azulfidine]
@@ -614,14 +617,14 @@ protease:
   use: digesting food when the pancreas cannot
   food: with_food
 ursodiol:
-  aliases: [ursodeoxycholic acid, udca]
+  aliases: [ursodeoxycholic acid, udca, ursodeoxycholate]
   brands: [Actigall, Urso, Urso Forte, Reltone]
   form: capsule
   properties: {easily-bound: strong}
   use: gallstones and primary biliary cholangitis
   food: with_food
 chenodiol:
-  aliases: [chenodeoxycholic acid]
+  aliases: [chenodeoxycholic acid, chenodeoxycholate]
   brands: [Chenodal, Ctexli]
   properties: {easily-bound: strong, harms-liver: strong, needs-liver: strong, harms-fetus: strong, raises-inr: moderate}
   use: gallstones and a rare bile acid disorder
@@ -678,4 +681,4 @@ fecal microbiota:
   use: preventing the return of C. diff
   food: empty_stomach
   variants:
-    - {brands: [Rebyota], route: rectal, form: liquid}
+    - {brands: [Rebyota], route: rectal, form: liquid, use: preventing the return of C. diff}

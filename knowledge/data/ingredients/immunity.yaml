@@ -7,7 +7,7 @@ methotrexate:
   use: rheumatoid arthritis, psoriasis and some cancers
   weekly: true
   variants:
-    - {brands: [Otrexup, Rasuvo, RediTrex], route: injection, form: injection, weekly: true}
+    - {brands: [Otrexup, Rasuvo, RediTrex], route: injection, form: injection, use: "rheumatoid arthritis, psoriasis and some cancers", weekly: true}
 tacrolimus:
   aliases: [fk506]
   brands: [Prograf]
@@ -18,7 +18,7 @@ tacrolimus:
   variants:
     - {brands: [Astagraf XL, Envarsus XR], release: extended, form: capsule}
     - {brands: [Protopic], route: topical, form: ointment, use: eczema}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: preventing transplant rejection}
 cyclosporine:
   aliases: [ciclosporin, cyclosporin, cyclosporin a]
   brands: [Neoral, Sandimmune, Gengraf]
@@ -28,7 +28,7 @@ cyclosporine:
   use: preventing transplant rejection, and severe psoriasis or arthritis
   variants:
     - {brands: [Restasis, Cequa, Vevye, Verkazia], route: ophthalmic, form: drops, use: dry eyes}
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: "preventing transplant rejection, and severe psoriasis or arthritis"}
 voclosporin:
   brands: [Lupkynis]
   form: capsule
@@ -43,7 +43,7 @@ mycophenolate mofetil:
   use: preventing transplant rejection
   maxDaily: 3000 mg
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: preventing transplant rejection}
 mycophenolate:
   aliases: [mycophenolic acid, mycophenolate sodium]
   brands: [Myfortic]
@@ -54,7 +54,7 @@ mycophenolate:
 azathioprine:
   brands: [Imuran, Azasan]
   classes: [thiopurines]
-  properties: {harms-liver: moderate, needs-kidneys: moderate, harms-nursing: moderate, harms-pancreas: moderate}
+  properties: {harms-liver: moderate, needs-kidneys: moderate, harms-nursing: moderate, harms-pancreas: moderate, must-not-fail: strong}
   use: preventing transplant rejection, and autoimmune diseases
 sirolimus:
   aliases: [rapamycin]
@@ -92,7 +92,7 @@ antithymocyte globulin:
   use: preventing transplant rejection
 belumosudil:
   brands: [Rezurock]
-  properties: {cyp3a-substrate: weak, needs-stomach-acid: moderate, suppresses-immunity: moderate, must-not-fail: moderate, harms-fetus: strong, harms-nursing: strong, bcrp-inhibitor: weak, oatp1b-inhibitor: weak}
+  properties: {cyp3a-substrate: weak, needs-stomach-acid: moderate, suppresses-immunity: moderate, must-not-fail: moderate, harms-fetus: strong, harms-nursing: strong, bcrp-inhibitor: weak, oatp1b-inhibitor: weak, pgp-inhibitor: weak}
   use: graft-versus-host disease
   food: with_food
 axatilimab:
@@ -103,7 +103,7 @@ axatilimab:
   use: graft-versus-host disease
 leflunomide:
   brands: [Arava]
-  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: strong, harms-nerves: moderate, cyp2c8-inhibitor: moderate, cyp1a2-inducer: weak, bcrp-inhibitor: moderate, oatp1b-inhibitor: weak, oat-inhibitor: moderate, raises-inr: moderate, easily-bound: strong, harms-fetus: strong, harms-nursing: strong, needs-liver: strong}
+  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: strong, harms-nerves: moderate, cyp2c8-inhibitor: moderate, cyp1a2-inducer: moderate, bcrp-inhibitor: moderate, oatp1b-inhibitor: weak, oat-inhibitor: moderate, raises-inr: moderate, easily-bound: strong, harms-fetus: strong, harms-nursing: strong, needs-liver: strong}
   use: rheumatoid arthritis
   maxDaily: 100 mg
   washoutDays: 180
@@ -509,7 +509,7 @@ monomethyl fumarate:
   use: multiple sclerosis
 teriflunomide:
   brands: [Aubagio]
-  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: strong, harms-nerves: moderate, cyp2c8-inhibitor: moderate, cyp1a2-inducer: weak, bcrp-inhibitor: moderate, oatp1b-inhibitor: weak, oat-inhibitor: moderate, lowers-inr: weak, easily-bound: strong, harms-fetus: strong, harms-nursing: strong, needs-liver: strong}
+  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: strong, harms-nerves: moderate, cyp2c8-inhibitor: moderate, cyp1a2-inducer: moderate, bcrp-inhibitor: moderate, oatp1b-inhibitor: weak, oat-inhibitor: moderate, lowers-inr: weak, easily-bound: strong, harms-fetus: strong, harms-nursing: strong, needs-liver: strong}
   use: multiple sclerosis
   maxDaily: 14 mg
   washoutDays: 180
@@ -577,6 +577,7 @@ peginterferon beta-1a:
   use: multiple sclerosis
   weekly: true
 peginterferon alfa-2a:
+  aliases: [peginterferon alpha-2a]
   brands: [Pegasys]
   route: injection
   form: injection

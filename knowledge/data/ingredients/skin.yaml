@@ -360,7 +360,7 @@ methoxsalen:
   aliases: [8-mop]
   brands: [Oxsoralen-Ultra]
   form: capsule
-  properties: {cyp1a2-inhibitor: strong, harms-fetus: strong, needs-liver: moderate}
+  properties: {cyp1a2-inhibitor: moderate, harms-fetus: strong, needs-liver: moderate}
   use: severe psoriasis, with ultraviolet light
   food: with_food
 selenium sulfide:
@@ -421,6 +421,7 @@ tirbanibulin:
   properties: {}
   use: sun-damaged skin
 aminolevulinic acid:
+  aliases: [aminolevulinate]
   brands: [Levulan, Ameluz]
   route: topical
   form: gel
@@ -439,6 +440,7 @@ sofpironium:
   properties: {anticholinergic: moderate, cyp2d6-substrate: weak}
   use: heavy underarm sweating
 aluminum chloride:
+  aliases: [aluminium chloride]
   brands: [Drysol, Xerac AC]
   route: topical
   form: liquid
@@ -566,7 +568,7 @@ trolamine salicylate:
   properties: {raises-inr: weak}
   use: muscle and joint aches
 sunscreen:
-  aliases: [avobenzone, titanium dioxide]
+  aliases: [avobenzone, titanium dioxide, octinoxate, octisalate, octocrylene]
   route: topical
   form: cream
   type: otc
@@ -593,3 +595,53 @@ stannous fluoride:
   type: otc
   properties: {}
   use: preventing tooth decay
+chloroxylenol:
+  route: topical
+  form: liquid
+  type: otc
+  properties: {}
+  use: cleaning the skin
+benzethonium:
+  route: topical
+  form: liquid
+  type: otc
+  properties: {}
+  use: cleaning minor wounds
+dexpanthenol:
+  aliases: [panthenol]
+  route: topical
+  form: cream
+  type: otc
+  properties: {}
+  use: dry or irritated skin
+cocoa butter:
+  route: topical
+  form: cream
+  type: otc
+  properties: {}
+  use: dry skin and hemorrhoids
+ichthammol:
+  route: topical
+  form: ointment
+  type: otc
+  properties: {}
+  use: boils and splinters
+podophyllin:
+  aliases: [podophyllum resin]
+  brands: [Podocon-25]
+  route: topical
+  form: liquid
+  properties: {harms-fetus: strong, harms-nursing: strong}
+  use: genital warts
+ingenol mebutate:
+  brands: [Picato]
+  route: topical
+  form: gel
+  properties: {}
+  use: sun-damaged skin
+hexylresorcinol:
+  route: mouth
+  form: lozenge
+  type: otc
+  properties: {}
+  use: sore throat

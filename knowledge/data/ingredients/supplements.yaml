@@ -6,7 +6,7 @@ melatonin:
   use: trouble sleeping and jet lag
   timeOfDay: bedtime
 fish oil:
-  aliases: [omega-3, omega 3, omega-3 fatty acids, epa and dha, salmon oil]
+  aliases: [omega-3, omega 3, omega-3 fatty acids, epa and dha, salmon oil, fish oils, eicosapentaenoate]
   form: capsule
   type: supplement
   properties: {bleeding: weak}
@@ -23,7 +23,7 @@ cod liver oil:
   properties: {bleeding: weak, raises-calcium: weak}
   use: a source of omega-3 fats and vitamins A and D
 docosahexaenoic acid:
-  aliases: [dha, algal oil]
+  aliases: [dha, algal oil, doconexent, docosahexaenoate]
   form: capsule
   type: supplement
   properties: {}
@@ -109,7 +109,7 @@ saccharomyces boulardii:
   properties: {}
   use: preventing diarrhea
 inulin:
-  aliases: [chicory root fiber, prebiotic fiber]
+  aliases: [chicory root fiber, prebiotic fiber, fructooligosaccharide]
   form: powder
   type: supplement
   properties: {}
@@ -302,7 +302,7 @@ apoaequorin:
   properties: {}
   use: memory
 dehydroepiandrosterone:
-  aliases: [dhea]
+  aliases: [dhea, prasterone]
   form: capsule
   type: supplement
   properties: {harms-fetus: strong, harms-nursing: strong}
@@ -364,7 +364,7 @@ diosmin:
   brands: [Vasculera]
   form: capsule
   type: supplement
-  properties: {}
+  properties: {cyp2c9-inhibitor: weak}
   use: vein health and hemorrhoids
 hesperidin:
   aliases: [citrus bioflavonoids]
@@ -435,6 +435,7 @@ lumbrokinase:
   properties: {bleeding: weak}
   use: circulation
 bromelain:
+  aliases: [bromelains]
   form: capsule
   type: supplement
   properties: {bleeding: weak}
@@ -457,6 +458,7 @@ betaine hydrochloride:
   properties: {}
   use: digestion
 d-mannose:
+  aliases: [mannose]
   form: powder
   type: supplement
   properties: {}
@@ -545,6 +547,7 @@ kelp:
   properties: {harms-fetus: moderate}
   use: a source of iodine
 brewer's yeast:
+  aliases: [saccharomyces cerevisiae]
   form: capsule
   type: supplement
   properties: {boosts-norepinephrine: weak}
@@ -1512,7 +1515,7 @@ mullein:
   properties: {}
   use: cough
 eucalyptus:
-  aliases: [eucalyptus oil, eucalyptol]
+  aliases: [eucalyptus oil, eucalyptol, cineole, eucalyptus globulus]
   route: topical
   form: ointment
   type: herbal
@@ -1535,7 +1538,7 @@ black pepper extract:
   brands: [BioPerine]
   form: capsule
   type: herbal
-  properties: {cyp3a-inhibitor: weak, pgp-inhibitor: weak}
+  properties: {cyp3a-inhibitor: weak, pgp-inhibitor: weak, cyp2c9-inhibitor: moderate, cyp1a2-inhibitor: weak}
   use: helping other supplements absorb
 pygeum:
   aliases: [prunus africana]
@@ -1696,3 +1699,51 @@ witch hazel:
   type: otc
   properties: {}
   use: hemorrhoids and irritated skin
+bacillus coagulans:
+  form: capsule
+  type: supplement
+  classes: [probiotics]
+  properties: {}
+  use: gut health
+4-aminobenzoic acid:
+  aliases: [aminobenzoic acid, paba]
+  brands: [Potaba]
+  form: capsule
+  type: supplement
+  properties: {}
+  use: skin conditions
+chlorophyll:
+  aliases: [chlorophyllin]
+  form: capsule
+  type: supplement
+  properties: {}
+  use: body odor
+cysteine:
+  aliases: [l-cysteine]
+  form: capsule
+  type: supplement
+  properties: {}
+  use: hair and nail health
+leucine:
+  aliases: [l-leucine]
+  form: powder
+  type: supplement
+  properties: {}
+  use: muscle recovery
+pantethine:
+  form: capsule
+  type: supplement
+  properties: {}
+  use: high cholesterol
+chia seed:
+  aliases: [chia seed oil, salvia hispanica]
+  form: powder
+  type: supplement
+  properties: {}
+  use: fiber and omega-3 fat
+polypodium leucotomos:
+  brands: [Heliocare]
+  form: capsule
+  type: herbal
+  properties: {}
+  use: sun protection

@@ -237,7 +237,7 @@ cholera vaccine:
   use: preventing cholera
   food: empty_stomach
 bcg vaccine:
-  aliases: [bcg, bacillus calmette-guerin]
+  aliases: [bcg, bacillus calmette-guerin, "bcg, live, tice strain"]
   brands: [Tice BCG, TheraCys]
   route: injection
   form: injection

@@ -27,6 +27,7 @@ cholecalciferol:
   classes: [vitamins, vitamin-d-drugs]
   properties: {}
   use: low vitamin D and bone health
+  weekly: 50000 units
 ergocalciferol:
   aliases: [vitamin d2, vit d2, calciferol]
   brands: [Drisdol, Calcidol]
@@ -34,6 +35,7 @@ ergocalciferol:
   classes: [vitamins, vitamin-d-drugs]
   properties: {}
   use: low vitamin D
+  weekly: 50000 units
 folic acid:
   aliases: [folate, vitamin b9]
   brands: [Folvite]
@@ -49,14 +51,14 @@ levomefolate:
   properties: {}
   use: low folate
 vitamin b12:
-  aliases: [cyanocobalamin, cobalamin, b12, vit b12, methylcobalamin, vitamin b-12]
+  aliases: [cyanocobalamin, cobalamin, b12, vit b12, methylcobalamin, vitamin b-12, mecobalamin]
   type: supplement
   classes: [vitamins]
   properties: {}
   use: low vitamin B12
   variants:
-    - {brands: [Dodex], route: injection, form: injection, type: rx}
-    - {brands: [Nascobal], route: nasal, form: spray, type: rx, absorbed: true, weekly: true}
+    - {brands: [Dodex], route: injection, form: injection, type: rx, use: low vitamin B12}
+    - {brands: [Nascobal], route: nasal, form: spray, type: rx, absorbed: true, use: low vitamin B12, weekly: true}
 hydroxocobalamin:
   brands: [Cyanokit]
   route: injection
@@ -72,7 +74,7 @@ ascorbic acid:
   properties: {}
   use: low vitamin C
   variants:
-    - {brands: [Ascor], route: injection, form: injection, type: rx, properties: {oxidant: moderate}}
+    - {brands: [Ascor], route: injection, form: injection, type: rx, properties: {oxidant: moderate}, use: low vitamin C}
 thiamine:
   aliases: [vitamin b1, thiamin]
   type: supplement
@@ -92,7 +94,7 @@ pyridoxine:
   properties: {harms-nerves: weak}
   use: low vitamin B6 and nausea in pregnancy
 pantothenic acid:
-  aliases: [vitamin b5, calcium pantothenate]
+  aliases: [vitamin b5, calcium pantothenate, pantothenate]
   type: supplement
   classes: [vitamins]
   properties: {}
@@ -151,9 +153,9 @@ vitamin k:
   properties: {lowers-inr: strong, easily-bound: moderate}
   use: low vitamin K and reversing warfarin
   variants:
-    - {brands: [AquaMephyton], route: injection, form: injection, type: rx}
+    - {brands: [AquaMephyton], route: injection, form: injection, type: rx, use: low vitamin K and reversing warfarin}
 vitamin k2:
-  aliases: [menaquinone, mk-7]
+  aliases: [menaquinone, mk-7, menatetrenone, vitamin k-2]
   form: capsule
   type: supplement
   classes: [vitamins]
@@ -167,7 +169,7 @@ calcitriol:
   use: low calcium and parathyroid problems
   variants:
     - {brands: [Vectical], route: topical, form: ointment, properties: {raises-calcium: weak}, use: psoriasis}
-    - {brands: [Calcijex], route: injection, form: injection}
+    - {brands: [Calcijex], route: injection, form: injection, use: low calcium and parathyroid problems}
 paricalcitol:
   brands: [Zemplar]
   form: capsule
@@ -175,7 +177,7 @@ paricalcitol:
   properties: {raises-calcium: strong, cyp3a-substrate: moderate}
   use: parathyroid problems in kidney disease
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: parathyroid problems in kidney disease}
 doxercalciferol:
   brands: [Hectorol]
   form: capsule
@@ -183,7 +185,7 @@ doxercalciferol:
   properties: {raises-calcium: strong}
   use: parathyroid problems in kidney disease
   variants:
-    - {route: injection, form: injection}
+    - {route: injection, form: injection, use: parathyroid problems in kidney disease}
 calcifediol:
   aliases: [calcidiol]
   brands: [Rayaldee]
@@ -231,7 +233,7 @@ calcium gluconate:
   properties: {}
   use: low calcium
   variants:
-    - {route: injection, form: injection, type: rx}
+    - {route: injection, form: injection, type: rx, use: low calcium}
 calcium lactate:
   type: supplement
   classes: [calcium-salts]
@@ -259,7 +261,7 @@ potassium chloride:
   food: with_food
   maxDaily: 200 mEq
   variants:
-    - {route: injection, form: injection, properties: {stomach-irritant: none}}
+    - {route: injection, form: injection, properties: {stomach-irritant: none}, use: low potassium}
 potassium citrate:
   brands: [Urocit-K]
   classes: [potassium-salts, citrate-salts, urine-alkalinizers]
@@ -477,17 +479,17 @@ zinc picolinate:
   properties: {}
   use: low zinc
 selenium:
-  aliases: [selenomethionine, sodium selenite]
+  aliases: [selenomethionine, sodium selenite, selenious acid]
   type: supplement
   properties: {}
   use: low selenium
 chromium:
-  aliases: [chromium picolinate]
+  aliases: [chromium picolinate, chromic chloride]
   type: supplement
   properties: {lowers-sugar: weak}
   use: blood sugar support
 copper:
-  aliases: [copper gluconate, cupric sulfate]
+  aliases: [copper gluconate, cupric sulfate, cupric oxide, cupric chloride]
   type: supplement
   properties: {}
   use: low copper
@@ -504,7 +506,7 @@ boron:
   properties: {}
   use: bone health
 strontium:
-  aliases: [strontium citrate, strontium ranelate]
+  aliases: [strontium citrate]
   type: supplement
   properties: {metal-ion: strong, needs-kidneys: strong}
   use: bone health
@@ -526,14 +528,14 @@ sodium fluoride:
   properties: {bound-by-metals: moderate}
   use: preventing tooth decay
   variants:
-    - {brands: [PreviDent, Denta 5000 Plus, Clinpro 5000], route: mouth, form: gel}
+    - {brands: [PreviDent, Denta 5000 Plus, Clinpro 5000], route: mouth, form: gel, use: preventing tooth decay}
 sodium chloride:
   aliases: [saline, normal saline, nacl]
   type: otc
   properties: {}
   use: replacing salt and fluid
   variants:
-    - {route: injection, form: injection, type: rx}
+    - {route: injection, form: injection, type: rx, use: replacing salt and fluid}
     - {brands: [Ocean, Ayr, Simply Saline], route: nasal, form: spray, type: otc, use: a dry or stuffy nose}
     - {brands: [HyperSal, Nebusal], route: inhaled, form: inhaler, type: rx, use: loosening mucus}
     - {brands: [Muro 128], route: ophthalmic, form: drops, type: otc, use: swelling of the cornea}
@@ -544,7 +546,7 @@ sodium bicarbonate:
   properties: {}
   use: heartburn and too much acid in the blood
   variants:
-    - {route: injection, form: injection, type: rx}
+    - {route: injection, form: injection, type: rx, use: heartburn and too much acid in the blood}
 sodium citrate:
   form: liquid
   classes: [citrate-salts, urine-alkalinizers]
