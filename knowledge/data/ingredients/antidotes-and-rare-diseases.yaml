@@ -649,3 +649,70 @@ icodextrin:
   form: injection
   properties: {}
   use: peritoneal dialysis
+atropine:
+  brands: [AtroPen]
+  route: injection
+  form: injection
+  properties: {anticholinergic: strong, slows-gut: moderate}
+  use: a slow pulse, some poisonings and drying secretions
+  variants:
+    - {route: oral, classes: [antispasmodics], use: "diarrhea and bowel cramps, with other medicines"}
+    - {brands: [Isopto Atropine], route: ophthalmic, form: drops, properties: {anticholinergic: moderate}, use: widening the pupil and lazy eye}
+physostigmine:
+  brands: [Antilirium]
+  route: injection
+  form: injection
+  classes: [cholinesterase-inhibitors]
+  properties: {slows-pulse: moderate, lowers-seizure-threshold: moderate}
+  use: anticholinergic poisoning
+flumazenil:
+  brands: [Romazicon]
+  route: injection
+  form: injection
+  properties: {lowers-seizure-threshold: moderate, needs-liver: moderate}
+  use: reversing benzodiazepines
+cinacalcet:
+  brands: [Sensipar]
+  properties: {lowers-calcium: strong, cyp2d6-inhibitor: moderate, cyp3a-substrate: moderate, prolongs-qt: weak, lowers-seizure-threshold: weak, needs-liver: moderate}
+  use: overactive parathyroid glands
+  food: with_food
+  maxDaily: 360 mg
+etelcalcetide:
+  brands: [Parsabiv]
+  route: injection
+  form: injection
+  properties: {lowers-calcium: strong, prolongs-qt: weak, weakens-heart: weak}
+  use: overactive parathyroid glands on dialysis
+sparsentan:
+  brands: [Filspari]
+  classes: [arbs, endothelin-blockers]
+  properties: {lowers-pressure: moderate, cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp2b6-inducer: weak, cyp2c9-inducer: weak, cyp2c19-inducer: weak, pgp-inhibitor: weak, bcrp-inhibitor: weak, needs-stomach-acid: strong, harms-liver: strong, needs-liver: strong, harms-nursing: strong}
+  use: IgA kidney disease
+  maxDaily: 400 mg
+atrasentan:
+  brands: [Vanrafia]
+  classes: [endothelin-blockers]
+  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: strong, oatp1b-substrate: moderate, harms-liver: moderate, harms-nursing: strong}
+  use: IgA kidney disease
+dalfampridine:
+  aliases: [fampridine, 4-aminopyridine]
+  brands: [Ampyra]
+  release: extended
+  properties: {lowers-seizure-threshold: strong, oct2-substrate: moderate, narrow-margin: moderate, needs-kidneys: strong}
+  use: walking in multiple sclerosis
+  maxDaily: 20 mg
+glucose:
+  aliases: [dextrose]
+  brands: [Glutose, Dex4]
+  form: chewable
+  type: otc
+  properties: {}
+  use: low blood sugar
+  variants:
+    - {route: injection, form: injection, type: rx, use: low blood sugar and replacing fluid}
+thrombin:
+  brands: [Recothrom, Thrombin-JMI]
+  route: topical
+  form: liquid
+  properties: {}
+  use: stopping bleeding during surgery

@@ -682,3 +682,16 @@ fecal microbiota:
   food: empty_stomach
   variants:
     - {brands: [Rebyota], route: rectal, form: liquid, use: preventing the return of C. diff}
+dronabinol:
+  brands: [Marinol, Syndros]
+  form: capsule
+  classes: [cannabinoids]
+  properties: {cyp2c9-substrate: moderate, cyp3a-substrate: weak, lowers-pressure: weak, lowers-seizure-threshold: weak, harms-fetus: moderate, harms-nursing: strong}
+  use: nausea from chemotherapy and poor appetite
+nabilone:
+  brands: [Cesamet]
+  form: capsule
+  classes: [cannabinoids]
+  properties: {lowers-pressure: weak, harms-nursing: strong}
+  use: nausea from chemotherapy
+  maxDaily: 6 mg

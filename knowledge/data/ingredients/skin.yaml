@@ -645,3 +645,25 @@ hexylresorcinol:
   type: otc
   properties: {}
   use: sore throat
+capsaicin:
+  brands: [Zostrix, Capzasin, Qutenza]
+  route: topical
+  form: cream
+  type: otc
+  properties: {}
+  use: joint and nerve pain
+dibucaine:
+  aliases: [cinchocaine]
+  brands: [Nupercainal]
+  route: topical
+  form: ointment
+  type: otc
+  properties: {causes-methemoglobinemia: weak}
+  use: hemorrhoid pain and itching
+dyclonine:
+  brands: [Sucrets]
+  route: mouth
+  form: lozenge
+  type: otc
+  properties: {}
+  use: sore throat
