@@ -574,7 +574,7 @@ erythromycin:
 telithromycin:
   brands: [Ketek]
   classes: [macrolides]
-  properties: {cyp3a-inhibitor: strong, pgp-inhibitor: moderate, oatp1b-inhibitor: moderate, cyp3a-substrate: moderate, prolongs-qt: moderate, harms-liver: strong, weakens-muscles: strong, needs-kidneys: moderate}
+  properties: {cyp3a-inhibitor: strong, pgp-inhibitor: moderate, oatp1b-inhibitor: moderate, cyp3a-substrate: moderate, prolongs-qt: moderate, harms-liver: strong, weakens-muscles: strong, needs-kidneys: moderate, avoid-cyp3a-inducers: moderate}
   use: bacterial infections
 troleandomycin:
   form: capsule
@@ -594,7 +594,7 @@ spiramycin:
 ciprofloxacin:
   brands: [Cipro]
   classes: [quinolones]
-  properties: {needs-kidneys: moderate, lowers-sugar: weak, cyp1a2-inhibitor: strong, cyp3a-inhibitor: moderate, prolongs-qt: strong, oat-substrate: weak}
+  properties: {needs-kidneys: moderate, lowers-sugar: weak, cyp1a2-inhibitor: strong, cyp3a-inhibitor: moderate, prolongs-qt: strong, oat-substrate: weak, harms-liver: weak, harms-nursing: moderate}
   use: bacterial infections
   maxDaily: 1500 mg
   variants:
@@ -605,7 +605,7 @@ ciprofloxacin:
 levofloxacin:
   brands: [Levaquin]
   classes: [quinolones]
-  properties: {needs-kidneys: moderate, lowers-sugar: weak, prolongs-qt: strong}
+  properties: {needs-kidneys: moderate, lowers-sugar: weak, prolongs-qt: strong, harms-liver: weak}
   use: bacterial infections
   maxDaily: 750 mg
   variants:
@@ -730,7 +730,7 @@ oxytetracycline:
 sarecycline:
   brands: [Seysara]
   classes: [tetracyclines]
-  properties: {pgp-inhibitor: weak}
+  properties: {pgp-inhibitor: weak, harms-nursing: strong}
   use: acne
 omadacycline:
   brands: [Nuzyra]
@@ -963,7 +963,7 @@ capreomycin:
 bedaquiline:
   brands: [Sirturo]
   classes: [tuberculosis-drugs]
-  properties: {prolongs-qt: moderate, cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, must-not-fail: strong, narrow-margin: moderate, harms-liver: moderate}
+  properties: {prolongs-qt: moderate, cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, must-not-fail: strong, narrow-margin: moderate, harms-liver: moderate, harms-nursing: strong}
   use: tuberculosis
   food: with_food
 pretomanid:

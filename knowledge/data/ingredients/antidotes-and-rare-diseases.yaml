@@ -62,7 +62,7 @@ activated charcoal:
 deferasirox:
   brands: [Exjade, Jadenu]
   classes: [iron-chelators]
-  properties: {harms-kidneys: strong, harms-liver: strong, stomach-irritant: moderate, bleeding: weak, suppresses-marrow: weak, cyp1a2-inhibitor: moderate, cyp2c8-inhibitor: moderate, cyp3a-inducer: weak, ugt-substrate: moderate, easily-bound: moderate, bound-by-metals: moderate, needs-kidneys: strong, needs-liver: strong}
+  properties: {harms-kidneys: strong, harms-liver: strong, stomach-irritant: moderate, bleeding: weak, suppresses-marrow: weak, cyp1a2-inhibitor: moderate, cyp2c8-inhibitor: moderate, cyp3a-inducer: weak, ugt-substrate: moderate, easily-bound: moderate, bound-by-metals: moderate, needs-kidneys: strong, needs-liver: strong, harms-nursing: strong}
   use: iron overload
 deferiprone:
   brands: [Ferriprox]
@@ -94,7 +94,7 @@ succimer:
   aliases: [dmsa]
   brands: [Chemet]
   form: capsule
-  properties: {suppresses-marrow: weak}
+  properties: {suppresses-marrow: weak, harms-liver: moderate}
   use: lead poisoning
 dimercaprol:
   brands: [BAL in Oil]
@@ -387,12 +387,12 @@ perflutren:
 eliglustat:
   brands: [Cerdelga]
   form: capsule
-  properties: {cyp2d6-substrate: strong, cyp3a-substrate: moderate, avoid-cyp3a-inducers: moderate, cyp2d6-inhibitor: moderate, pgp-inhibitor: weak, prolongs-qt: moderate, narrow-margin: strong, needs-liver: strong}
+  properties: {cyp2d6-substrate: strong, cyp3a-substrate: moderate, avoid-cyp3a-inducers: moderate, cyp2d6-inhibitor: moderate, pgp-inhibitor: weak, prolongs-qt: moderate, narrow-margin: strong, needs-liver: strong, avoid-cyp3a-inhibitors: moderate}
   use: Gaucher disease
 miglustat:
   brands: [Zavesca, Opfolda]
   form: capsule
-  properties: {harms-nerves: moderate, needs-kidneys: strong}
+  properties: {harms-nerves: moderate, needs-kidneys: strong, harms-nursing: strong}
   use: Gaucher disease
 migalastat:
   brands: [Galafold]
@@ -429,7 +429,7 @@ sodium phenylbutyrate:
 glycerol phenylbutyrate:
   brands: [Ravicti]
   form: liquid
-  properties: {cyp3a-inducer: weak}
+  properties: {cyp3a-inducer: weak, harms-nursing: strong}
   use: urea cycle disorders
   food: with_food
 betaine:
@@ -455,7 +455,7 @@ triheptanoin:
 lonafarnib:
   brands: [Zokinvy]
   form: capsule
-  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inhibitor: strong, cyp2c19-inhibitor: moderate, pgp-inhibitor: weak, prolongs-qt: moderate, narrow-margin: moderate, harms-fetus: strong}
+  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inhibitor: strong, cyp2c19-inhibitor: moderate, pgp-inhibitor: weak, prolongs-qt: moderate, narrow-margin: moderate, harms-fetus: strong, avoid-qt-drugs: strong}
   use: progeria
   food: with_food
 berotralstat:

@@ -336,7 +336,7 @@ foscarnet:
   route: injection
   form: injection
   classes: [antivirals]
-  properties: {harms-kidneys: strong, lowers-calcium: strong, lowers-potassium: moderate, prolongs-qt: moderate, lowers-seizure-threshold: moderate, needs-kidneys: strong}
+  properties: {harms-kidneys: strong, lowers-calcium: strong, lowers-potassium: moderate, prolongs-qt: moderate, lowers-seizure-threshold: moderate, needs-kidneys: strong, avoid-qt-drugs: strong}
   use: cytomegalovirus infection
 cidofovir:
   brands: [Vistide]
@@ -397,7 +397,7 @@ remdesivir:
 ensitrelvir:
   brands: [Xocova]
   classes: [antivirals]
-  properties: {cyp3a-inhibitor: strong, pgp-inhibitor: moderate, bcrp-inhibitor: weak, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, harms-fetus: strong}
+  properties: {cyp3a-inhibitor: strong, pgp-inhibitor: moderate, bcrp-inhibitor: weak, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, harms-fetus: strong, harms-nursing: strong}
   use: COVID-19
   washoutDays: 14
 tecovirimat:
@@ -410,7 +410,7 @@ tecovirimat:
 brincidofovir:
   brands: [Tembexa]
   classes: [antivirals]
-  properties: {oatp1b-substrate: moderate, harms-liver: moderate, harms-fetus: strong}
+  properties: {oatp1b-substrate: moderate, harms-liver: moderate, harms-fetus: strong, harms-nursing: strong}
   use: smallpox
   weekly: true
 nirsevimab:
@@ -530,7 +530,7 @@ zalcitabine:
 dolutegravir:
   brands: [Tivicay]
   classes: [integrase-inhibitors]
-  properties: {ugt-substrate: moderate, cyp3a-substrate: weak, oct2-inhibitor: moderate}
+  properties: {ugt-substrate: moderate, cyp3a-substrate: weak, oct2-inhibitor: moderate, harms-liver: weak}
   use: HIV
   maxDaily: 100 mg
 bictegravir:
@@ -553,14 +553,14 @@ cabotegravir:
   route: injection
   form: injection
   classes: [integrase-inhibitors]
-  properties: {ugt-substrate: moderate, avoid-cyp3a-inducers: moderate}
+  properties: {ugt-substrate: moderate, avoid-cyp3a-inducers: moderate, harms-liver: weak}
   use: preventing and treating HIV
   variants:
     - {brands: [Vocabria], route: oral, use: preventing and treating HIV}
 efavirenz:
   brands: [Sustiva]
   classes: [nnrtis]
-  properties: {cyp3a-inducer: moderate, cyp2b6-inducer: moderate, cyp2c19-inducer: moderate, ugt-inducer: weak, cyp2b6-substrate: moderate, cyp3a-substrate: weak, prolongs-qt: moderate, sedating: weak, harms-liver: moderate, needs-liver: strong, harms-fetus: moderate}
+  properties: {cyp3a-inducer: moderate, cyp2b6-inducer: moderate, cyp2c19-inducer: moderate, ugt-inducer: weak, cyp2b6-substrate: moderate, cyp3a-substrate: weak, prolongs-qt: moderate, sedating: weak, harms-liver: moderate, needs-liver: strong, harms-fetus: strong}
   use: HIV
   food: empty_stomach
   timeOfDay: bedtime
@@ -569,7 +569,7 @@ efavirenz:
 rilpivirine:
   brands: [Edurant]
   classes: [nnrtis]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, needs-stomach-acid: strong, prolongs-qt: weak}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, needs-stomach-acid: strong, prolongs-qt: weak, harms-liver: weak}
   use: HIV
   food: with_food
   variants:
@@ -615,14 +615,14 @@ cobicistat:
 darunavir:
   brands: [Prezista]
   classes: [hiv-protease-inhibitors]
-  properties: {pgp-inhibitor: weak, oatp1b-inhibitor: weak, harms-liver: moderate, needs-liver: strong, raises-sugar: weak}
+  properties: {pgp-inhibitor: weak, oatp1b-inhibitor: weak, harms-liver: moderate, needs-liver: strong, raises-sugar: weak, lowers-inr: weak}
   use: HIV
   food: with_food
 atazanavir:
   brands: [Reyataz]
   form: capsule
   classes: [hiv-protease-inhibitors]
-  properties: {ugt-inhibitor: moderate, oatp1b-inhibitor: moderate, cyp2c8-inhibitor: weak, needs-stomach-acid: strong, prolongs-qt: weak, slows-pulse: weak, needs-liver: strong, raises-sugar: weak}
+  properties: {ugt-inhibitor: moderate, oatp1b-inhibitor: moderate, cyp2c8-inhibitor: weak, needs-stomach-acid: strong, prolongs-qt: weak, slows-pulse: weak, needs-liver: strong, raises-sugar: weak, harms-liver: moderate, raises-inr: weak}
   use: HIV
   food: with_food
 lopinavir:
@@ -632,7 +632,7 @@ lopinavir:
 fosamprenavir:
   brands: [Lexiva]
   classes: [hiv-protease-inhibitors]
-  properties: {cyp3a-inhibitor: moderate, cyp3a-substrate: moderate, needs-liver: moderate, raises-sugar: weak}
+  properties: {cyp3a-inhibitor: moderate, cyp3a-substrate: moderate, needs-liver: moderate, raises-sugar: weak, harms-liver: moderate, raises-inr: weak}
   use: HIV
 amprenavir:
   brands: [Agenerase]
@@ -643,7 +643,7 @@ amprenavir:
 saquinavir:
   brands: [Invirase, Fortovase]
   classes: [hiv-protease-inhibitors]
-  properties: {pgp-inhibitor: moderate, pgp-substrate: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, slows-pulse: weak, needs-liver: strong, raises-sugar: weak}
+  properties: {pgp-inhibitor: moderate, pgp-substrate: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, slows-pulse: weak, needs-liver: strong, raises-sugar: weak, harms-liver: moderate, raises-inr: weak}
   use: HIV
   food: with_food
 indinavir:
@@ -801,7 +801,7 @@ atovaquone:
   brands: [Mepron]
   form: liquid
   classes: [antimalarials]
-  properties: {}
+  properties: {harms-liver: weak}
   use: malaria and pneumocystis pneumonia
   food: with_food
 proguanil:
@@ -825,7 +825,7 @@ primaquine:
 tafenoquine:
   brands: [Krintafel, Arakoda]
   classes: [antimalarials]
-  properties: {oxidant: strong, causes-methemoglobinemia: moderate, oct2-inhibitor: weak, harms-fetus: strong}
+  properties: {oxidant: strong, causes-methemoglobinemia: moderate, oct2-inhibitor: weak, harms-fetus: strong, harms-nursing: moderate}
   use: malaria
   food: with_food
 quinine:

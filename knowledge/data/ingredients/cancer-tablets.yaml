@@ -3,21 +3,21 @@
 imatinib:
   brands: [Gleevec, Imkeldi]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-inhibitor: moderate, cyp2d6-inhibitor: weak, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, harms-liver: moderate, weakens-heart: weak, raises-inr: moderate, needs-kidneys: moderate, needs-liver: moderate}
+  properties: {cyp3a-inhibitor: moderate, cyp2d6-inhibitor: weak, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, harms-liver: moderate, weakens-heart: weak, raises-inr: moderate, needs-kidneys: moderate, needs-liver: moderate, bleeding: weak}
   use: leukemia and gastrointestinal stromal tumors
   food: with_food
   maxDaily: 800 mg
 dasatinib:
   brands: [Sprycel]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: weak, needs-stomach-acid: strong, prolongs-qt: moderate, bleeding: moderate, suppresses-marrow: strong, suppresses-immunity: moderate}
+  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: weak, needs-stomach-acid: strong, prolongs-qt: moderate, bleeding: moderate, suppresses-marrow: strong, suppresses-immunity: moderate, harms-liver: moderate}
   use: chronic myeloid leukemia
   maxDaily: 180 mg
 nilotinib:
   brands: [Tasigna, Danziten]
   form: capsule
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: moderate, pgp-inhibitor: weak, ugt-inhibitor: weak, needs-stomach-acid: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, suppresses-marrow: strong, suppresses-immunity: moderate, harms-liver: moderate, harms-pancreas: moderate, needs-liver: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: moderate, pgp-inhibitor: weak, ugt-inhibitor: weak, needs-stomach-acid: strong, prolongs-qt: moderate, avoid-qt-drugs: strong, suppresses-marrow: strong, suppresses-immunity: moderate, harms-liver: moderate, harms-pancreas: moderate, needs-liver: moderate, bleeding: weak}
   use: chronic myeloid leukemia
   food: empty_stomach
   maxDaily: 800 mg
@@ -43,25 +43,25 @@ asciminib:
 ibrutinib:
   brands: [Imbruvica]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, pgp-inhibitor: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, raises-pressure: moderate, weakens-heart: weak, needs-liver: strong}
+  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, pgp-inhibitor: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, raises-pressure: moderate, weakens-heart: weak, needs-liver: strong, harms-liver: moderate}
   use: leukemia and lymphoma
   maxDaily: 560 mg
 acalabrutinib:
   brands: [Calquence]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: strong}
+  properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: strong, harms-liver: moderate}
   use: leukemia and lymphoma
 zanubrutinib:
   brands: [Brukinsa]
   form: capsule
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: moderate, cyp2c19-inducer: weak}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: moderate, cyp2c19-inducer: weak, harms-liver: moderate}
   use: leukemia and lymphoma
   maxDaily: 320 mg
 pirtobrutinib:
   brands: [Jaypirca]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: weak, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: strong, cyp2c8-inhibitor: moderate, bcrp-inhibitor: moderate, pgp-inhibitor: weak, cyp3a-inhibitor: weak, cyp2c19-inhibitor: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-kidneys: moderate}
+  properties: {cyp3a-substrate: weak, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: strong, cyp2c8-inhibitor: moderate, bcrp-inhibitor: moderate, pgp-inhibitor: weak, cyp3a-inhibitor: weak, cyp2c19-inhibitor: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-kidneys: moderate, harms-liver: moderate}
   use: leukemia and lymphoma
 idelalisib:
   brands: [Zydelig]
@@ -183,7 +183,7 @@ capivasertib:
 osimertinib:
   brands: [Tagrisso]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, bcrp-inhibitor: weak, pgp-inhibitor: weak, prolongs-qt: moderate, weakens-heart: moderate, suppresses-marrow: weak}
+  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, bcrp-inhibitor: weak, pgp-inhibitor: weak, prolongs-qt: moderate, weakens-heart: moderate, suppresses-marrow: weak, avoid-qt-drugs: strong}
   use: lung cancer
   maxDaily: 160 mg
 erlotinib:
@@ -241,18 +241,18 @@ crizotinib:
   brands: [Xalkori]
   form: capsule
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: moderate, pgp-inhibitor: weak, prolongs-qt: moderate, slows-pulse: moderate, harms-liver: moderate, needs-liver: moderate, needs-kidneys: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: moderate, pgp-inhibitor: weak, prolongs-qt: moderate, slows-pulse: moderate, harms-liver: moderate, needs-liver: moderate, needs-kidneys: moderate, avoid-qt-drugs: strong}
   use: lung cancer
 ceritinib:
   brands: [Zykadia]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: strong, cyp2c9-inhibitor: weak, prolongs-qt: moderate, slows-pulse: moderate, harms-liver: moderate, raises-sugar: moderate, harms-pancreas: moderate, needs-liver: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: strong, cyp2c9-inhibitor: weak, prolongs-qt: moderate, slows-pulse: moderate, harms-liver: moderate, raises-sugar: moderate, harms-pancreas: moderate, needs-liver: moderate, avoid-qt-drugs: strong}
   use: lung cancer
   food: with_food
 brigatinib:
   brands: [Alunbrig]
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, slows-pulse: moderate, raises-pressure: moderate, raises-sugar: moderate, needs-liver: moderate, needs-kidneys: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, slows-pulse: moderate, raises-pressure: moderate, raises-sugar: moderate, needs-liver: moderate, needs-kidneys: moderate, harms-liver: moderate}
   use: lung cancer
 lorlatinib:
   brands: [Lorbrena]
@@ -324,13 +324,13 @@ sunitinib:
 sorafenib:
   brands: [Nexavar]
   classes: [kinase-inhibitors]
-  properties: {raises-pressure: moderate, bleeding: moderate, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, ugt-inhibitor: weak, prolongs-qt: moderate, harms-liver: moderate, raises-inr: moderate, suppresses-marrow: weak}
+  properties: {raises-pressure: moderate, bleeding: moderate, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, ugt-inhibitor: weak, prolongs-qt: moderate, harms-liver: moderate, raises-inr: moderate, suppresses-marrow: weak, avoid-qt-drugs: strong}
   use: liver, kidney and thyroid cancer
   food: empty_stomach
 pazopanib:
   brands: [Votrient]
   classes: [kinase-inhibitors]
-  properties: {raises-pressure: moderate, bleeding: moderate, cyp3a-substrate: moderate, pgp-substrate: moderate, bcrp-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: weak, cyp2d6-inhibitor: weak, cyp2c8-inhibitor: weak, ugt-inhibitor: weak, needs-stomach-acid: strong, prolongs-qt: moderate, harms-liver: strong, weakens-heart: moderate, suppresses-marrow: weak, needs-liver: strong}
+  properties: {raises-pressure: moderate, bleeding: moderate, cyp3a-substrate: moderate, pgp-substrate: moderate, bcrp-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: weak, cyp2d6-inhibitor: weak, cyp2c8-inhibitor: weak, ugt-inhibitor: weak, needs-stomach-acid: strong, prolongs-qt: moderate, harms-liver: strong, weakens-heart: moderate, suppresses-marrow: weak, needs-liver: strong, avoid-qt-drugs: strong}
   use: kidney cancer and sarcoma
   food: empty_stomach
   maxDaily: 800 mg
@@ -344,7 +344,7 @@ lenvatinib:
   brands: [Lenvima]
   form: capsule
   classes: [kinase-inhibitors]
-  properties: {raises-pressure: moderate, bleeding: moderate, prolongs-qt: moderate, harms-liver: moderate, weakens-heart: moderate, needs-kidneys: moderate, needs-liver: moderate}
+  properties: {raises-pressure: moderate, bleeding: moderate, prolongs-qt: moderate, harms-liver: moderate, weakens-heart: moderate, needs-kidneys: moderate, needs-liver: moderate, avoid-qt-drugs: strong}
   use: thyroid, kidney, liver and uterine cancer
 axitinib:
   brands: [Inlyta]
@@ -392,7 +392,7 @@ encorafenib:
   brands: [Braftovi]
   form: capsule
   classes: [kinase-inhibitors]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inducer: strong, oatp1b-inhibitor: weak, bcrp-inhibitor: weak, prolongs-qt: moderate, bleeding: weak}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: strong, avoid-cyp3a-inducers: strong, cyp3a-inducer: strong, oatp1b-inhibitor: weak, bcrp-inhibitor: weak, prolongs-qt: moderate, bleeding: weak, avoid-qt-drugs: strong, harms-liver: moderate}
   use: melanoma and other cancers with a BRAF change
   washoutDays: 14
 trametinib:
@@ -488,14 +488,14 @@ lenalidomide:
   brands: [Revlimid]
   form: capsule
   classes: [cancer-drugs, thalidomide-analogs]
-  properties: {suppresses-marrow: strong, suppresses-immunity: moderate, needs-kidneys: moderate, harms-liver: weak}
+  properties: {suppresses-marrow: strong, suppresses-immunity: moderate, needs-kidneys: moderate, harms-liver: moderate}
   use: myeloma and other blood cancers
   maxDaily: 25 mg
 pomalidomide:
   brands: [Pomalyst]
   form: capsule
   classes: [cancer-drugs, thalidomide-analogs]
-  properties: {suppresses-marrow: strong, suppresses-immunity: moderate, cyp1a2-substrate: moderate, needs-liver: moderate}
+  properties: {suppresses-marrow: strong, suppresses-immunity: moderate, cyp1a2-substrate: moderate, needs-liver: moderate, harms-liver: moderate}
   use: myeloma
 thalidomide:
   brands: [Thalomid]
@@ -508,7 +508,7 @@ ixazomib:
   brands: [Ninlaro]
   form: capsule
   classes: [cancer-drugs]
-  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, suppresses-marrow: moderate, harms-nerves: moderate, suppresses-immunity: moderate, needs-kidneys: moderate, needs-liver: moderate}
+  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, suppresses-marrow: moderate, harms-nerves: moderate, suppresses-immunity: moderate, needs-kidneys: moderate, needs-liver: moderate, harms-liver: moderate}
   use: myeloma
   food: empty_stomach
   weekly: true
@@ -591,13 +591,13 @@ ziftomenib:
   brands: [Komzifti]
   form: capsule
   classes: [cancer-drugs]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, needs-stomach-acid: strong, prolongs-qt: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, needs-stomach-acid: strong, prolongs-qt: moderate, avoid-qt-drugs: strong}
   use: acute myeloid leukemia
   food: empty_stomach
 glasdegib:
   brands: [Daurismo]
   classes: [cancer-drugs]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, prolongs-qt: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, prolongs-qt: moderate, avoid-qt-drugs: strong}
   use: acute myeloid leukemia
 vismodegib:
   brands: [Erivedge]
@@ -620,7 +620,7 @@ sotorasib:
 adagrasib:
   brands: [Krazati]
   classes: [cancer-drugs]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: strong, cyp2c9-inhibitor: moderate, cyp2d6-inhibitor: moderate, pgp-inhibitor: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, harms-liver: moderate}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: moderate, cyp3a-inhibitor: strong, cyp2c9-inhibitor: moderate, cyp2d6-inhibitor: moderate, pgp-inhibitor: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, harms-liver: moderate, avoid-cyp3a-inhibitors: moderate}
   use: lung and colorectal cancer
 belzutifan:
   brands: [Welireg]
@@ -648,7 +648,7 @@ dordaviprone:
 mitotane:
   brands: [Lysodren]
   classes: [cancer-drugs]
-  properties: {cyp3a-inducer: strong, lowers-inr: moderate, sedating: moderate}
+  properties: {cyp3a-inducer: strong, lowers-inr: moderate, sedating: moderate, harms-liver: moderate}
   use: adrenal cancer
   food: with_food
   washoutDays: 90

@@ -28,7 +28,7 @@ tamoxifen:
 toremifene:
   brands: [Fareston]
   classes: [cancer-drugs, serms]
-  properties: {prolongs-qt: moderate, avoid-qt-drugs: strong, cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, raises-inr: moderate, cyp2c9-inhibitor: weak}
+  properties: {prolongs-qt: moderate, avoid-qt-drugs: strong, cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, raises-inr: moderate, cyp2c9-inhibitor: weak, harms-liver: moderate}
   use: breast cancer
 fulvestrant:
   brands: [Faslodex]
@@ -185,7 +185,7 @@ bendamustine:
   route: injection
   form: injection
   classes: [cytotoxics, alkylating-drugs]
-  properties: {cyp1a2-substrate: weak, needs-kidneys: strong, needs-liver: strong}
+  properties: {cyp1a2-substrate: weak, needs-kidneys: strong, needs-liver: strong, harms-liver: moderate}
   use: leukemia and lymphoma
 melphalan:
   brands: [Alkeran, Evomela]
@@ -226,7 +226,7 @@ lomustine:
   brands: [Gleostine, CeeNU]
   form: capsule
   classes: [cytotoxics, alkylating-drugs]
-  properties: {}
+  properties: {harms-liver: moderate}
   use: brain tumors and lymphoma
   weekly: true
 streptozocin:
@@ -312,7 +312,7 @@ oxaliplatin:
   route: injection
   form: injection
   classes: [cytotoxics, platinums]
-  properties: {harms-nerves: strong, prolongs-qt: strong, harms-kidneys: weak, needs-kidneys: moderate}
+  properties: {harms-nerves: strong, prolongs-qt: strong, harms-kidneys: weak, needs-kidneys: moderate, avoid-qt-drugs: strong, harms-liver: moderate, bleeding: weak, raises-inr: weak}
   use: colorectal cancer
 fluorouracil:
   aliases: [5-fu, 5-fluorouracil]
@@ -354,7 +354,7 @@ gemcitabine:
   route: injection
   form: injection
   classes: [cytotoxics]
-  properties: {raises-inr: weak}
+  properties: {raises-inr: weak, harms-liver: moderate}
   use: cancer
 cytarabine:
   aliases: [ara-c]
@@ -399,7 +399,7 @@ clofarabine:
   route: injection
   form: injection
   classes: [cytotoxics]
-  properties: {harms-kidneys: moderate, harms-liver: moderate, needs-kidneys: moderate}
+  properties: {harms-kidneys: moderate, harms-liver: moderate, needs-kidneys: moderate, bleeding: weak}
   use: leukemia
 nelarabine:
   brands: [Arranon]
@@ -439,7 +439,7 @@ pralatrexate:
   route: injection
   form: injection
   classes: [cytotoxics]
-  properties: {antifolate: strong, oat-substrate: moderate, needs-kidneys: moderate}
+  properties: {antifolate: strong, oat-substrate: moderate, needs-kidneys: moderate, harms-liver: moderate}
   use: lymphoma
 hydroxyurea:
   aliases: [hydroxycarbamide]
@@ -518,7 +518,7 @@ docetaxel:
   route: injection
   form: injection
   classes: [cytotoxics, taxanes]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, pgp-substrate: weak, needs-liver: strong, oatp1b-substrate: weak}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, pgp-substrate: weak, needs-liver: strong, oatp1b-substrate: weak, harms-liver: moderate}
   use: cancer
 cabazitaxel:
   brands: [Jevtana]
@@ -532,7 +532,7 @@ vincristine:
   route: injection
   form: injection
   classes: [cytotoxics, vinca-alkaloids]
-  properties: {suppresses-marrow: weak, slows-gut: weak, needs-liver: moderate}
+  properties: {suppresses-marrow: weak, slows-gut: weak, needs-liver: moderate, avoid-cyp3a-inducers: moderate}
   use: cancer
   weekly: true
 vinblastine:
@@ -548,7 +548,7 @@ vinorelbine:
   route: injection
   form: injection
   classes: [cytotoxics, vinca-alkaloids]
-  properties: {needs-liver: moderate}
+  properties: {needs-liver: moderate, harms-liver: moderate}
   use: lung and breast cancer
   weekly: true
 vindesine:
@@ -648,35 +648,35 @@ asparaginase:
   route: injection
   form: injection
   classes: [cancer-drugs]
-  properties: {harms-liver: moderate, harms-pancreas: moderate, causes-clots: moderate, raises-sugar: moderate, suppresses-immunity: moderate}
+  properties: {harms-liver: moderate, harms-pancreas: moderate, causes-clots: moderate, raises-sugar: moderate, suppresses-immunity: moderate, bleeding: weak}
   use: leukemia
 pegaspargase:
   brands: [Oncaspar]
   route: injection
   form: injection
   classes: [cancer-drugs]
-  properties: {harms-liver: moderate, harms-pancreas: moderate, causes-clots: moderate, raises-sugar: moderate, suppresses-immunity: moderate, needs-liver: strong}
+  properties: {harms-liver: moderate, harms-pancreas: moderate, causes-clots: moderate, raises-sugar: moderate, suppresses-immunity: moderate, needs-liver: strong, bleeding: weak}
   use: leukemia
 calaspargase pegol:
   brands: [Asparlas]
   route: injection
   form: injection
   classes: [cancer-drugs]
-  properties: {harms-liver: moderate, harms-pancreas: moderate, causes-clots: moderate, raises-sugar: moderate, suppresses-immunity: moderate, needs-liver: strong}
+  properties: {harms-liver: moderate, harms-pancreas: moderate, causes-clots: moderate, raises-sugar: moderate, suppresses-immunity: moderate, needs-liver: strong, bleeding: weak}
   use: leukemia
 bortezomib:
   brands: [Velcade]
   route: injection
   form: injection
   classes: [cancer-drugs]
-  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, harms-nerves: strong, suppresses-marrow: moderate, suppresses-immunity: moderate, lowers-pressure: weak, needs-liver: moderate}
+  properties: {cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, harms-nerves: strong, suppresses-marrow: moderate, suppresses-immunity: moderate, lowers-pressure: weak, needs-liver: moderate, harms-liver: moderate}
   use: myeloma and lymphoma
 carfilzomib:
   brands: [Kyprolis]
   route: injection
   form: injection
   classes: [cancer-drugs]
-  properties: {weakens-heart: moderate, causes-clots: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, harms-kidneys: weak}
+  properties: {weakens-heart: moderate, causes-clots: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, harms-kidneys: weak, harms-liver: moderate, bleeding: weak}
   use: myeloma
 romidepsin:
   brands: [Istodax]
@@ -981,7 +981,7 @@ elotuzumab:
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: moderate}
+  properties: {suppresses-immunity: moderate, harms-liver: moderate}
   use: myeloma
 belantamab mafodotin:
   brands: [Blenrep]
@@ -995,14 +995,14 @@ teclistamab:
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: strong, suppresses-marrow: moderate}
+  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: moderate}
   use: myeloma
 elranatamab:
   brands: [Elrexfio]
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: strong, suppresses-marrow: moderate}
+  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: moderate}
   use: myeloma
 talquetamab:
   brands: [Talvey]
@@ -1016,7 +1016,7 @@ linvoseltamab:
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: strong, suppresses-marrow: moderate}
+  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: moderate}
   use: myeloma
 obinutuzumab:
   brands: [Gazyva]
@@ -1072,7 +1072,7 @@ tarlatamab:
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: moderate, suppresses-marrow: moderate}
+  properties: {suppresses-immunity: moderate, suppresses-marrow: moderate, harms-liver: moderate}
   use: small cell lung cancer
 tebentafusp:
   brands: [Kimmtrak]
@@ -1094,14 +1094,14 @@ brentuximab vedotin:
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-nerves: strong, cyp3a-substrate: weak, narrow-margin: moderate, needs-kidneys: strong, needs-liver: strong}
+  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-nerves: strong, cyp3a-substrate: weak, narrow-margin: moderate, needs-kidneys: strong, needs-liver: strong, harms-liver: moderate}
   use: lymphoma
 polatuzumab vedotin:
   brands: [Polivy]
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-nerves: strong, cyp3a-substrate: weak, narrow-margin: moderate, needs-liver: strong}
+  properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-nerves: strong, cyp3a-substrate: weak, narrow-margin: moderate, needs-liver: strong, harms-liver: moderate}
   use: lymphoma
 enfortumab vedotin:
   aliases: [enfortumab]
@@ -1139,14 +1139,14 @@ gemtuzumab ozogamicin:
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: strong, suppresses-marrow: strong, harms-liver: strong, prolongs-qt: weak}
+  properties: {suppresses-immunity: strong, suppresses-marrow: strong, harms-liver: strong, prolongs-qt: moderate, bleeding: moderate}
   use: leukemia
 inotuzumab ozogamicin:
   brands: [Besponsa]
   route: injection
   form: injection
   classes: [cancer-antibodies]
-  properties: {suppresses-immunity: strong, suppresses-marrow: strong, harms-liver: strong, prolongs-qt: moderate}
+  properties: {suppresses-immunity: strong, suppresses-marrow: strong, harms-liver: strong, prolongs-qt: moderate, avoid-qt-drugs: strong}
   use: leukemia
 ibritumomab tiuxetan:
   aliases: [ibritumomab]
@@ -1189,7 +1189,7 @@ mesna:
   brands: [Mesnex]
   route: injection
   form: injection
-  properties: {}
+  properties: {harms-nursing: strong}
   use: protecting the bladder during chemotherapy
 dexrazoxane:
   brands: [Zinecard, Totect]
@@ -1201,7 +1201,7 @@ amifostine:
   brands: [Ethyol]
   route: injection
   form: injection
-  properties: {lowers-pressure: strong, lowers-calcium: moderate}
+  properties: {lowers-pressure: strong, lowers-calcium: moderate, harms-nursing: strong, harms-fetus: strong}
   use: protecting the kidneys and salivary glands during cancer treatment
 trilaciclib:
   brands: [Cosela]
@@ -1213,7 +1213,7 @@ palifermin:
   brands: [Kepivance]
   route: injection
   form: injection
-  properties: {}
+  properties: {harms-nursing: strong}
   use: preventing mouth sores during cancer treatment
 valrubicin:
   brands: [Valstar]

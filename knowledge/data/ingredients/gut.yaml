@@ -5,7 +5,7 @@ omeprazole:
   release: delayed
   form: capsule
   classes: [proton-pump-inhibitors]
-  properties: {cyp2c19-inhibitor: moderate, cyp2c19-substrate: strong}
+  properties: {cyp2c19-inhibitor: moderate, cyp2c19-substrate: strong, raises-inr: weak}
   use: heartburn, reflux and ulcers
   food: empty_stomach
   maxDaily: 360 mg
@@ -13,7 +13,7 @@ pantoprazole:
   brands: [Protonix]
   release: delayed
   classes: [proton-pump-inhibitors]
-  properties: {cyp2c19-substrate: weak}
+  properties: {cyp2c19-substrate: weak, raises-inr: weak}
   use: heartburn, reflux and ulcers
   maxDaily: 240 mg
   variants:
@@ -23,7 +23,7 @@ esomeprazole:
   release: delayed
   form: capsule
   classes: [proton-pump-inhibitors]
-  properties: {cyp2c19-inhibitor: moderate, cyp2c19-substrate: moderate}
+  properties: {cyp2c19-inhibitor: moderate, cyp2c19-substrate: moderate, raises-inr: weak}
   use: heartburn, reflux and ulcers
   food: empty_stomach
   maxDaily: 240 mg
@@ -34,7 +34,7 @@ lansoprazole:
   release: delayed
   form: capsule
   classes: [proton-pump-inhibitors]
-  properties: {cyp2c19-substrate: moderate}
+  properties: {cyp2c19-substrate: moderate, raises-inr: weak}
   use: heartburn, reflux and ulcers
   food: empty_stomach
   maxDaily: 180 mg
@@ -43,14 +43,14 @@ dexlansoprazole:
   release: delayed
   form: capsule
   classes: [proton-pump-inhibitors]
-  properties: {cyp2c19-substrate: moderate}
+  properties: {cyp2c19-substrate: moderate, raises-inr: weak}
   use: heartburn, reflux and ulcers
   maxDaily: 60 mg
 rabeprazole:
   brands: [Aciphex]
   release: delayed
   classes: [proton-pump-inhibitors]
-  properties: {cyp2c19-substrate: weak}
+  properties: {cyp2c19-substrate: weak, raises-inr: weak}
   use: heartburn, reflux and ulcers
   maxDaily: 120 mg
 vonoprazan:
@@ -666,7 +666,7 @@ teduglutide:
   brands: [Gattex]
   route: injection
   form: injection
-  properties: {needs-kidneys: moderate}
+  properties: {needs-kidneys: moderate, harms-nursing: strong}
   use: short bowel syndrome
 sacrosidase:
   brands: [Sucraid]

@@ -297,7 +297,7 @@ vedolizumab:
   route: injection
   form: injection
   classes: [immune-biologics]
-  properties: {}
+  properties: {harms-liver: weak}
   use: inflammatory bowel disease
   weekly: true
 abatacept:
@@ -375,7 +375,7 @@ siltuximab:
   route: injection
   form: injection
   classes: [immune-biologics]
-  properties: {}
+  properties: {harms-nursing: strong}
   use: Castleman disease
 emapalumab:
   brands: [Gamifant]
@@ -410,7 +410,7 @@ ocrelizumab:
   route: injection
   form: injection
   classes: [immune-biologics]
-  properties: {suppresses-immunity: strong, harms-fetus: moderate}
+  properties: {suppresses-immunity: strong, harms-fetus: moderate, harms-liver: weak}
   use: multiple sclerosis
   washoutDays: 180
 ofatumumab:
@@ -418,7 +418,7 @@ ofatumumab:
   route: injection
   form: injection
   classes: [immune-biologics]
-  properties: {suppresses-immunity: strong, harms-fetus: moderate}
+  properties: {suppresses-immunity: strong, harms-fetus: strong}
   use: multiple sclerosis and leukemia
   weekly: true
 ublituximab:
@@ -426,7 +426,7 @@ ublituximab:
   route: injection
   form: injection
   classes: [immune-biologics]
-  properties: {suppresses-immunity: strong, harms-fetus: moderate}
+  properties: {suppresses-immunity: strong, harms-fetus: strong}
   use: multiple sclerosis
 natalizumab:
   brands: [Tysabri, Tyruko]
@@ -448,7 +448,7 @@ inebilizumab:
   route: injection
   form: injection
   classes: [immune-biologics]
-  properties: {suppresses-immunity: strong, harms-fetus: moderate}
+  properties: {suppresses-immunity: strong, harms-fetus: strong}
   use: neuromyelitis optica
 satralizumab:
   brands: [Enspryng]
@@ -491,21 +491,21 @@ dimethyl fumarate:
   brands: [Tecfidera]
   release: delayed
   form: capsule
-  properties: {suppresses-immunity: moderate, harms-liver: weak}
+  properties: {suppresses-immunity: moderate, harms-liver: moderate}
   use: multiple sclerosis
   maxDaily: 480 mg
 diroximel fumarate:
   brands: [Vumerity]
   release: delayed
   form: capsule
-  properties: {suppresses-immunity: moderate, harms-liver: weak, needs-kidneys: strong}
+  properties: {suppresses-immunity: moderate, harms-liver: moderate, needs-kidneys: strong}
   use: multiple sclerosis
   maxDaily: 924 mg
 monomethyl fumarate:
   brands: [Bafiertam]
   release: delayed
   form: capsule
-  properties: {suppresses-immunity: moderate, harms-liver: weak}
+  properties: {suppresses-immunity: moderate, harms-liver: moderate}
   use: multiple sclerosis
 teriflunomide:
   brands: [Aubagio]
@@ -606,7 +606,7 @@ ropeginterferon alfa-2b:
   route: injection
   form: injection
   classes: [interferons]
-  properties: {needs-liver: strong, harms-fetus: strong}
+  properties: {needs-liver: strong, harms-fetus: strong, harms-nursing: strong}
   use: polycythemia vera
   weekly: true
 interferon gamma-1b:
@@ -671,7 +671,7 @@ iptacopan:
 danicopan:
   brands: [Voydeya]
   classes: [complement-inhibitors]
-  properties: {bcrp-inhibitor: moderate, pgp-inhibitor: weak, harms-liver: moderate}
+  properties: {bcrp-inhibitor: moderate, pgp-inhibitor: weak, harms-liver: moderate, harms-nursing: strong}
   use: rare blood, kidney and nerve diseases driven by complement
 immune globulin:
   aliases: [ivig, immunoglobulin, gamma globulin]

@@ -174,7 +174,7 @@ paricalcitol:
   brands: [Zemplar]
   form: capsule
   classes: [vitamin-d-drugs]
-  properties: {raises-calcium: strong, cyp3a-substrate: moderate}
+  properties: {raises-calcium: strong, cyp3a-substrate: moderate, harms-nursing: strong}
   use: parathyroid problems in kidney disease
   variants:
     - {route: injection, form: injection, use: parathyroid problems in kidney disease}
