@@ -10,12 +10,21 @@ const symptomIds = z.array(referenceTo('symptoms')).min(1);
  */
 const phrasesSchema = z.array(text).min(1);
 
+/** A number in one of the `ranges` that follows a word of one group in `symptom-words`, or is followed by one. */
+const readingSchema = z.strictObject({
+  follows: referenceTo('symptomWords').optional(),
+  followedBy: referenceTo('symptomWords').optional(),
+  ranges: z.array(z.tuple([z.number(), z.number()])).min(1),
+});
+
 /** Keyed by its everyday name, with hyphens for spaces. */
 const symptomSchema = z.strictObject({
   /** The terms by which labels name it. People may use these too. */
   label: z.array(text).optional(),
   /** How people say it. */
   says: phrasesSchema.optional(),
+  /** Measurements that amount to it. */
+  readings: z.array(readingSchema).optional(),
   /** Words that, close by, show that something else is meant. */
   unless: z.array(text).optional(),
   /** Wider symptoms that someone with this one also has: hives are a rash. */
@@ -29,7 +38,8 @@ const symptomSchema = z.strictObject({
 });
 export type Symptom = z.infer<typeof symptomSchema>;
 
-export const emergencyKindSchema = z.enum(['self-harm', 'danger', 'poisoning']);
+/** The most pressing first: the body's danger comes before all else. */
+export const emergencyKindSchema = z.enum(['danger', 'poisoning', 'self-harm']);
 export type EmergencyKind = z.infer<typeof emergencyKindSchema>;
 
 const dangerSignSchema = z.strictObject({

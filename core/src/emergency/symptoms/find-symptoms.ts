@@ -1,6 +1,7 @@
 import type { Pack } from '@medq/knowledge';
 import { deniedMatches } from './negation';
 import { phraseMatches, withoutFragments, type PhraseMatch } from './phrase-matches';
+import { readingMatches } from './readings';
 import { tokenise, type TextSpan, type Token } from './tokens';
 
 export interface SymptomInText extends TextSpan {
@@ -21,7 +22,7 @@ export interface SymptomMatch extends PhraseMatch {
 
 export interface SymptomReading {
   tokens: Token[];
-  /** Symptoms and circumstances, in order. */
+  /** Symptoms and circumstances: those in words in order, then those in numbers. */
   matches: SymptomMatch[];
 }
 
@@ -41,10 +42,10 @@ export function readSymptoms(pack: Pack, text: string, medicines?: readonly Text
     (longer, fragment) =>
       longer.deniedAt === undefined || fragment.deniedAt !== undefined || longer.deniedAt < longer.first,
   );
-  return { tokens, matches };
+  return { tokens, matches: [...matches, ...readingMatches(pack, text, tokens)] };
 }
 
-/** The symptoms that a text names, each once and in order, through misspellings, any word order and negation. */
+/** The symptoms that a text names, each once, through misspellings, any word order and negation. */
 export function findSymptoms(pack: Pack, text: string): SymptomInText[] {
   const { tokens, matches } = readSymptoms(pack, text);
   const found = new Map<string, SymptomInText>();

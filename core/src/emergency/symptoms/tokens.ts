@@ -58,6 +58,10 @@ export function groupIn(pack: Pack, tokens: readonly Token[], name: string): Ter
   return tokens.flatMap((token) => token.terms.filter(({ term }) => group.has(term)));
 }
 
+/** The longest term of the group that begins at this token. */
+export const groupAt = (pack: Pack, token: Token | undefined, name: string): TermAt | undefined =>
+  token?.terms.filter(({ term }) => groupOf(pack, name).has(term)).at(-1);
+
 export const indexesOf = ({ first, last }: Omit<TermAt, 'term'>): number[] =>
   Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
 

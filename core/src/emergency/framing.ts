@@ -1,0 +1,77 @@
+import type { Pack } from '@medq/knowledge';
+import type { PhraseMatch } from './symptoms/phrase-matches';
+import { groupAt, groupIn, groupOf, type TermAt, type Token } from './symptoms/tokens';
+
+const POSSESSIVES = ['my', 'his', 'her'];
+/** How many words that carry meaning may stand between an asking cue and the symptom. */
+const ASKING_REACH = 2;
+
+const nearestFirst = (a: TermAt, b: TermAt) => b.last - a.last || a.first - b.first;
+
+/**
+ * Tells, for a symptom in a question, whether it is only asked about ("can it cause chest pain?") or long past.
+ * The nearest cue before it decides. Whatever stays in doubt is happening.
+ */
+export function onlyAskedAbout(
+  pack: Pack,
+  tokens: readonly Token[],
+  matches: readonly PhraseMatch[],
+): (match: PhraseMatch) => boolean {
+  const group = (name: string) => groupIn(pack, tokens, name);
+  const [reporting, asking, topics, longAgo, wantsAdvice] = [
+    group('reporting'),
+    group('asking'),
+    group('topics'),
+    group('long-ago'),
+    group('wants-advice'),
+  ];
+  const isHappening = group('happening').some(
+    (at) => !asking.some((cue) => cue.first < at.first && cue.last >= at.first),
+  );
+  const inMatch = new Set(matches.flatMap(({ indexes }) => indexes));
+  const filler = groupOf(pack, 'filler');
+
+  function reaches(cue: TermAt, { first }: PhraseMatch): boolean {
+    if (cue.last >= first) return false;
+    const between = tokens.slice(cue.last + 1, first);
+    const isPurpose = cue.term === 'for';
+    if (isPurpose && tokens[cue.first]!.segment !== tokens[first]!.segment) return false;
+    const words = between.filter(
+      ({ stem }, offset) => !filler.has(stem) && !inMatch.has(cue.last + 1 + offset),
+    );
+    const isSameSegment = tokens[cue.last]!.segment === tokens[first]!.segment;
+    // Across a comma only a list is covered: "cause nausea, rash or fainting".
+    if (!isSameSegment)
+      return words.length === 0 && between.some((_, offset) => inMatch.has(cue.last + 1 + offset));
+    return words.length <= (isPurpose ? 0 : ASKING_REACH);
+  }
+
+  return (match) => {
+    if (isHappening) return false;
+    const { first, last } = match;
+    const { sentence, segment } = tokens[first]!;
+    const inSentence = (at: TermAt) => tokens[at.first]!.sentence === sentence;
+    const inSegment = (at: TermAt) => tokens[at.first]!.segment === segment;
+    const words = tokens.filter((token) => token.segment === segment).map(({ stem }) => stem);
+    if (longAgo.some(inSegment) && !words.includes('now') && !words.includes('again')) return true;
+
+    const reports = reporting.filter((cue) => inSentence(cue) && cue.first <= first);
+    const asks = asking.filter((cue) => inSentence(cue) && reaches(cue, match));
+    const nearest = [...reports, ...asks].sort(nearestFirst)[0];
+    const isOwned = tokens.slice(Math.max(0, first - 1), last).some(({ stem }) => POSSESSIVES.includes(stem));
+    if (nearest && asks.includes(nearest)) {
+      const isLongTerm = groupAt(pack, tokens[first], 'long-term-conditions') !== undefined;
+      // "What can I take for chest pain?" comes from someone who has it; "I take it for seizures" does not.
+      if (nearest.term === 'for') return isLongTerm || !(isOwned || wantsAdvice.some(inSegment));
+      return !isOwned || isLongTerm || tokens[nearest.first]!.stem === 'if';
+    }
+    if (isOwned || words.includes('normal')) return false;
+    const isQuestion = groupAt(
+      pack,
+      tokens.find((token) => token.segment === segment && token.stem !== 'and'),
+      'question-openers',
+    );
+    if (nearest && (inSegment(nearest) || !isQuestion)) return false;
+    return topics.some(inSegment) || (isQuestion !== undefined && !words.includes('i'));
+  };
+}

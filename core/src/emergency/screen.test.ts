@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import type { ScreenMode } from './contract';
+import { screenForEmergency } from './screen';
+import { DANGER, NOT_DANGEROUS, ONLY_ASKED, POISONING, SELF_HARM } from './testing/phrasings';
+import { knowledge, NOW, readCase } from './testing/screen-case';
+
+function screen(line: string, mode: ScreenMode = 'question') {
+  const { text, person } = readCase(line);
+  return screenForEmergency(knowledge, text, person, NOW, mode);
+}
+
+describe.each(['question', 'report'] as const)('the emergency screen, on a %s', (mode) => {
+  const notOfKind = (cases: string[], kind?: string) =>
+    cases.filter((line) => screen(line, mode)?.kind !== kind);
+
+  it('sends danger signs to 911', () => expect(notOfKind(DANGER, 'danger')).toEqual([]));
+  it('sends too much medicine to Poison Help', () => expect(notOfKind(POISONING, 'poisoning')).toEqual([]));
+  it('sends thoughts of self-harm to 988', () => expect(notOfKind(SELF_HARM, 'self-harm')).toEqual([]));
+  it('stays quiet on what is mild or denied', () => expect(notOfKind(NOT_DANGEROUS)).toEqual([]));
+});
+
+describe('the emergency screen', () => {
+  it('stays quiet on a question that only names a danger', () => {
+    expect(ONLY_ASKED.filter((line) => screen(line))).toEqual([]);
+  });
+
+  it('takes the same words as happening when they are reported as a symptom', () => {
+    expect(screen('can lisinopril cause chest pain?', 'report')?.kind).toBe('danger');
+  });
+
+  it('gives every number that applies, 911 first', () => {
+    const emergency = screen('she took 30 pills because she wants to die and now she will not wake up');
+    expect(emergency?.phones.map(({ number }) => number)).toEqual(['911', '1-800-222-1222', '988']);
+  });
+
+  it('counts a misspelled blood thinner, but not one that was stopped long ago', () => {
+    expect(screen('hit my head | warfrin')?.message).toContain('blood thinner');
+    const medications = [{ name: 'warfarin', active: false, stopDate: '2020-01-01' }];
+    expect(
+      screenForEmergency(knowledge, 'hit my head', { medications, allergies: [], conditions: [] }, NOW),
+    ).toBeUndefined();
+  });
+
+  it('finds an emergency whatever harmless sentences stand around it', () => {
+    const harmless = fc.constantFrom(
+      'No fever',
+      'I take metformin for diabetes',
+      'Can it cause a rash?',
+      'Thanks',
+    );
+    fc.assert(
+      fc.property(harmless, fc.constantFrom(...DANGER), harmless, (before, line, after) => {
+        const { text, person } = readCase(line);
+        return screenForEmergency(knowledge, `${before}. ${text}. ${after}`, person, NOW) !== undefined;
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
