@@ -1,0 +1,36 @@
+import type { Finding, FindingKind } from '@medq/core';
+import type { Severity } from '@medq/knowledge';
+import { AlertOctagon, AlertTriangle, Info } from 'react-native-feather';
+import type { Glyph } from '../text/Icon';
+
+export const SEVERITIES: Record<Severity, { word: string; icon: Glyph; meaning: string }> = {
+  major: {
+    word: 'Major',
+    icon: AlertOctagon,
+    meaning: 'Avoid, or talk to the prescriber before the next dose.',
+  },
+  moderate: { word: 'Moderate', icon: AlertTriangle, meaning: 'Needs spacing, watching or a dose review.' },
+  minor: { word: 'Minor', icon: Info, meaning: 'Good to know.' },
+};
+
+export const KIND_NAMES: Record<FindingKind, string> = {
+  allergy: 'Allergy',
+  interaction: 'Interaction',
+  duplicate: 'Duplicate',
+  regimen: 'Several together',
+  condition: 'Condition',
+  age: 'Age',
+  food: 'Food or drink',
+};
+
+/** An allergy is red whatever its severity. */
+export const toneOf = ({ kind, severity }: Finding): Severity => (kind === 'allergy' ? 'major' : severity);
+
+/** The word and the icon always go with the color. */
+export const pillOf = (finding: Finding) => ({
+  label: finding.kind === 'allergy' ? 'Allergy' : SEVERITIES[finding.severity].word,
+  tone: toneOf(finding),
+  icon: SEVERITIES[toneOf(finding)].icon,
+});
+
+export const subjectOf = ({ involves, concerns = [] }: Finding) => [...involves, ...concerns].join(' + ');

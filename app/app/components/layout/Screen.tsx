@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { ArrowLeft } from 'react-native-feather';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+import { Body, type BodyProps } from './Body';
+
+/** The page's ground: clear of the status bar and the keyboard. For a screen that draws its own header. */
+export function Frame({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function BackButton() {
+  const navigation = useNavigation();
+  return <IconButton label="Go back" icon={ArrowLeft} onPress={() => navigation.goBack()} />;
+}
+
+interface ScreenProps extends BodyProps {
+  title: string;
+  /** Whose record this is, or which step. */
+  subtitle?: string;
+  /** False for a tab's own screen, which has a larger title and no back arrow. */
+  back?: boolean;
+  /** An icon button at the end of the header. */
+  action?: ReactNode;
+}
+
+export function Screen({ title, subtitle, back = true, action, ...body }: ScreenProps) {
+  return (
+    <Frame>
+      <View
+        className={`flex-row items-center gap-1 pr-item ${back ? 'py-item pl-item' : 'pb-item pl-gutter pt-section'}`}
+      >
+        {back && <BackButton />}
+        <View className="flex-1">
+          <Text variant={back ? 'subtitle' : 'title'} tone="accent" heading={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {action}
+      </View>
+      <Body {...body} />
+    </Frame>
+  );
+}

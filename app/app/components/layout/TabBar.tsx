@@ -1,0 +1,48 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { Clipboard, Home, Inbox, MessageCircle, Settings, Shield } from 'react-native-feather';
+import type { TabName } from '@/types/navigation';
+import { Touchable } from '../buttons/Touchable';
+import { type Glyph, Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+
+const ICONS: Record<TabName, Glyph> = {
+  Home,
+  Record: Clipboard,
+  Questions: MessageCircle,
+  Queue: Inbox,
+  Admin: Shield,
+  Settings,
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View role="navigation" aria-label="Main" className="bg-page">
+      <View
+        role="tablist"
+        className="flex-row rounded-t-bar bg-bar px-item pt-item"
+        style={{ paddingBottom: Math.max(insets.bottom, 10) }}
+      >
+        {state.routes.map(({ key, name }, index) => {
+          const isActive = index === state.index;
+          const ink = isActive ? 'lime' : 'bar-ink';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              label={name}
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(name)}
+              className={`flex-1 items-center justify-center gap-0.5 rounded-[20px] py-2 ${isActive ? 'bg-bar-pill' : ''}`}
+            >
+              <Icon glyph={ICONS[name as TabName]} color={ink} size={24} />
+              <Text variant="caption" tone={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+
+const LOOKS = {
+  lime: ['bg-lime', 'coal'],
+  tint: ['bg-tint', 'accent'],
+  neutral: ['bg-hairline', 'ink'],
+  major: ['bg-major-fill', 'major'],
+  moderate: ['bg-moderate-fill', 'moderate'],
+  minor: ['bg-minor-fill', 'minor'],
+} as const;
+export type PillTone = keyof typeof LOOKS;
+
+export interface PillProps {
+  label: string;
+  tone?: PillTone;
+  icon?: Glyph;
+}
+
+export function Pill({ label, tone = 'neutral', icon }: PillProps) {
+  const [fill, ink] = LOOKS[tone];
+  return (
+    <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-full px-2.5 py-1 ${fill}`}>
+      {icon && <Icon glyph={icon} color={ink} size={15} />}
+      <Text variant="label" tone={ink} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

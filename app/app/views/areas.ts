@@ -1,0 +1,30 @@
+import type { Area } from '@/types/area';
+import { adminArea } from './admin';
+import { calculatorsArea } from './calculators';
+import { collaborationArea } from './collaboration';
+import { interactionsArea } from './interactions';
+import { questionsArea } from './questions';
+import { recordArea } from './record';
+import { reviewArea } from './review';
+import { scansArea } from './scans';
+import { settingsArea } from './settings';
+import { sideEffectsArea } from './side-effects';
+import { visitSummaryArea } from './visit-summary';
+
+export const AREAS: readonly Area[] = [
+  recordArea,
+  interactionsArea,
+  questionsArea,
+  calculatorsArea,
+  scansArea,
+  sideEffectsArea,
+  visitSummaryArea,
+  collaborationArea,
+  reviewArea,
+  adminArea,
+  settingsArea,
+];
+
+/** The screens, tabs or tools of all areas together. */
+export const gathered = <Part extends 'screens' | 'tabs' | 'tools'>(part: Part): NonNullable<Area[Part]> =>
+  Object.assign({}, ...AREAS.map((area) => area[part]));

@@ -1,0 +1,3 @@
+import type { Area } from '@/types/area';
+
+export const collaborationArea: Area = {};

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '@/app/components/buttons/Touchable';
+import { Section } from '@/app/components/layout/Section';
+import { Swipe } from '@/app/components/layout/Swipe';
+import { Pill, type PillProps } from '@/app/components/text/Pill';
+import { Text } from '@/app/components/text/Text';
+import { useAppNavigation } from '@/app/hooks/navigation';
+import { ToolPicture } from '@/assets/ToolPicture';
+import type { ToolId } from '@/types/navigation';
+import { ToolArrows } from '../tools/ToolArrows';
+import { TOOLS, turned } from '../tools/tools';
+
+/** `badges` say what a tool already has to show for this person. */
+export function ToolCarousel({ badges }: { badges: Partial<Record<ToolId, PillProps>> }) {
+  const navigation = useAppNavigation();
+  const [index, setIndex] = useState(0);
+  const turn = (step: number) => setIndex(turned(index, step));
+  const tool = TOOLS[index];
+  if (!tool) return null;
+  const badge = badges[tool.id];
+
+  return (
+    <Section
+      title="Tools"
+      action={
+        <View className="-my-2 -mr-3">
+          <ToolArrows index={index} onTurn={turn} />
+        </View>
+      }
+    >
+      <Swipe onTurn={turn}>
+        <Touchable
+          // A new button for each tool, so that the press which began a swipe cannot open the next one.
+          key={tool.id}
+          label={[`Open ${tool.title}`, tool.purpose, badge?.label].filter(Boolean).join('. ')}
+          onPress={() => navigation.navigate('Tool', { id: tool.id })}
+          className="min-h-[150px] select-none flex-row items-center gap-inset rounded-tile border border-hairline bg-card p-inset"
+        >
+          <View className="aspect-square w-[38%] max-w-32">
+            <ToolPicture tool={tool.id} size="100%" />
+          </View>
+          <View className="flex-1 gap-1.5">
+            <Text variant="heading">{tool.title}</Text>
+            <Text variant="caption" tone="muted">
+              {tool.purpose}
+            </Text>
+            {badge && <Pill {...badge} />}
+          </View>
+        </Touchable>
+      </Swipe>
+      <View aria-hidden className="flex-row justify-center gap-1.5">
+        {TOOLS.map(({ id }) => (
+          <View
+            key={id}
+            className={`h-1.5 rounded-full ${id === tool.id ? 'w-5 bg-accent' : 'w-1.5 bg-hairline'}`}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

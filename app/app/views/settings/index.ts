@@ -1,0 +1,4 @@
+import type { Area } from '@/types/area';
+import { Settings } from './Settings';
+
+export const settingsArea: Area = { tabs: { Settings } };

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { ChevronLeft, ChevronRight } from 'react-native-feather';
+import { IconButton } from '@/app/components/buttons/IconButton';
+import { Text } from '@/app/components/text/Text';
+import { TOOLS } from './tools';
+
+export function ToolArrows({ index, onTurn }: { index: number; onTurn: (step: 1 | -1) => void }) {
+  return (
+    <View className="flex-row items-center">
+      <IconButton label="Previous tool" icon={ChevronLeft} onPress={() => onTurn(-1)} />
+      <Text variant="label" tone="muted" aria-live="polite">
+        {index + 1}/{TOOLS.length}
+      </Text>
+      <IconButton label="Next tool" icon={ChevronRight} onPress={() => onTurn(1)} />
+    </View>
+  );
+}

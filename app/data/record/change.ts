@@ -1,0 +1,123 @@
+import {
+  type AllergyChanges,
+  changeCondition,
+  changeMedication,
+  changeProfile,
+  type ConditionChanges,
+  createAllergy,
+  createCondition,
+  createMedication,
+  createProfile,
+  type MedicationChanges,
+  type NewAllergy,
+  type NewCondition,
+  type NewMedication,
+  type NewProfile,
+  type Profile,
+  type ProfileChanges,
+  type ProfileRecord,
+} from '@medq/core';
+import type { ApiRequest } from '../http';
+import { phoneKnowledge } from '../knowledge';
+
+export type ListName = 'medications' | 'allergies' | 'conditions';
+type Entry = ProfileRecord[ListName][number];
+export type Saved = Profile | Entry;
+
+type ChangeTo<List, New, Changes> = { list: List; profileId: string; id: string } & (
+  { action: 'add'; fields: New } | { action: 'edit'; fields: Changes } | { action: 'delete' }
+);
+
+type ProfileChange = ChangeTo<'profiles', NewProfile, ProfileChanges>;
+type EntryChange =
+  | ChangeTo<'medications', NewMedication, MedicationChanges>
+  | ChangeTo<'allergies', NewAllergy, AllergyChanges>
+  | ChangeTo<'conditions', NewCondition, ConditionChanges>;
+
+/** One write to a record. An edit holds only the fields that changed, so another device's edit to others survives. */
+export type RecordChange = ProfileChange | EntryChange;
+
+export function requestFor(change: RecordChange): ApiRequest {
+  const list = change.list === 'profiles' ? '/profiles' : `/profiles/${change.profileId}/${change.list}`;
+  if (change.action === 'add')
+    return { method: 'POST', url: list, data: { ...change.fields, id: change.id } };
+  const url = `${list}/${change.id}`;
+  return change.action === 'edit' ? { method: 'PATCH', url, data: change.fields } : { method: 'DELETE', url };
+}
+
+/** The entry as the server will save it, by the same rules. Nothing if it is gone. */
+function expectedEntry(record: ProfileRecord, change: EntryChange, now: Date): Entry | undefined {
+  if (change.action === 'delete') return undefined;
+  const knowledge = phoneKnowledge();
+  const place = { id: change.id, profileId: change.profileId };
+  const find = <Item extends Entry>(entries: Item[]) => entries.find(({ id }) => id === change.id);
+
+  switch (change.list) {
+    case 'medications': {
+      const entry = find(record.medications);
+      if (change.action === 'add')
+        return entry ?? createMedication(knowledge, { ...change.fields, ...place }, now);
+      return entry && changeMedication(knowledge, entry, change.fields, now);
+    }
+    case 'allergies': {
+      const entry = find(record.allergies);
+      if (change.action === 'add') return entry ?? createAllergy({ ...change.fields, ...place }, now);
+      return entry && { ...entry, ...change.fields };
+    }
+    case 'conditions': {
+      const entry = find(record.conditions);
+      if (change.action === 'add')
+        return entry ?? createCondition(knowledge.pack, { ...change.fields, ...place }, now);
+      return entry && changeCondition(knowledge.pack, entry, change.fields);
+    }
+  }
+}
+
+function expectedProfile(record: Profile | undefined, change: ProfileChange, ownerId: string, now: Date) {
+  if (change.action === 'add')
+    return record ?? createProfile({ ...change.fields, id: change.id, ownerId }, now);
+  return change.action === 'edit' ? record && changeProfile(record, change.fields, now) : undefined;
+}
+
+/** Replaces the item with that id, adds it at the end, or, given nothing, removes it. */
+function put<Item extends { id: string }>(items: Item[], id: string, item: Item | undefined): Item[] {
+  if (!item) return items.filter((other) => other.id !== id);
+  return items.some((other) => other.id === id)
+    ? items.map((other) => (other.id === id ? item : other))
+    : [...items, item];
+}
+
+interface Circumstances {
+  ownerId: string;
+  madeAt: Date;
+  /** What the server answered, once it has. */
+  saved?: Saved;
+}
+
+/** Harmless to apply to records that already hold the change. */
+export function withChange(
+  records: ProfileRecord[],
+  change: RecordChange,
+  { ownerId, madeAt, saved }: Circumstances,
+) {
+  const record = records.find(({ id }) => id === change.profileId);
+  if (change.list === 'profiles') {
+    const profile = (saved as Profile | undefined) ?? expectedProfile(record, change, ownerId, madeAt);
+    return put(
+      records,
+      change.id,
+      profile && { medications: [], allergies: [], conditions: [], ...record, ...profile },
+    );
+  }
+  if (!record) return records;
+
+  const entry = (saved as Entry | undefined) ?? expectedEntry(record, change, madeAt);
+  const changed: ProfileRecord = {
+    ...record,
+    [change.list]: put<Entry>(record[change.list], change.id, entry),
+  };
+  return put(records, record.id, {
+    ...changed,
+    noKnownAllergies: record.noKnownAllergies && changed.allergies.length === 0,
+  });
+}

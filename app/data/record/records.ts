@@ -1,0 +1,100 @@
+import type { ProfileRecord } from '@medq/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { apiErrorOf } from '../api-error';
+import { cacheDropped, cacheSaved, selectCached } from '../cache';
+import { useAppSelector } from '../hooks';
+import { callApi } from '../http';
+import { defineOutboxKind } from '../outbox/kind';
+import { isPending } from '../outbox/slice';
+import { selectToken, selectUser } from '../session/slice';
+import type { RootState, Thunk } from '../store';
+import { type RecordChange, requestFor, type Saved, withChange } from './change';
+
+const RECORDS = 'records';
+const ACTIVE_PROFILE = 'active-profile';
+const PER_PROFILE = 'profile/';
+
+/** A cache key for something of one person's. It is dropped when their profile is deleted, on any device. */
+export const profileKey = (profileId: string, name: string) => `${PER_PROFILE}${profileId}/${name}`;
+
+const selectServerRecords = (state: RootState) => selectCached<ProfileRecord[]>(state, RECORDS);
+
+const keepRecords =
+  (records: ProfileRecord[]): Thunk =>
+  (dispatch, getState) => {
+    dispatch(cacheSaved({ key: RECORDS, value: records }));
+    const prefixes = (selectRecords(getState()) ?? []).map(({ id }) => profileKey(id, ''));
+    Object.keys(getState().cache)
+      .filter((key) => key.startsWith(PER_PROFILE) && !prefixes.some((prefix) => key.startsWith(prefix)))
+      .forEach((key) => dispatch(cacheDropped(key)));
+  };
+
+export const refreshRecords = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const before = getState();
+  const records = await dispatch(callApi<ProfileRecord[]>({ url: '/records' }));
+  if (selectToken(getState()) !== selectToken(before)) return;
+  const known = selectServerRecords(getState());
+  // Also keeps every screen's memoized checks from running again for nothing.
+  if (JSON.stringify(known) === JSON.stringify(records)) return;
+  // A write that was confirmed meanwhile may be missing from this answer.
+  if (known !== selectServerRecords(before)) return dispatch(refreshRecords());
+  dispatch(keepRecords(records));
+};
+
+const recordOutbox = defineOutboxKind<RecordChange, Saved | undefined>('record', {
+  send: (change) => async (dispatch) => {
+    if (change.action !== 'delete') return dispatch(callApi<Saved>(requestFor(change)));
+    await dispatch(callApi(requestFor(change))).catch((error) => {
+      // Already gone, by an earlier try or from another device.
+      if (apiErrorOf(error).code !== 'not_found') throw error;
+    });
+    return undefined;
+  },
+  onSent:
+    (saved, { payload, createdAt }) =>
+    (dispatch, getState) => {
+      const [records, user] = [selectServerRecords(getState()), selectUser(getState())];
+      if (!records || !user) return;
+      dispatch(
+        keepRecords(withChange(records, payload, { ownerId: user.id, madeAt: new Date(createdAt), saved })),
+      );
+    },
+});
+
+/** Saves a change on the device, where it shows at once, and sends it when it can. */
+export const changeRecord = (change: RecordChange, label: string) =>
+  recordOutbox.enqueue({ payload: change, label, profileId: change.profileId });
+
+export const selectPendingChanges = createSelector([recordOutbox.selectItems], (items) =>
+  items.filter(isPending),
+);
+
+/** The server's records with this device's pending changes on top. Undefined until they were first loaded. */
+export const selectRecords = createSelector(
+  [selectServerRecords, selectPendingChanges, (state: RootState) => selectUser(state)?.id ?? ''],
+  (records, pending, ownerId) =>
+    records &&
+    pending.reduce(
+      (all, item) => withChange(all, item.payload, { ownerId, madeAt: new Date(item.createdAt) }),
+      records,
+    ),
+);
+
+export const activeProfileChosen = (profileId: string) =>
+  cacheSaved({ key: ACTIVE_PROFILE, value: profileId });
+
+const selectRecord = (state: RootState, profileId?: string) =>
+  selectRecords(state)?.find(({ id }) => id === profileId);
+
+export const selectActiveRecord = (state: RootState) =>
+  selectRecord(state, selectCached<string>(state, ACTIVE_PROFILE)) ?? selectRecords(state)?.[0];
+
+export const useRecords = () => useAppSelector(selectRecords);
+export const useRecord = (profileId?: string) => useAppSelector((state) => selectRecord(state, profileId));
+export const useActiveRecord = () => useAppSelector(selectActiveRecord);
+
+/** Whether the server has yet to receive a change to this profile, or to the entry with this id. */
+export const useIsPending = (id: string) =>
+  useAppSelector((state) =>
+    selectPendingChanges(state).some(({ payload }) => payload.id === id || payload.profileId === id),
+  );

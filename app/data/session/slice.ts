@@ -1,0 +1,44 @@
+import type { User } from '@medq/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { OutboxItem } from '../outbox/item';
+
+/** `expired`: the server no longer takes the token. `left`: the user signed out, or never signed in. */
+export type EndReason = 'expired' | 'left';
+
+type Session =
+  | { status: 'starting' }
+  | { status: 'signedOut'; reason: EndReason }
+  | { status: 'signedIn'; token: string; user: User };
+
+interface Start {
+  token: string;
+  user: User;
+  cache: Record<string, unknown>;
+  outbox: OutboxItem[];
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { status: 'starting' } as Session,
+  reducers: {
+    sessionStarted: (_, { payload: { token, user } }: PayloadAction<Start>): Session => ({
+      status: 'signedIn',
+      token,
+      user,
+    }),
+    sessionEnded: (_, { payload: reason }: PayloadAction<EndReason>): Session => ({
+      status: 'signedOut',
+      reason,
+    }),
+    userChanged(session, { payload: user }: PayloadAction<User>) {
+      if (session.status === 'signedIn' && session.user.id === user.id) session.user = user;
+    },
+  },
+});
+
+export const { sessionStarted, sessionEnded, userChanged } = sessionSlice.actions;
+
+export const selectToken = ({ session }: { session: Session }) =>
+  session.status === 'signedIn' ? session.token : undefined;
+export const selectUser = ({ session }: { session: Session }) =>
+  session.status === 'signedIn' ? session.user : undefined;

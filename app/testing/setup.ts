@@ -1,0 +1,18 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-secure-store', () => {
+  const mockSecrets = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string) => mockSecrets.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void mockSecrets.set(key, value),
+    deleteItemAsync: async (key: string) => void mockSecrets.delete(key),
+  };
+});

@@ -1,0 +1,42 @@
+import type { Citation } from '@medq/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type ToolId =
+  | 'interactions'
+  | 'schedule'
+  | 'paediatric'
+  | 'audit'
+  | 'translation'
+  | 'discharge'
+  | 'side-effects'
+  | 'visit-summary';
+
+/** What a tool may be opened with. */
+export interface ToolParams {
+  /** The name of a medicine to start from. */
+  medicine?: string;
+}
+
+export type TabName = 'Home' | 'Record' | 'Questions' | 'Queue' | 'Admin' | 'Settings';
+
+export type Tabs = Record<TabName, undefined>;
+
+/** The stack's screens. An area adds its own by augmenting this interface from its `index.ts`. */
+export interface Routes {
+  SignIn: undefined;
+  Register: undefined;
+  Disclaimer: undefined;
+  Tabs: NavigatorScreenParams<Tabs> | undefined;
+  ProfileEditor: { profileId?: string } | undefined;
+  MedicationEditor: { profileId: string; entryId?: string };
+  AllergyEditor: { profileId: string; entryId?: string };
+  ConditionEditor: { profileId: string; entryId?: string };
+  Medicine: { profileId: string; entryId: string };
+  Import: { profileId: string };
+  /** A label's section, with the cited passage highlighted if there is one. */
+  LabelSection: Pick<Citation, 'setId' | 'section'> & Partial<Citation>;
+  Tool: { id: ToolId; params?: ToolParams };
+  Ask: { text?: string; requestPharmacist?: boolean } | undefined;
+  Thread: { id: string };
+  Collaboration: undefined;
+}

@@ -1,0 +1,25 @@
+import { execFileSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+const chromium =
+  process.env.CHROMIUM_PATH ??
+  execFileSync('sh', ['-c', 'command -v chromium || command -v chromium-browser || true']).toString().trim();
+if (!chromium) throw new Error('The browser tests need Chromium. Put it on PATH, or set CHROMIUM_PATH.');
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: process.env.E2E_OUTPUT_DIR ?? '../test-results',
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromium },
+  },
+});
