@@ -1,4 +1,4 @@
-import { doseFormSchema, medicineTypeSchema } from '@medq/knowledge';
+import { doseFormSchema, foodRuleSchema, medicineTypeSchema, routeSchema } from '@medq/knowledge';
 import { z } from 'zod';
 import { productSchema } from '../contracts/product';
 
@@ -53,6 +53,23 @@ export const labelSearchQuerySchema = z.object({
   q: z.string().max(200, 'A name can have at most 200 characters.').default(''),
   limit: z.coerce.number().int().min(1).max(50).default(10),
 });
+
+export const labelSearchHitSchema = z.object({
+  /** Null where no label is known. */
+  setId: z.string().nullable(),
+  /** The name that was found, whether a brand or a generic name; the same as `displayName`. */
+  brandName: z.string(),
+  genericName: z.string(),
+  status: z.literal('recognised'),
+  product: productSchema,
+  displayName: z.string(),
+  strength: z.string().optional(),
+  form: doseFormSchema,
+  type: medicineTypeSchema,
+  foodRule: foodRuleSchema,
+  otherRoutes: z.array(routeSchema),
+});
+export type LabelSearchHit = z.infer<typeof labelSearchHitSchema>;
 
 /** `GET /labels/for?name=`: the label for a medicine's name; `label` is null where none is held. */
 export const labelOutlineSchema = z.object({

@@ -1,2 +1,12 @@
+export * from './cited';
 export * from './contract';
 export * from './evidence';
+export * from './facts';
+export * from './identity';
+export * from './label';
+export * from './mentions';
+export { isLabelRecord, labelTextOf, singleSpaced, type LabelRecord, type LabelText } from './record';
+export { labelSectionTitle } from './sections';
+export * from './shelf';
+export { buildLabelVocabulary, type LabelVocabulary } from './vocabulary';
+export * from './search';

@@ -1,0 +1,110 @@
+import type { DoseForm, MedicineType, Pack } from '@medq/knowledge';
+import type { Product } from '../contracts/product';
+import { describeProduct, genericNameOf } from '../names/describe-product';
+import { presentationsOf } from '../names/presentations';
+import { entryOf } from '../pack/traits';
+import { summariesBySetId } from './cited';
+import type { LabelInfo, LabelMatch } from './contract';
+import { readLabelRank } from './facts';
+import { labelFamilyOf, type LabelIdentity } from './identity';
+
+export interface ShelvedLabel {
+  setId: string;
+  rank: string;
+  identity: LabelIdentity;
+}
+
+/** What else is known of the medicine that a label is wanted for. */
+export interface LabelHint {
+  /** Its proper name, which may be a brand. */
+  name?: string;
+  type?: MedicineType;
+  form?: DoseForm;
+}
+
+export interface LabelShelf {
+  infoOf(setId: string): LabelInfo | undefined;
+  /** The right label: never one of other ingredients or by another route. */
+  find(product: Product, hint?: LabelHint): LabelMatch | undefined;
+}
+
+export function labelInfoOf({ setId, rank, identity }: ShelvedLabel): LabelInfo {
+  const { product, form, type, names } = identity;
+  return {
+    setId,
+    drug: names[0]!,
+    genericName: genericNameOf(product),
+    ...readLabelRank(rank),
+    product,
+    form,
+    type,
+  };
+}
+
+/** The label that a summary was written from is of the summary's product, whatever was read from its text. */
+function asSummarised(pack: Pack, label: ShelvedLabel): ShelvedLabel {
+  const summary = summariesBySetId(pack).get(label.setId);
+  if (!summary) return label;
+  const { ingredients, route, release, salt = label.identity.product.salt } = summary;
+  const product = { ...label.identity.product, ingredients, route, release, salt };
+  return { ...label, identity: { ...label.identity, product } };
+}
+
+function isPackBrand(pack: Pack, product: Product, name: string): boolean {
+  const ingredient = entryOf(pack.ingredients, product.ingredients[0] ?? '');
+  const brands = ingredient
+    ? presentationsOf(ingredient).flatMap((presentation) => presentation.brands ?? [])
+    : [];
+  return brands.some((brand) => brand.toLowerCase() === name);
+}
+
+/** Chooses among the labels that are held. */
+export function createLabelShelf(pack: Pack, held: readonly ShelvedLabel[]): LabelShelf {
+  const newestFirst = held
+    .map((label) => asSummarised(pack, label))
+    .sort((a, b) => (`${a.rank}${a.setId}` < `${b.rank}${b.setId}` ? 1 : -1));
+  const bySetId = new Map(newestFirst.map((label) => [label.setId, label]));
+  const families = new Map<string, ShelvedLabel[]>();
+  for (const label of newestFirst) {
+    const key = labelFamilyOf(label.identity.product);
+    families.set(key, [...(families.get(key) ?? []), label]);
+  }
+
+  function find(product: Product, hint: LabelHint = {}): LabelMatch | undefined {
+    const family = families.get(labelFamilyOf(product));
+    if (!family) return undefined;
+    const usual = describeProduct(pack, product);
+    const name = (hint.name ?? product.namedProduct ?? '').toLowerCase();
+    const wantsBrand = name !== '' && isPackBrand(pack, product, name);
+
+    const scored = family.map((label) => {
+      const { product: own, brand, names, type, form } = label.identity;
+      const sameForm = own.release === product.release && own.salt === product.salt;
+      const sameAge = Boolean(own.forChildren) === Boolean(product.forChildren);
+      const exact = sameForm && sameAge && !(wantsBrand && brand !== undefined && brand !== name);
+      const preferences = [
+        exact,
+        sameAge,
+        readLabelRank(label.rank).complete,
+        sameForm,
+        type === hint.type,
+        names.some((own) => own.toLowerCase() === name) && name !== usual.genericName,
+        form === hint.form,
+        summariesBySetId(pack).has(label.setId),
+        type === usual.type,
+        form === usual.form,
+      ];
+      return { label, exact, score: preferences.reduce((score, holds) => score * 2 + Number(holds), 0) };
+    });
+    const { label, exact } = scored.reduce((best, next) => (next.score > best.score ? next : best));
+    return { ...labelInfoOf(label), exact };
+  }
+
+  return {
+    find,
+    infoOf(setId) {
+      const label = bySetId.get(setId);
+      return label && labelInfoOf(label);
+    },
+  };
+}

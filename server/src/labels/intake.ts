@@ -1,0 +1,138 @@
+import { citedSetIds, isLabelRecord, labelTextOf, readLabelEdition, type LabelSkipReason } from '@medq/core';
+import type { Pack } from '@medq/knowledge';
+import type { Database } from '../db/tables';
+import { bestByProduct, identityColumns, isBetter, writeState, type SetSummary } from './catalogue';
+import { compress, inBatches } from './packing';
+import type { LabelSetsTable, LabelTextsTable } from './tables';
+
+export type IntakeOutcome = LabelSkipReason | 'no ingredient' | 'unchanged' | 'older version' | 'taken';
+
+const TEXTS_PER_WRITE = 64;
+const SETS_PER_WRITE = 500;
+
+const emptyDocument = () => ({
+  sets: new Map<string, LabelSetsTable>(),
+  best: new Map<string, SetSummary>(),
+  outcomes: new Map<IntakeOutcome, number>(),
+});
+
+const count = <Key>(counts: Map<Key, number>, key: Key, more = 1) =>
+  counts.set(key, (counts.get(key) ?? 0) + more);
+
+/**
+ * Takes records into the store. A text is written as soon as it is read, but nothing points to it until its document
+ * has been read to the end. So a broken file changes nothing, with no long transaction and little in memory.
+ */
+export class Intake {
+  readonly outcomes = new Map<IntakeOutcome, number>();
+  private readonly sets: Map<string, SetSummary>;
+  private readonly best: Map<string, SetSummary>;
+  private document = emptyDocument();
+  private texts: Promise<LabelTextsTable>[] = [];
+  private accepted: LabelSetsTable[] = [];
+  private hasWritten = false;
+
+  /** `missing` are labels that were passed over once and are needed now. */
+  constructor(
+    private readonly db: Database,
+    private readonly pack: Pack,
+    known: readonly SetSummary[],
+    private readonly missing: ReadonlySet<string>,
+  ) {
+    this.sets = new Map(known.map((set) => [set.set_id, set]));
+    this.best = bestByProduct(known);
+  }
+
+  async add(file: string, records: readonly unknown[]): Promise<void> {
+    for (const record of records) count(this.document.outcomes, this.take(file, record));
+    if (this.texts.length >= TEXTS_PER_WRITE) await this.writeTexts();
+  }
+
+  async acceptDocument(): Promise<void> {
+    for (const [setId, row] of this.document.sets) {
+      this.sets.set(setId, { set_id: setId, rank: row.rank, product_key: row.product_key });
+      this.accepted.push(row);
+    }
+    for (const [key, set] of this.document.best) this.best.set(key, set);
+    for (const [outcome, more] of this.document.outcomes) count(this.outcomes, outcome, more);
+    this.document = emptyDocument();
+    if (this.accepted.length >= SETS_PER_WRITE) await this.commit();
+  }
+
+  discardDocument(): void {
+    this.document = emptyDocument();
+  }
+
+  async commit(): Promise<void> {
+    await this.writeTexts();
+    // One row for each set, and always in one order, so that two imports at once cannot deadlock.
+    const rows = [...new Map(this.accepted.map((row) => [row.set_id, row])).values()];
+    rows.sort((a, b) => (a.set_id < b.set_id ? -1 : 1));
+    this.accepted = [];
+    if (rows.length === 0) return;
+    await this.db.transaction().execute(async (transaction) => {
+      await writeState(transaction, 'settled', '');
+      for (const batch of inBatches(rows, SETS_PER_WRITE)) {
+        await transaction
+          .insertInto('label_sets')
+          .values(batch)
+          .onConflict((conflict) =>
+            conflict
+              .column('set_id')
+              .doUpdateSet(({ ref }) => ({
+                rank: ref('excluded.rank'),
+                file: ref('excluded.file'),
+                facts: ref('excluded.facts'),
+                identity: ref('excluded.identity'),
+                product_key: ref('excluded.product_key'),
+                basis: ref('excluded.basis'),
+              }))
+              .whereRef('excluded.rank', '>=', 'label_sets.rank'),
+          )
+          .execute();
+      }
+    });
+  }
+
+  private take(file: string, record: unknown): IntakeOutcome {
+    const text = isLabelRecord(record) ? labelTextOf(record) : {};
+    const edition = readLabelEdition(record, text);
+    if (typeof edition === 'string') return edition;
+    const { setId, rank, facts } = edition;
+    const earlier = this.document.sets.get(setId) ?? this.sets.get(setId);
+    if (earlier && earlier.rank > rank) return 'older version';
+    if (earlier?.rank === rank && !this.missing.has(setId)) return 'unchanged';
+
+    const row = {
+      set_id: setId,
+      rank,
+      file,
+      facts: JSON.stringify(facts),
+      ...identityColumns(this.pack, facts),
+    };
+    this.document.sets.set(setId, row);
+    const key = row.product_key;
+    if (!key) return 'no ingredient';
+    const isBest = isBetter(row, this.document.best.get(key) ?? this.best.get(key));
+    if (isBest) this.document.best.set(key, { set_id: setId, rank, product_key: key });
+    if (isBest || this.missing.has(setId) || citedSetIds(this.pack).has(setId)) {
+      this.texts.push(compress(text).then((body) => ({ set_id: setId, rank, body })));
+    }
+    return 'taken';
+  }
+
+  private async writeTexts(): Promise<void> {
+    const rows = await Promise.all(this.texts);
+    this.texts = [];
+    if (rows.length > 0 && !this.hasWritten) await writeState(this.db, 'settled', '');
+    this.hasWritten ||= rows.length > 0;
+    rows.sort((a, b) => (a.set_id < b.set_id ? -1 : 1));
+    for (const batch of inBatches(rows, SETS_PER_WRITE)) {
+      await this.db
+        .insertInto('label_texts')
+        .values(batch)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+  }
+}
