@@ -55,7 +55,7 @@ const GROUPS: [string, Qualifier][] = [
     by('injection', 'injection'),
   ],
   ['autoinjector injector syringe', by('injection', 'injection')],
-  ['mouthwash mouthrinse rinse oralrinse dental toothpaste', by('mouth', 'liquid')],
+  ['mouth mouthwash mouthrinse rinse oralrinse dental toothpaste', by('mouth', 'liquid')],
   ['tablet tablets tab tabs tb caplet caplets odt', usually('tablet', 'oral', 'sublingual')],
   [
     'capsule capsules cap caps softgel softgels gelcap gelcaps liquigel liquigels liquidgel',

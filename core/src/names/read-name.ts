@@ -124,11 +124,11 @@ export function readName(
     }
   }
   if (at < words.length) reading.directionsAt = words[at]!.start - Number(words[at]!.gap.endsWith(' .'));
-  for (; at < words.length; at++) {
-    // "For ear pain" tells the reason, not the route.
-    if (words[at]!.text === 'for') break;
-    const qualifier = qualifierAt(words, at)?.qualifier;
-    if (qualifier) reading.laterQualifiers.push(qualifier);
+  // "For ear pain" tells the reason, not the route.
+  while (at < words.length && words[at]!.text !== 'for') {
+    const qualified = qualifierAt(words, at);
+    if (qualified) reading.laterQualifiers.push(qualified.qualifier);
+    at += qualified?.wordCount ?? 1;
   }
   return reading;
 }

@@ -34,7 +34,8 @@ function candidatesFor(pack: Pack, { kind, ingredients, presentations }: Medicin
 export function recognise(pack: Pack, entry: MedicineName, details: Details = NO_DETAILS): Recognised {
   const { salts, qualifiers, laterQualifiers } = details;
   const stated = routeQualifier(qualifiers);
-  const { routes = [], namesRoute } = stated ?? routeQualifier(laterQualifiers) ?? {};
+  // Directions only choose among the routes that the drug is known by.
+  const routes = (stated ?? routeQualifier(laterQualifiers))?.routes ?? [];
   const release = firstOf(qualifiers, 'release');
   const form = firstOf(qualifiers, 'form');
   const hasSalt = ({ salt }: FullPresentation) =>
@@ -50,7 +51,7 @@ export function recognise(pack: Pack, entry: MedicineName, details: Details = NO
       (candidate.form === form && candidate.release === entry.presentations[0]!.release ? 2 : 0) +
       (candidate.route === routes[0] ? 1 : 0),
   )!;
-  const isKnownRoute = !namesRoute || routes.includes(chosen.route);
+  const isKnownRoute = !stated?.namesRoute || routes.includes(chosen.route);
   const route = isKnownRoute ? chosen.route : routes[0]!;
   const forChildren = entry.forChildren ?? firstOf(qualifiers, 'forChildren');
   const product: Product = {

@@ -1,13 +1,13 @@
 import type { Pack } from '@medq/knowledge';
 import { combine } from './combine';
-import type { NameIndex } from './name-index';
+import type { MedicineName, NameIndex } from './name-index';
+import { strengthBeside } from './name-parts';
 import { readName, type Reading } from './read-name';
 import { recognise } from './recognise';
 import { saltsOf } from './salts';
-import { strengthIn } from './strength';
 import { byRank, namesNear, offersFor } from './suggestions';
 import type { Recognised, Resolution } from './types';
-import { keyOf, wordsOf } from './words';
+import { keyOf, textsOf, wordsOf } from './words';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -19,19 +19,17 @@ export function uncertain(suggestions: string[]): Resolution {
   return { status: 'uncertain', suggestions: [...new Set(suggestions)].slice(0, MOST_SUGGESTIONS) };
 }
 
-/** The text before the directions, with the names blanked out so that the 12 of "B12" is no strength. */
-function aroundNames(text: string, { names, directionsAt }: Reading): string {
-  return names
-    .reduce((rest, { start, end }) => rest.slice(0, start) + ';'.repeat(end - start) + rest.slice(end), text)
-    .slice(0, directionsAt)
-    .replace(/\bu-?\s?([1-5]00)\b/i, '$1 units/mL')
-    .replace(/\b(12|24)[ -]?(h|hr|hour)s?\b|^\s*[1-4]\s+(?=;)/gi, '');
+/** "Zinc citrate" is not the zinc sulfate that "zinc" alone stands for. */
+function namesAnotherSalt(pack: Pack, { ingredients }: MedicineName, { salts }: Reading): boolean {
+  const [first = '', ...rest] = ingredients.length === 1 && salts.length > 0 ? textsOf(ingredients[0]!) : [];
+  const isMineralSalt = rest.length > 0 && (saltsOf(pack).has(first) || first === 'ferrous');
+  return isMineralSalt && salts.some((salt) => !rest.includes(salt) && !salt.endsWith('hydrate'));
 }
 
 function recognisedFrom(pack: Pack, text: string, reading: Reading, indexes: readonly NameIndex[]) {
   const entry = reading.unknown.length === 0 ? combine(text, reading.names, indexes) : undefined;
-  if (!entry) return undefined;
-  const strength = /\d/.test(text) ? strengthIn(aroundNames(text, reading)) : undefined;
+  if (!entry || namesAnotherSalt(pack, entry, reading)) return undefined;
+  const strength = strengthBeside(text, reading)?.text;
   return { ...recognise(pack, entry, reading), ...(strength && { strength }) };
 }
 

@@ -1,1 +1,10 @@
-export {};
+export { profileToCsv } from './csv-export';
+export { dailyAmounts, type DailyAmount } from './daily-amounts';
+export { medicationDefaults, type MedicationDefaults } from './defaults';
+export { doseWarnings, type DoseWarning } from './dose-warnings';
+export { toFhirBundle } from './fhir/export';
+export { readFhirBundle, type FhirImport, type ImportedRecord } from './fhir/import';
+export { readMedicationList } from './list/read-list';
+export type { ListRow, MedicationList, SkippedLine } from './list/types';
+export { describeQuantity, type DrugQuantity } from './quantity';
+export * from './weight';

@@ -46,12 +46,12 @@ Zegerid:
 
 GoLYTELY:
   brands: [NuLYTELY, GaviLyte, GaviLyte-C, GaviLyte-G, GaviLyte-N, Colyte, TriLyte]
-  ingredients: [polyethylene glycol, sodium chloride, sodium bicarbonate, potassium chloride]
+  ingredients: [polyethylene glycol 3350, sodium chloride, sodium bicarbonate, potassium chloride]
   form: liquid
   use: emptying the bowel before a colonoscopy
 MoviPrep:
   brands: [Plenvu]
-  ingredients: [polyethylene glycol, sodium chloride, potassium chloride, ascorbic acid]
+  ingredients: [polyethylene glycol 3350, sodium chloride, potassium chloride, ascorbic acid]
   form: liquid
   use: emptying the bowel before a colonoscopy
 Suprep:

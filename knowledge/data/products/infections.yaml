@@ -126,47 +126,47 @@ Paxlovid:
   use: COVID-19
 
 Biktarvy:
-  ingredients: [bictegravir, emtricitabine, tenofovir]
+  ingredients: [bictegravir, emtricitabine, tenofovir alafenamide]
   use: HIV infection
 Genvoya:
-  ingredients: [elvitegravir, cobicistat, emtricitabine, tenofovir]
+  ingredients: [elvitegravir, cobicistat, emtricitabine, tenofovir alafenamide]
   food: with_food
   use: HIV infection
 Stribild:
-  ingredients: [elvitegravir, cobicistat, emtricitabine, tenofovir]
+  ingredients: [elvitegravir, cobicistat, emtricitabine, tenofovir disoproxil]
   food: with_food
   use: HIV infection
 Descovy:
-  ingredients: [emtricitabine, tenofovir]
+  ingredients: [emtricitabine, tenofovir alafenamide]
   use: treating and preventing HIV infection
 Truvada:
-  ingredients: [emtricitabine, tenofovir]
+  ingredients: [emtricitabine, tenofovir disoproxil]
   use: treating and preventing HIV infection
 Atripla:
-  ingredients: [efavirenz, emtricitabine, tenofovir]
+  ingredients: [efavirenz, emtricitabine, tenofovir disoproxil]
   food: empty_stomach
   timeOfDay: bedtime
   use: HIV infection
 Symfi:
   brands: [Symfi Lo]
-  ingredients: [efavirenz, lamivudine, tenofovir]
+  ingredients: [efavirenz, lamivudine, tenofovir disoproxil]
   food: empty_stomach
   timeOfDay: bedtime
   use: HIV infection
 Complera:
-  ingredients: [emtricitabine, rilpivirine, tenofovir]
+  ingredients: [emtricitabine, rilpivirine, tenofovir disoproxil]
   food: with_food
   use: HIV infection
 Odefsey:
-  ingredients: [emtricitabine, rilpivirine, tenofovir]
+  ingredients: [emtricitabine, rilpivirine, tenofovir alafenamide]
   food: with_food
   use: HIV infection
 Delstrigo:
-  ingredients: [doravirine, lamivudine, tenofovir]
+  ingredients: [doravirine, lamivudine, tenofovir disoproxil]
   use: HIV infection
 Cimduo:
   brands: [Temixys]
-  ingredients: [lamivudine, tenofovir]
+  ingredients: [lamivudine, tenofovir disoproxil]
   use: HIV infection
 Triumeq:
   ingredients: [abacavir, dolutegravir, lamivudine]
@@ -185,7 +185,7 @@ Cabenuva:
   weekly: true
   use: HIV infection
 Symtuza:
-  ingredients: [darunavir, cobicistat, emtricitabine, tenofovir]
+  ingredients: [darunavir, cobicistat, emtricitabine, tenofovir alafenamide]
   food: with_food
   use: HIV infection
 Prezcobix:

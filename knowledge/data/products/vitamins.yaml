@@ -49,7 +49,7 @@ Osteo Bi-Flex:
 
 PreserVision AREDS 2:
   brands: [PreserVision, AREDS 2, AREDS]
-  ingredients: [ascorbic acid, vitamin e, zinc, copper, lutein]
+  ingredients: [ascorbic acid, vitamin e, zinc sulfate, copper, lutein]
   type: supplement
   form: capsule
   use: slowing age-related macular degeneration

@@ -21,7 +21,11 @@ const popularitySchema = z.strictObject({
   ingredients: z.array(referenceTo('ingredients')),
 });
 
+/** Keyed by the words for something that medicines must be kept apart from. */
+const spacingPartnerSchema = z.strictObject({ example: referenceTo('ingredients') });
+
 export const nameSections = {
+  spacingPartners: spacingPartnerSchema,
   salts: saltSchema,
   nameFamilies: nameFamilySchema,
   popularity: popularitySchema,

@@ -1,0 +1,57 @@
+import type { Knowledge, MedicineEntry } from '../check/types';
+import type { Medication } from '../contracts/entries';
+import { dosesPerDay, foodRuleOf, readDirections, routeOf } from '../directions';
+import { describeProduct, partsOfName, type Recognised } from '../names';
+import { spacingRulesOf } from './spacing-rules';
+
+export type MedicationDefaults = Pick<
+  Medication,
+  'product' | 'strength' | 'form' | 'type' | 'foodRule' | 'spacingRules' | 'frequencyPerDay'
+>;
+
+type Entered = Pick<MedicineEntry, 'name' | 'product' | 'doseText' | 'form'>;
+
+const MOST_TIMES_A_DAY = 24;
+
+/** What an entry's name stands for. Where the name leaves the route open, its form or its directions settle it. */
+export function productFor(
+  { resolver }: Knowledge,
+  { name, form, doseText }: Entered,
+): Recognised | undefined {
+  const byName = resolver.resolve(name);
+  if (byName.status !== 'recognised') return undefined;
+  if (byName.otherRoutes.length === 0) return byName;
+  const route = routeOf(readDirections(doseText ?? ''));
+  const hints = [route && byName.otherRoutes.includes(route) ? route : '', form ?? ''];
+  // The hints go first, since whatever follows directions in the name is read as directions.
+  const byHints = hints.some(Boolean) ? resolver.resolve([...hints, name].join(' ')) : byName;
+  return byHints.status === 'recognised' ? { ...byHints, strength: byName.strength } : byName;
+}
+
+/** What the catalog and the directions give for the fields that someone has not filled in. */
+export function medicationDefaults(knowledge: Knowledge, entered: Entered): MedicationDefaults {
+  const { pack } = knowledge;
+  const recognised = productFor(knowledge, entered);
+  const product = entered.product ?? recognised?.product ?? null;
+  const isAsNamed =
+    product?.route === recognised?.product.route &&
+    product?.ingredients.join() === recognised?.product.ingredients.join();
+  const described = isAsNamed ? recognised : product && describeProduct(pack, product);
+
+  const typed = partsOfName(pack, entered.name);
+  const directions = readDirections(entered.doseText || typed.directions);
+  const times = dosesPerDay(directions);
+  const isFixedCount =
+    times && times.min === times.max && Number.isInteger(times.max) && times.max <= MOST_TIMES_A_DAY;
+  const repeatsDaily =
+    !directions.asNeeded && directions.steps.every(({ phase, once }) => phase === 0 && !once);
+  return {
+    product,
+    strength: recognised?.strength ?? '',
+    form: described?.form ?? '',
+    type: described?.type ?? null,
+    foodRule: foodRuleOf(directions) ?? described?.foodRule ?? 'none',
+    spacingRules: product ? spacingRulesOf(pack, product) : [],
+    frequencyPerDay: isFixedCount && repeatsDaily ? times.max : null,
+  };
+}
