@@ -174,7 +174,7 @@ irbesartan:
   maxDaily: 300 mg
 
 isosorbide mononitrate:
-  aliases: [ISMN]
+  aliases: [ISMN, isosorbide MN, isosorbide mono]
   brands: [Monoket, Ismo]
   classes: [nitrates]
   properties: {}
@@ -845,7 +845,7 @@ aprocitentan:
   maxDaily: 12.5 mg
 
 isosorbide dinitrate:
-  aliases: [ISDN]
+  aliases: [ISDN, isosorbide DN]
   brands: [Isordil]
   classes: [nitrates]
   properties: {}
