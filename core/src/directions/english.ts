@@ -1,10 +1,9 @@
 import { COMMON_REASON_NAMES } from './grammar/reason-rules';
-import type { Phrasebook } from './phrasebook';
+import { singularUpToOne, type Phrasebook } from './phrasebook';
 
 // prettier-ignore
 export const englishPhrasebook: Phrasebook = {
-  // "0.5 tablet", as labels have it: a plural invites reading it as 5.
-  pluralForm: (value) => (value <= 1 ? 0 : 1),
+  pluralForm: singularUpToOne,
   step: '{verb} {dose} {site} {often} {days} {when} {food} {start} {duration} {asNeeded} {reason}',
   fullStop: '. ', comma: ', ', and: ' and ', or: ' or ',
   range: '{min} to {max}', upTo: 'up to {x}', each: '{x} each', atATime: '{x} at a time,', then: 'then {x}', also: 'also {x}', noDose: '',
@@ -51,7 +50,8 @@ export const englishPhrasebook: Phrasebook = {
     breakfast: 'breakfast', lunch: 'lunch', dinner: 'dinner', meals: 'eating', bedtime: 'bedtime', sex: 'sex',
     procedure: 'the procedure', exercise: 'exercise', travel: 'travel',
   },
-  withMeal: 'with {x}', before: '{span} before {x}', after: '{span} after {x}', lead: '{x}',
+  withMeal: 'with {x}', before: 'before {x}', after: 'after {x}',
+  spanBefore: '{span} before {x}', spanAfter: '{span} after {x}',
   food: { with: 'with food', empty_stomach: 'on an empty stomach', with_or_without: 'with or without food' },
   asNeeded: 'as needed', reason: 'for {x}', preventing: 'preventing {x}', reasons: COMMON_REASON_NAMES,
   maxPerDay: 'do not use more than {x} in 24 hours',

@@ -36,6 +36,8 @@ export interface Phrasebook {
   atATime: string;
   then: string;
   also: string;
+  /** Fills a {perDose} slot, in a language where a repeated dose could otherwise read as the day's total. */
+  perDose?: string;
   /** Stands for the dose when none is given, in a language whose verb needs an object. */
   noDose: string;
   actions: Record<DoseAction, string>;
@@ -48,7 +50,7 @@ export interface Phrasebook {
   timesPer: Record<'day' | 'week' | 'month' | 'year', string>;
   everyDay: string;
   /** {x} is a span of time. `apart` is the gap between doses. */
-  every: string;
+  every: string | Record<TimePeriod, string>;
   apart: string;
   lasting: string;
   lastingUpTo: string;
@@ -69,10 +71,11 @@ export interface Phrasebook {
   /** What a dose can be before or after, in the form that the three templates below take as {x}. */
   events: Record<Meal | 'meals' | NonNullable<DirectionStep['before']>['event'], string>;
   withMeal: string;
-  /** {span} is empty, or a span of time put through `lead`. */
   before: string;
   after: string;
-  lead: string;
+  /** The same with a {span} of time. */
+  spanBefore: string;
+  spanAfter: string;
   food: Record<'with' | 'empty_stomach' | 'with_or_without', string>;
   asNeeded: string;
   reason: string;
@@ -88,8 +91,10 @@ export interface Phrasebook {
   notes: Record<DirectionNote, string>;
 }
 
-/** "1 tablet, 0.5 tablets, 2 tablets". */
-export const singularForOne = (value: number) => (value === 1 ? 0 : 1);
+/** "0.5 tablet", as labels have it: a plural invites reading it as 5. */
+export const singularUpToOne = (value: number) => (value <= 1 ? 0 : 1);
+export const singularUnderTwo = (value: number) => (value < 2 ? 0 : 1);
+export const noPlural = () => 0;
 
 export const fill = (template: string, values: Record<string, string>): string =>
   template.replace(/\{(\w+)\}/g, (_, name: string) => values[name] ?? '');

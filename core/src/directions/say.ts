@@ -27,7 +27,7 @@ function amount(book: Phrasebook, range: NumberRange & { unit?: DoseAmount['unit
   return counted(book, forms[range.unit ?? 'item'] ?? `{n} ${range.unit}`, range);
 }
 
-const span = (book: Phrasebook, range: NumberRange, period: TimePeriod) =>
+export const span = (book: Phrasebook, range: NumberRange, period: TimePeriod) =>
   counted(book, book.periods[period], range);
 
 function often(book: Phrasebook, step: DirectionStep, isOneOfSeveral: boolean): string {
@@ -37,7 +37,9 @@ function often(book: Phrasebook, step: DirectionStep, isOneOfSeveral: boolean): 
   const timesPer = (per: keyof Phrasebook['timesPer'], range: NumberRange) =>
     fill(book.timesPer[per], { times: counted(book, book.times, range) });
   if (period === 'minute' || period === 'hour' || every.max !== 1)
-    return fill(book.every, { x: span(book, every, period) });
+    return fill(typeof book.every === 'string' ? book.every : book.every[period], {
+      x: span(book, every, period),
+    });
   const onADay = scaled(times, 1 / weekdays.length);
   if (weekdays.length > 0 && onADay.max > 1 && dayParts.length + clockTimes.length === 0)
     return timesPer('day', onADay);
@@ -56,7 +58,8 @@ function relativeTo(
   const inHours = minutes && minutes.min % 60 === 0 && minutes.max % 60 === 0;
   const lead =
     minutes && (inHours ? span(book, scaled(minutes, 1 / 60), 'hour') : span(book, minutes, 'minute'));
-  return fill(book[relation], { x: event, span: lead ? fill(book.lead, { x: lead }) : '' }).trim();
+  if (!lead) return fill(book[relation], { x: event });
+  return fill(relation === 'before' ? book.spanBefore : book.spanAfter, { x: event, span: lead });
 }
 
 function clockText(book: Phrasebook, time: string): string {
@@ -138,6 +141,7 @@ function stepText(book: Phrasebook, directions: Directions, step: DirectionStep,
   return fill(book.step, {
     verb: book.actions[actionOf(directions)],
     dose: asides.length > 0 ? `${dose} (${asides.join(', ')})` : dose,
+    perDose: step.dose && step.frequency ? (book.perDose ?? '') : '',
     site: directions.site ? book.sites[directions.site] : '',
     often: often(book, step, directions.steps.filter(({ phase }) => phase === step.phase).length > 1),
     days: list(book, weekdays),

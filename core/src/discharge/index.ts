@@ -1,1 +1,3 @@
-export {};
+export * from './contract';
+export { decodeDischarge } from './decode-discharge';
+export * from './record-changes';

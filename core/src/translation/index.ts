@@ -1,1 +1,3 @@
-export {};
+export * from './contract';
+export * from './offered';
+export { translateLabel } from './translate-label';

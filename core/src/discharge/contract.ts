@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { scannedMedicineSchema } from '../scans/scanned-medicine';
+
+const sourced = {
+  /** The paper's own words, and the number of the line on which they start. */
+  source: z.string(),
+  line: z.int(),
+};
+
+/** `text` is the source with its jargon explained. */
+const itemSchema = z.object({ text: z.string(), ...sourced });
+export type DischargeItem = z.infer<typeof itemSchema>;
+
+const dischargeMedicationSchema = scannedMedicineSchema.extend({
+  ...sourced,
+  /** A pause ("hold until") is `stopped`, with `isPause`. */
+  change: z.enum(['new', 'changed', 'stopped', 'continued', 'unclear']),
+  isPause: z.boolean(),
+  /** What confirming it does to the record. An unclear medicine has no action. */
+  action: z.enum(['add', 'replace', 'stop', 'pause', 'resume']).optional(),
+  /** The entry of the record that is this medicine. */
+  recordedId: z.string().optional(),
+  strength: z.string().optional(),
+  /** The directions in plain English, if they were understood. */
+  directions: z.string().optional(),
+  /** Why it is unclear, how it differs from the record, or what it may replace. */
+  notes: z.array(z.string()),
+});
+export type DischargeMedication = z.infer<typeof dischargeMedicationSchema>;
+
+export const dischargeResultSchema = z.object({
+  summary: z.string(),
+  diagnoses: z.array(itemSchema),
+  procedures: z.array(itemSchema),
+  medications: z.array(dischargeMedicationSchema),
+  /** Named in the paper but not to be taken at home, so never offered. */
+  setAside: z.array(z.object({ name: z.string(), reason: z.enum(['allergy', 'hospital']), ...sourced })),
+  /** The record's active medicines about which the paper gives no instruction. They are not stopped. */
+  notMentioned: z.array(z.string()),
+  followUps: z.array(itemSchema),
+  warningSigns: z.array(itemSchema),
+  instructions: z.array(itemSchema),
+  /** Every glossary term in the paper, in the order of first use. */
+  terms: z.array(z.object({ term: z.string(), meaning: z.string() })),
+});
+export type DischargeResult = z.infer<typeof dischargeResultSchema>;

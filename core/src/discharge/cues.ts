@@ -1,0 +1,113 @@
+/** What the words around a medicine's name say to do with it. */
+export type Cue = 'start' | 'change' | 'continue' | 'stop' | 'hold' | 'allergy' | 'given' | 'aside' | 'doubt';
+
+const words = (pattern: string) => new RegExp(`\\b(?:${pattern})(?![a-z])`, 'gi');
+const NOT = "(?:do not|don['’]t|never|should not|must not|not to|not)";
+
+/** Before the name. Of several, the one that ends nearest to it counts, and then the first listed. */
+const BEFORE: [Cue, RegExp][] = [
+  [
+    'allergy',
+    words(
+      'allerg(?:y|ies|ic)(?: reaction)?(?: to)?|intoleran(?:t|ce) (?:of|to)|reaction to|anaphylaxis (?:to|with)',
+    ),
+  ],
+  ['continue', words(`${NOT} (?:stop|discontinue|skip|miss|hold)(?: taking)?`)],
+  [
+    'aside',
+    words(
+      `${NOT} (?:take more than|exceed|combine|mix)|(?:sensitive|resistant) to|while (?:on|taking)|contains?|containing|apart from|(?:before|after) (?:taking|your)|hours? (?:before|after)`,
+    ),
+  ],
+  ['hold', words(`${NOT} (?:restart|resume)|hold(?:ing)?|held|pause|withhold|temporarily stop`)],
+  [
+    'stop',
+    words(
+      `${NOT} (?:take|use|continue|start|give)|stop(?:ped)?|discontinued?|d/c(?:['’]?d)?|avoid|no longer (?:take|needs?)|no more|instead of|in place of|replaces?|replacing|(?:switch|chang)(?:e|ed)? from|taken off`,
+    ),
+  ],
+  [
+    'doubt',
+    words(
+      'consider(?:ing)?|may need|might|possibly|discuss|ask (?:\\w+ ){0,3}(?:about|before|whether)|whether',
+    ),
+  ],
+  ['given', words('received|treated with|(?:was|were) given|completed|finished')],
+  [
+    'start',
+    words(
+      'start(?:ed|ing)?(?: on)?|begin|began|new|add(?:ed)?|prescribed|(?:prescriptions?|scripts?|rx)(?: [a-z]+){0,4} for|(?:switched|changed|transitioned)(?: over)? to|replaced (?:by|with)',
+    ),
+  ],
+  ['change', words('(?:increase|decrease|reduce|change)d?|lower(?:ed)?|raised?|adjust(?:ed)?')],
+  ['continue', words('continued?|resume|restart|keep taking|remain on|stay on')],
+];
+
+const WAS = '(?:(?:was|were|is|are|has been|have been|will be|should be|to be|being|dose|now) )*';
+/** Straight after the name, or set apart at the end of its entry: "warfarin was held", "aspirin 81 mg daily - STOP". */
+const after = (pattern: string) =>
+  new RegExp(`(?:^[ ,]*|[-–—:(|;,.] ?|\\b(?:was|were|been|be|is) )${WAS}(?:${pattern})(?![a-z])`, 'i');
+const AFTER: [Cue, RegExp][] = [
+  ['allergy', /^[ (:-]*allerg/i],
+  ['continue', after(`${NOT} (?:stop|skip|miss)`)],
+  [
+    'hold',
+    after(`held|hold|on hold|paused?|${NOT} (?:restart|resume)|(?:resume|restart) (?:on|in|after|when)`),
+  ],
+  [
+    'stop',
+    after(
+      `stop(?:ped)?(?! (?:after|on|in|date|when))|discontinued?(?! (?:after|on|in|when))|d/c['’]?d|${NOT} (?:take|use)(?= ?(?:$|[.)]|it\\b|this\\b|any ?more|until))|no longer needed|(?:switched|changed) to(?= ?$)|replaced (?:by|with)`,
+    ),
+  ],
+  ['given', after('given (?:in|during|once)|administered|completed|course complete')],
+  [
+    'change',
+    /\b(?:increased?|decreased?|reduced?|changed|lowered|raised|new dose|dose change)\b|\((?:was|previously) /i,
+  ],
+  ['start', after('new|started(?! ?\\d| [a-z]{3,9} \\d)|start|added|prescribed')],
+  ['continue', after('continued?|unchanged|no changes?|resumed?|home med(?:ication)?')],
+];
+
+/** "Stop it if a rash appears" and "hold for a pulse under 60" are not orders to stop now. */
+const CONDITIONAL = /\b(?:if|unless|in case)\b|\bhold for (?!\d|a |one|two|three|now|the next)/i;
+const COMBINED = /^ ?(?:with|together|within|at the same time|on an empty|more than)\b/i;
+const FOR_A_TIME =
+  /\b(?:until|till|temporarily|for now|for (?:the next )?\w+ (?:days?|weeks?|hours)|(?:resume|restart))\b/i;
+
+function cueBefore(before: string): Cue | undefined {
+  let nearest: { cue: Cue; end: number } | undefined;
+  for (const [cue, pattern] of BEFORE) {
+    const last = [...before.matchAll(pattern)].at(-1);
+    const end = last ? last.index + last[0].length : -1;
+    if (end > (nearest?.end ?? -1)) nearest = { cue, end };
+  }
+  return nearest?.cue;
+}
+
+/**
+ * `before` runs from the previous name or the start of the sentence, and `rest` to the next name or the end of the
+ * entry. `inherited` is the cue of the previous name, which a bare "and" or comma passes on.
+ */
+export function cueOf(before: string, rest: string, inherited: Cue | undefined) {
+  const leading = cueBefore(before) ?? (/\b(?:take|use|give)\b/i.test(before) ? undefined : inherited);
+  const trailing = AFTER.find(([, pattern]) => pattern.test(rest));
+  const ends = (cue?: Cue) => cue === 'stop' || cue === 'hold';
+  const trailingCounts = trailing && !(ends(trailing[0]) && CONDITIONAL.test(rest));
+  let cue =
+    trailingCounts && (!leading || leading === inherited || leading === 'continue') ? trailing[0] : leading;
+
+  if (ends(cue) && cue === leading) {
+    if (CONDITIONAL.test(before) || CONDITIONAL.test(rest.split(/[.;]/)[0]!) || COMBINED.test(rest))
+      cue = 'aside';
+  }
+  if (cue === 'stop' && FOR_A_TIME.test(`${before} ${rest}`)) cue = 'hold';
+  // "Restart warfarin on Friday" means that it is not taken until then.
+  if (
+    cue === 'continue' &&
+    /\b(?:resume|restart)\b/i.test(before) &&
+    /\b(?:on \w+day|on \d|in \w+ (?:day|week)|after \w+ (?:day|week)|when|once your)/i.test(rest)
+  )
+    cue = 'hold';
+  return { cue, leading };
+}

@@ -1,0 +1,52 @@
+const MEDICINES = '(?:medications?|medicines?|meds|drugs|prescriptions?)';
+const THESE = `(?: (?:how you take|taking|using))?(?: (?:these|this|the following|your))?(?: home)?(?: ${MEDICINES})?(?: (?:which|that) have(?: not)? changed| at home| now)?`;
+const list = (adjectives: string) => `(?:${adjectives})(?: home| discharge)? ${MEDICINES}(?: .{0,30})?`;
+
+/** The first that fits a whole heading, in lower case and without punctuation, is its section. */
+const HEADINGS = {
+  allergies:
+    '(?:known |drug |medication |your )*(?:allerg(?:y|ies)|adverse (?:drug )?reactions|intolerances)(?: .{0,40})?|allergic to',
+  askMedicines: `ask your (?:doctor|provider|care team) about${THESE}`,
+  changedMedicines: `(?:change|changed)${THESE}|continue these ${MEDICINES} (?:which|that) have changed|${list('changed|modified|adjusted')}|${MEDICINES} (?:that (?:have )?changed|changed|with changes)|dose changes?`,
+  stoppedMedicines: `(?:stop|stopped|discontinue|discontinued|do not take|no longer take)${THESE}|${list('stopped|discontinued')}|${MEDICINES} (?:to stop|to discontinue|stopped|discontinued|you should stop|not to take)(?: .{0,30})?`,
+  heldMedicines: `(?:hold|held|pause|paused|on hold)${THESE}|${list('held|paused')}|${MEDICINES} (?:on hold|to hold|held|to pause)`,
+  newMedicines: `(?:start|started|begin|new)${THESE}|${list('new')}|${MEDICINES} (?:to start|started at discharge)(?: taking)?`,
+  continuedMedicines: `(?:continue|continued|keep|resume|unchanged)${THESE}|${list('continued|unchanged')}|${MEDICINES} (?:to continue|continued|with no changes?|unchanged)(?: .{0,30})?`,
+  hospitalMedicines: `(?:inpatient|hospital|in hospital|administered) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:(?:you )?(?:were )?(?:given|administered|received)|during|in (?:the )?hospital)(?: .{0,40})?|(?:given|treatments?)(?: given)? in (?:the )?(?:hospital|ed|er)`,
+  dischargeMedicines: `(?:hospital |your )?(?:discharge|take home) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:at|on|upon|for|after) discharge|${MEDICINES} to take(?: at home)?|take these ${MEDICINES}|your ${MEDICINES}(?: list)?|medication (?:changes|list)|prescriptions?|rx`,
+  homeMedicines: `(?:home|admission|preadmission|pre admission|prior to admission|outpatient|previous|prior) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:on|at|prior to|before) (?:admission|arrival|home)`,
+  medicines: `(?:current |active )?${MEDICINES}`,
+  diagnoses:
+    '(?:(?:hospital|discharge|final|principal|primary|secondary|additional|other|your|main) )*(?:diagnos[ie]s|dx)(?: .{0,30})?|impression',
+  admission:
+    '(?:hospital )?(?:admission|admitting) (?:diagnos[ie]s|dx)|reason for (?:admission|visit|hospitalization|your (?:stay|visit))(?: .{0,20})?|chief complaint|why you were (?:here|admitted|in the hospital)',
+  procedures: '(?:principal |major |surgical )?(?:procedures?|operations?|surgery|surgeries)(?: .{0,30})?',
+  warnings:
+    'warning signs?(?: .{0,30})?|return precautions|red flags|(?:when|reasons) to (?:call|seek|return|get|go)(?: .{0,40})?|(?:signs|symptoms|what) to watch for',
+  followUps:
+    '(?:your )?follow ?ups?(?: (?:appointments?|care|instructions|plans?|visits?|information))?|(?:your |upcoming |future |scheduled )*appointments?|pending (?:tests|results|labs)|what ?s next|planned (?:care|activity)',
+  instructions:
+    '(?:(?:hospital|discharge|patient|home|care|other|special) )*instructions|(?:discharge |treatment |assessment and )?plan(?: of care)?|diet|activity|wound care|disposition|recommendations',
+  course: '.{0,20}hospital (?:course|summary|stay).{0,20}|summary|assessments?|what happened.{0,25}',
+  background:
+    '.{0,30}(?:history|hx)(?: of present illness)?|hpi|pmh|(?:pertinent |significant )?(?:labs?|laborator(?:y|ies)|results|imaging|studies)(?: .{0,20})?|(?:discharge )?(?:physical )?exam(?:ination)?|vital signs|vitals|immunizations?|vaccin(?:es|ations)|review of systems|problems?(?: list)?',
+};
+
+export type Section = keyof typeof HEADINGS | 'other';
+
+const MATCHERS = Object.entries(HEADINGS).map(
+  ([section, pattern]) => [section as Section, new RegExp(`^(?:${pattern})$`)] as const,
+);
+
+export const MAX_HEADING_LENGTH = 80;
+
+export function sectionOfHeading(heading: string): Section | undefined {
+  if (heading.length > MAX_HEADING_LENGTH || /\d/.test(heading)) return undefined;
+  const words = heading
+    .toLowerCase()
+    .replace(/[^a-z]+/g, ' ')
+    .trim();
+  return MATCHERS.find(([, matcher]) => matcher.test(words))?.[0];
+}
+
+export const isMedicineList = (section: Section): boolean => /medicines$/i.test(section);

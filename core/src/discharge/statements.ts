@@ -1,0 +1,104 @@
+import type { Knowledge } from '../check';
+import { namesIn, type PrintedName } from '../scans/scanned-medicine';
+import { linesOf, sentencesOf } from '../scans/sentences';
+import { isMedicineList, MAX_HEADING_LENGTH, sectionOfHeading, type Section } from './headings';
+
+/** A sentence or a list entry of the paper. */
+export interface Statement {
+  text: string;
+  line: number;
+  section: Section;
+  /** It starts a line, with a bullet or number or without. */
+  opening: 'marked' | 'plain' | undefined;
+  names: PrintedName[];
+}
+
+const MARKER = /^(?:[-–•*·»>]+ ?|\d{1,2}[.)] (?=\D)|[eo] (?=[A-Z]))+/;
+const NUMBERED_ENTRY = / (?=\d{1,2}[.)] [A-Z])/;
+const PAGE_FURNITURE = /^(?:page \d+(?: of \d+)?|\W*)$/i;
+const TABLE_HEADER =
+  /^(?:name|medication|substance|date|description|procedure|planned \w+|vaccine|diagnosis) \|/i;
+const LEFT_OPEN = /(?:,|\b(?:and|or|the|a|to|of|with|for|in|on|at|if|your|every|by|then|not|dr\.))$/i;
+
+/** Joins the lines that a page's width broke. */
+function unwrap(lines: string[]) {
+  const joined: { text: string; line: number }[] = [];
+  let mayContinue = false;
+  lines.forEach((text, index) => {
+    const previous = joined.at(-1);
+    if (PAGE_FURNITURE.test(text)) mayContinue = false;
+    else if (previous && mayContinue && isContinuation(previous.text, text)) previous.text += ` ${text}`;
+    else {
+      joined.push({ text, line: index + 1 });
+      mayContinue = !sectionOfHeading(text);
+    }
+  });
+  return joined;
+}
+
+/** Lists of medicines are often in lower case, so a short line before a lower-case one was not broken by the width. */
+const WRAPPED_LINE_LENGTH = 55;
+
+function isContinuation(previous: string, text: string): boolean {
+  if (MARKER.test(text) || previous.endsWith(':') || sectionOfHeading(text.split(':')[0]!)) return false;
+  if (LEFT_OPEN.test(previous.slice(-10))) return true;
+  return (
+    previous.length >= WRAPPED_LINE_LENGTH &&
+    /^[a-z]/.test(text) &&
+    !/^\S+(?: \S+)? [\d.]+ ?(?:mg|mcg)/.test(text)
+  );
+}
+
+/** The section that a sentence opens, and what follows the heading. */
+function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean, current: Section) {
+  const colon = sentence.slice(0, MAX_HEADING_LENGTH).search(/:(?!\d)/);
+  if (colon < 0 && !isWholeLine) return undefined;
+  const heading = colon < 0 ? sentence : sentence.slice(0, colon);
+  const rest = colon < 0 ? '' : sentence.slice(colon + 1).replace(/^[ ,]+/, '');
+  if (heading.length > MAX_HEADING_LENGTH || heading.includes('|') || namesIn(knowledge, heading).length > 0)
+    return undefined;
+  // "Surgery went well." is a sentence, and "Instructions: take 1 daily" belongs to the medicine above it.
+  const section =
+    colon < 0 && /\.$| (?:is|was|were|went|are) /.test(heading) ? undefined : sectionOfHeading(heading);
+  if (
+    section === 'instructions' &&
+    rest &&
+    isMedicineList(current) &&
+    /^(?:take|give|use|apply|inhale|inject)\b/i.test(rest)
+  )
+    return undefined;
+  if (section) return { section, rest };
+  const isCapitals =
+    /^[A-Z][A-Z ,/&'-]{5,}$/.test(heading) && !/\b(?:TAKE|CALL|IF|DO|DAILY|MOUTH|NEEDED)\b/.test(heading);
+  const endsSection =
+    colon >= 0
+      ? !rest || !isMedicineList(current)
+      : !['warnings', 'diagnoses', 'allergies'].includes(current);
+  return isCapitals && endsSection ? { section: 'other' as const, rest } : undefined;
+}
+
+/** Reads a paper as statements, each under the section that its heading gives it. */
+export function readStatements(knowledge: Knowledge, text: string) {
+  const statements: Statement[] = [];
+  const sections = new Set<Section>();
+  let standing: Section = 'other';
+
+  for (const { text: whole, line } of unwrap(linesOf(text))) {
+    for (const entry of /^\W{0,2}1[.)] |: 1[.)] /.test(whole) ? whole.split(NUMBERED_ENTRY) : [whole]) {
+      const isMarked = MARKER.test(entry);
+      const sentences = sentencesOf(entry.replace(MARKER, ''));
+      let section: Section = standing;
+      sentences.forEach((sentence, index) => {
+        if (TABLE_HEADER.test(sentence)) return;
+        const heading = headingOf(knowledge, sentence, sentences.length === 1 && !isMarked, section);
+        if (heading) sections.add((section = heading.section));
+        // A heading inside a list entry ("- Diet: low salt") holds for that entry alone.
+        if (heading && !(isMarked && heading.rest)) standing = section;
+        const words = heading ? heading.rest : sentence;
+        const opening = index > 0 && !heading ? undefined : isMarked ? 'marked' : 'plain';
+        if (words) statements.push({ text: words, line, section, opening, names: namesIn(knowledge, words) });
+      });
+    }
+  }
+  return { statements, sections };
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { idSchema, requiredText, timestampSchema } from '../contracts/fields';
+import { dischargeResultSchema } from '../discharge/contract';
+import { labelTranslationSchema } from '../translation/contract';
+
+export const MAX_SCAN_CHARACTERS = 50_000;
+
+export const scanTypeSchema = z.enum(['label', 'discharge'], 'Choose label or discharge.');
+export type ScanType = z.infer<typeof scanTypeSchema>;
+
+export const newScanSchema = z.object({
+  id: idSchema.optional(),
+  profileId: idSchema,
+  type: scanTypeSchema,
+  ocrText: requiredText('Scanned text', MAX_SCAN_CHARACTERS, 'Take a photo, or type the text.'),
+  /** A language tag such as "es" or "pt-BR". Left out, it is the account's language if offered, and else English. */
+  targetLang: z.string().max(40).nullish(),
+});
+export type NewScan = z.infer<typeof newScanSchema>;
+
+const jobSchema = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  ocrText: z.string(),
+  targetLang: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+
+export const scanJobSchema = z.discriminatedUnion('type', [
+  jobSchema.extend({ type: z.literal('label'), result: labelTranslationSchema }),
+  jobSchema.extend({ type: z.literal('discharge'), result: dischargeResultSchema }),
+]);
+export type ScanJob = z.infer<typeof scanJobSchema>;

@@ -1,0 +1,3 @@
+export * from './contract';
+export * from './photo';
+export { scannedMedicineSchema, type ScannedMedicine } from './scanned-medicine';

@@ -1,0 +1,132 @@
+import type { Knowledge } from '../check';
+import { readDirections } from '../directions';
+import { isDirectionsWord, namesIn, type PrintedName } from '../scans/scanned-medicine';
+import { endsSentence, linesOf, sentencesOf } from '../scans/sentences';
+import { readWarnings } from './stickers';
+
+export type LabelPart =
+  { kind: 'medicine'; text: string; names: PrintedName[] } | { kind: 'detail' | 'sentence'; text: string };
+
+const DATE = '\\d{1,2}[/-]\\d{1,2}[/-]\\d{2,4}';
+/** What a pharmacy prints about itself, the patient and the fill. */
+const DETAIL = new RegExp(
+  [
+    '^(?:rx|℞|ndc|dea|npi|lot|exp|mfg|mfr|manufactur\\w+|distributed|dist|qty|quantity|date|orig\\w*|filled|written)\\b',
+    '^(?:dr|doctor|prescriber|prescribed by|rph|pharmacist|patient|pt|name|dob|mr|mrs|ms|miss|tel|phone|ph|fax)\\b[.:# ]',
+    '^(?:generic (?:for|equivalent)|substituted for|sub for|ic |brand\\b|this is an? |you may report side effects)',
+    `^(?:use (?:by|before)|discard (?:after|by)|do not use after|expires?)\\W{0,3}${DATE}`,
+    '\\b(?:refills?|pharmacy|drugstore|walgreens|cvs|rite aid)\\b',
+    '\\b(?:qty|quantity|ndc|rx)\\W{0,3}\\d',
+    '\\d{3}\\W{1,2}\\d{3}-\\d{4}',
+    '\\b[a-z]{2},? \\d{5}\\b',
+    '^\\d{1,6} (?:[a-z.]+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane|way|hwy)\\b',
+    ', (?:md|do|np|pa|dds|pharmd|rph)\\.?$',
+    `^\\W{0,3}${DATE}$`,
+    '^#?\\d{5}[\\d-]*$',
+    '^(?:warnings?|directions|instructions):?$',
+  ].join('|'),
+  'i',
+);
+/** The fill's details, where they share a line with the directions. */
+const TRAILING_DETAIL =
+  / (?=(?:qty|quantity|refills?|no refills?|rx ?#)\b\W{0,3}(?:\d|$|none|left|remaining))/i;
+
+const VERBS =
+  'take|give|use|apply|inhale|inject|insert|instill|place|put|chew|dissolve|spray|mix|swallow|drink';
+const OPENER = new RegExp(
+  `^(?:${VERBS}|do not|don.t|may|avoid|keep|store|shake|finish|refrigerate|protect|discard|caution|warning|important|this (?:drug|medic)|for (?:external|the eye|the ear)|call|ask|check|federal|alcohol may)`,
+  'i',
+);
+const HAS_VERB = new RegExp(`\\b(?:${VERBS})\\b`, 'i');
+const DANGLING =
+  /(?:[,:-]|\b(?:and|or|then|not|never|to|the|a|of|with|without|you|may|by|for|in|on|at|than|every|containing))$/i;
+const CONDITION = /^(?:if|when|unless|after|before|on|in case|only)\b/i;
+const LEADS_ON = /^(?:then|and|or|but|except|followed|unless|until)\b/i;
+const INSTRUCTION_WORD =
+  /\b(?:not|no|never|except|unless|skip|hold|avoid|only|stop|alternate|must|should|do)\b/i;
+/** Call-out letters, bullets and stray marks before a line's words. */
+const LEADING_MARKS = /^(?:[^\w\s.½¼¾(]{1,3} ?|\([a-z]\) )+/i;
+const FIELD_NAME = /^(?:sig|directions|instructions|drug|medication|medicine|rx|meds) ?: ?/i;
+const PACKAGING = /^(?:[\s.,:()®™-]|usp|oral|tab(?:let)?s?|cap(?:sule)?s?|hcl|er|xr|dr)*$/i;
+
+const isInstruction = (line: string) => OPENER.test(line) || LEADS_ON.test(line) || CONDITION.test(line);
+const isDetail = (line: string) =>
+  DETAIL.test(line) &&
+  !HAS_VERB.test(line.replace(/^(?:do not )?use (?:by|before|after)/i, '')) &&
+  !readWarnings(line);
+
+/** A line of its own that is worth a warning, unlike a name, a town or a code. */
+const couldInstruct = (line: string) =>
+  isInstruction(line) ||
+  INSTRUCTION_WORD.test(line) ||
+  line.split(' ').length > 4 ||
+  /[.!]$/.test(line) ||
+  (line.match(/[a-z]{2,}/gi) ?? []).some(isDirectionsWord);
+
+/** Splits "Lisinopril 10 mg tablets: take 1 daily" after the medicine. Undefined unless a medicine opens the line. */
+function medicineOpening(knowledge: Knowledge, line: string) {
+  const names = namesIn(knowledge, line);
+  if (names[0]?.start !== 0) return undefined;
+  const heading = names.filter(
+    ({ start }, index) => index === 0 || PACKAGING.test(line.slice(names[index - 1]!.end, start)),
+  );
+  const end = heading.at(-1)!.end;
+  const [packaging = ''] = /^\)?(?:[ .,]+(?:usp|oral|tab(?:let)?s?|cap(?:sule)?s?)\b)*/i.exec(
+    line.slice(end),
+  )!;
+  const rest = line.slice(end + packaging.length).replace(/^(?:[ ,:;®™–—-]|\.(?!\d))+/, '');
+  const isOwnLine =
+    rest === '' ||
+    isInstruction(rest) ||
+    isDetail(rest) ||
+    readDirections(rest).steps.some((step) => step.frequency);
+  if (isOwnLine) return { text: line.slice(0, end + packaging.length), names: heading, rest };
+  // "Aspirin may thin the blood" is a sentence; "Lantus SoloStar 100 units/mL pen" is a name.
+  return INSTRUCTION_WORD.test(rest) || HAS_VERB.test(rest) || rest.split(' ').length > 5
+    ? undefined
+    : { text: line, names: heading, rest: '' };
+}
+
+/** A wrapped line is joined on unless it plainly starts something else: "EXCEPT SUNDAY" must not be left behind. */
+function continues(open: string, line: string): boolean {
+  if (LEADS_ON.test(line)) return true;
+  if (endsSentence(open, line)) return false;
+  return DANGLING.test(open) || CONDITION.test(sentencesOf(open).at(-1)!) || !OPENER.test(line);
+}
+
+function splitIntoSentences(text: string): LabelPart[] {
+  const sentences: string[] = [];
+  for (const sentence of sentencesOf(text)) {
+    if (LEADS_ON.test(sentence) && sentences.length > 0) sentences[sentences.length - 1] += ` ${sentence}`;
+    else sentences.push(sentence);
+  }
+  return sentences.map((sentence) => ({ kind: isDetail(sentence) ? 'detail' : 'sentence', text: sentence }));
+}
+
+/** Sorts a label's lines into medicines, the pharmacy's details, and sentences with their wrapping undone. */
+export function readLayout(knowledge: Knowledge, text: string): LabelPart[] {
+  const parts: LabelPart[] = [];
+  let open: LabelPart | undefined;
+
+  function addLine(line: string) {
+    if (!/[\p{L}\d]/u.test(line)) return;
+    const [words = '', ...details] = line.split(TRAILING_DETAIL);
+    const isCutShort = open !== undefined && DANGLING.test(open.text);
+    const medicine = isCutShort ? undefined : medicineOpening(knowledge, words);
+    if (medicine && !isDetail(medicine.text)) {
+      parts.push({ kind: 'medicine', text: medicine.text, names: medicine.names });
+      open = undefined;
+      addLine(medicine.rest);
+    } else if (isDetail(words)) parts.push({ kind: 'detail', text: words });
+    // Columns can put a detail between two lines of the directions, so a sentence stays open across details.
+    else if (open && (parts.at(-1) === open || couldInstruct(words)) && continues(open.text, words))
+      open.text += ` ${words}`;
+    else if (couldInstruct(words) || readWarnings(words))
+      parts.push((open = { kind: 'sentence', text: words }));
+    else parts.push({ kind: 'detail', text: words });
+    parts.push(...details.map((detail) => ({ kind: 'detail' as const, text: detail })));
+  }
+
+  for (const line of linesOf(text)) addLine(line.replace(LEADING_MARKS, '').replace(FIELD_NAME, ''));
+  return parts.flatMap((part) => (part.kind === 'sentence' ? splitIntoSentences(part.text) : part));
+}

@@ -1,0 +1,100 @@
+import multipart from '@fastify/multipart';
+import {
+  decodeDischarge,
+  LABEL_LANGUAGES,
+  labelLanguageFor,
+  listOf,
+  MAX_PHOTO_BYTES,
+  needsRetake,
+  newScanSchema,
+  PLAIN_ENGLISH,
+  recognisedTextSchema,
+  RETAKE_MESSAGE,
+  scanJobSchema,
+  scanTypeSchema,
+  translateLabel,
+} from '@medq/core';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { ApiError } from '../http/errors';
+import type { Routes } from '../http/routes';
+import { saveDocument } from '../record/documents';
+import { loadRecord } from '../record/load';
+import { createPhotoReader } from './photo-reader';
+
+function targetLanguage(tag: string | null | undefined, locale: string) {
+  const language = tag ? labelLanguageFor(tag) : (labelLanguageFor(locale) ?? PLAIN_ENGLISH);
+  if (language) return language;
+  const offered = listOf(
+    LABEL_LANGUAGES.map(({ name }) => name),
+    'or',
+  );
+  throw new ApiError(
+    422,
+    'language_not_offered',
+    `That language is not offered. Choose ${offered}.`,
+    'targetLang',
+  );
+}
+
+async function uploadedPhoto(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const upload = request.isMultipart() ? await request.file() : undefined;
+    if (upload) return await upload.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
+      throw new ApiError(
+        413,
+        'too_large',
+        `A photo can have at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
+        'image',
+      );
+  }
+  throw new ApiError(400, 'invalid_input', 'Send one photo, as the form field "image".', 'image');
+}
+
+export const scanRoutes: Routes = async (app, context) => {
+  const { db, clock, labels } = context;
+  const reader = createPhotoReader();
+  app.addHook('onClose', reader.close);
+  await app.register(multipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1000 },
+  });
+
+  app.post(
+    '/scans/recognise',
+    {
+      config: { access: 'signedIn', rate: 'costly' },
+      schema: {
+        summary: 'Read the text in a photo, sent as the multipart field "image". The photo is not kept',
+        querystring: z.object({ type: scanTypeSchema.default('label') }),
+        response: { 200: recognisedTextSchema },
+      },
+    },
+    async (request) => reader.read(await uploadedPhoto(request), request.query.type),
+  );
+
+  app.post(
+    '/scans',
+    {
+      config: { access: 'signedIn', rate: 'costly' },
+      schema: {
+        summary: 'Translate a label, or decode discharge papers',
+        body: newScanSchema,
+        response: { 200: scanJobSchema },
+      },
+    },
+    async ({ session, body }) => {
+      const { type, ocrText } = body;
+      const record = await loadRecord(db, session.user.id, body.profileId);
+      if (needsRetake(ocrText)) throw new ApiError(422, 'retake', RETAKE_MESSAGE, 'ocrText');
+      if (type === 'discharge') {
+        const result = decodeDischarge(labels.knowledge(), record, ocrText, clock());
+        return saveDocument(context, 'scans', body, { type, ocrText, targetLang: null, result });
+      }
+      const language = targetLanguage(body.targetLang, session.user.locale);
+      const result = translateLabel(labels.knowledge(), record, ocrText, language, clock());
+      return saveDocument(context, 'scans', body, { type, ocrText, targetLang: language.code, result });
+    },
+  );
+};
