@@ -5,6 +5,7 @@ export * from './contracts';
 export * from './directions';
 export * from './discharge';
 export * from './emergency';
+export * from './entries';
 export * from './labels';
 export * from './names';
 export * from './paediatric';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emergencySchema } from '../emergency/contract';
 import { findingSchema } from './check';
 import { idSchema } from './fields';
 
@@ -49,11 +50,7 @@ export const messagePartsSchema = z.discriminatedUnion('type', [
     forYou: z.string(),
     findings: z.array(findingSchema),
   }),
-  z.object({
-    type: z.literal('emergency'),
-    /** One call button each, the most pressing first. */
-    calls: z.array(z.object({ label: z.string(), number: z.string() })),
-  }),
+  emergencySchema.extend({ type: z.literal('emergency') }),
 ]);
 export type MessageParts = z.infer<typeof messagePartsSchema>;
 

@@ -1,5 +1,6 @@
 import { doseFormSchema, foodRuleSchema, medicineTypeSchema } from '@medq/knowledge';
 import { z } from 'zod';
+import { directionsSchema } from '../directions/contract';
 import { calendarDateField, idSchema, optionalText, requiredText, timestampSchema } from './fields';
 import { productSchema } from './product';
 
@@ -58,7 +59,12 @@ export const newMedicationSchema = medicationChangesSchema.extend({
 });
 export type NewMedication = z.infer<typeof newMedicationSchema>;
 
-export const medicationSchema = z.object({ ...stored, ...medicationFields });
+export const medicationSchema = z.object({
+  ...stored,
+  ...medicationFields,
+  /** `doseText` and `frequencyPerDay` as read: weekly, every N hours, as needed, a course, a taper. */
+  timing: directionsSchema,
+});
 export type Medication = z.infer<typeof medicationSchema>;
 
 export const allergySeveritySchema = z.enum(

@@ -1,0 +1,5 @@
+export * from './allergy';
+export * from './condition';
+export * from './medication';
+export * from './placed';
+export * from './profile';

@@ -1,0 +1,17 @@
+import { Migrator, type Migration } from 'kysely';
+import * as firstRelease from './migrations/001-first-release';
+import * as labels from './migrations/002-labels';
+import type { Database } from './tables';
+
+/** Listed rather than read from a folder, so that they are bundled. A released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-first-release': firstRelease,
+  '002-labels': labels,
+};
+
+/** Several servers may call this at once: one migrates, in a transaction, while the others wait. */
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

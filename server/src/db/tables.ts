@@ -1,0 +1,146 @@
+import type { AccessRecord, Message, Question, Role, WeightUnit } from '@medq/core';
+import type { Kysely } from 'kysely';
+import type { LabelTables } from '../labels/tables';
+
+// Only types that SQLite and PostgreSQL treat alike: timestamps are ISO 8601 text in UTC, which sorts by time.
+type Timestamp = string;
+type Json = string;
+export type Flag = 0 | 1;
+
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
+
+export interface UserRow {
+  id: string;
+  /** Null once the account is deleted, which frees the address. */
+  email: string | null;
+  password_hash: string;
+  role: Role;
+  locale: string;
+  units: WeightUnit;
+  disclaimer_accepted_at: Timestamp | null;
+  created_at: Timestamp;
+  purge_at: Timestamp | null;
+}
+
+export interface CredentialRow {
+  user_id: string;
+  display_name: string;
+  credentials: string;
+  license_number: string;
+  license_state: string;
+  verified_at: Timestamp | null;
+}
+
+interface SessionRow {
+  token_hash: string;
+  user_id: string;
+  expires_at: Timestamp;
+}
+
+export interface ProfileRow {
+  id: string;
+  owner_id: string;
+  /** Random, and replaced by every write to the profile or its lists. */
+  revision: string;
+  fields: Json;
+  created_at: Timestamp;
+}
+
+export type ListName = 'medications' | 'allergies' | 'conditions';
+
+/** A medication, an allergy or a condition. They are only ever read as a whole record. */
+export interface EntryRow {
+  id: string;
+  profile_id: string;
+  list: ListName;
+  position: number;
+  fields: Json;
+  created_at: Timestamp;
+}
+
+export interface QuestionRow {
+  id: string;
+  owner_id: string;
+  profile_id: string;
+  text: string;
+  status: Question['status'];
+  /** What Ask made of it: an `Assessment`. */
+  assessment: Json;
+  context_snapshot: Json;
+  created_at: Timestamp;
+  updated_at: Timestamp;
+  due_at: Timestamp | null;
+  claimed_by: string | null;
+  claimed_at: Timestamp | null;
+}
+
+export interface MessageRow {
+  id: string;
+  question_id: string;
+  position: number;
+  author_id: string | null;
+  author_role: Message['authorRole'];
+  /** A `MessageContent`. */
+  content: Json;
+  created_at: Timestamp;
+}
+
+/** What is kept of a pharmacist's reply once its question is gone. */
+interface ReplyAuditRow {
+  id: string;
+  signature: Json;
+  body: string;
+  citations: Json;
+  /** YYYY-MM. The day and hour could identify the patient. */
+  month: string;
+}
+
+interface AccessLogRow {
+  id: string;
+  actor_id: string;
+  action: AccessRecord['action'];
+  subject_ids: Json;
+  created_at: Timestamp;
+}
+
+/** A tool's result, kept with the profile that it was made for. */
+interface ProfileDocumentRow {
+  id: string;
+  profile_id: string;
+  document: Json;
+  created_at: Timestamp;
+}
+
+export interface CollabEntryRow {
+  id: string;
+  title: string;
+  body: string;
+  published: Flag;
+  created_at: Timestamp;
+}
+
+export interface CollabRequestRow {
+  id: string;
+  user_id: string;
+  message: string;
+  created_at: Timestamp;
+}
+
+export interface Tables extends LabelTables {
+  users: UserRow;
+  credentials: CredentialRow;
+  sessions: SessionRow;
+  profiles: ProfileRow;
+  entries: EntryRow;
+  questions: QuestionRow;
+  messages: MessageRow;
+  reply_audit: ReplyAuditRow;
+  access_log: AccessLogRow;
+  schedules: ProfileDocumentRow;
+  scans: ProfileDocumentRow;
+  collab_entries: CollabEntryRow;
+  collab_requests: CollabRequestRow;
+}
+
+/** SQLite has one connection: inside a transaction, a query on the outer `Database` would wait for ever. */
+export type Database = Kysely<Tables>;

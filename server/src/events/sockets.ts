@@ -1,0 +1,100 @@
+import { SOCKET_SIGNED_OUT } from '@medq/core';
+import type { WebSocket } from 'ws';
+import { findSessions, isVerifiedPharmacist, type Session } from '../accounts/sessions';
+import type { ServerContext } from '../context';
+import type { Signal } from './bus';
+
+interface Subscriber {
+  socket: WebSocket;
+  userId: string;
+  tokenHash: string;
+  answeredPing: boolean;
+}
+
+const SESSIONS_PER_QUERY = 500;
+
+/** This server's open sockets, and who may hear what. */
+export class Sockets {
+  private readonly byUser = new Map<string, Set<Subscriber>>();
+  private readonly reviewers = new Set<Subscriber>();
+  private turn = Promise.resolve();
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly onError: (error: unknown) => void,
+  ) {}
+
+  countOf(userId: string): number {
+    return this.byUser.get(userId)?.size ?? 0;
+  }
+
+  add(socket: WebSocket, { user, tokenHash }: Session): void {
+    const subscriber = { socket, userId: user.id, tokenHash, answeredPing: true };
+    this.byUser.set(user.id, (this.byUser.get(user.id) ?? new Set<Subscriber>()).add(subscriber));
+    if (isVerifiedPharmacist(user)) this.reviewers.add(subscriber);
+    socket.on('pong', () => (subscriber.answeredPing = true));
+    socket.on('close', () => this.remove(subscriber));
+    // The session may have ended during the handshake, before this socket could be found.
+    this.recheck([subscriber]).catch(this.onError);
+  }
+
+  /** In order, so that nothing reaches a socket after the signal that its session ended. */
+  handle(signal: Signal): void {
+    this.turn = this.turn.then(() => this.deliver(signal)).catch(this.onError);
+  }
+
+  /** Catches what sends no signal: an expired session, or a command run beside an SQLite server. */
+  recheckAll(): Promise<void> {
+    return this.recheck(this.everyone());
+  }
+
+  dropSilent(): void {
+    for (const subscriber of this.everyone()) {
+      if (subscriber.answeredPing) subscriber.socket.ping();
+      else subscriber.socket.terminate();
+      subscriber.answeredPing = false;
+    }
+  }
+
+  private async deliver(signal: Signal): Promise<void> {
+    if (signal.about === 'account') return this.recheck(this.of(signal.userId));
+    const parties = signal.userIds.flatMap((userId) => this.of(userId));
+    for (const type of signal.types) {
+      const frame = JSON.stringify({ type, questionId: signal.questionId });
+      for (const { socket } of type === 'queue.updated' ? this.reviewers : parties) socket.send(frame);
+    }
+  }
+
+  private async recheck(subscribers: Subscriber[]): Promise<void> {
+    for (let start = 0; start < subscribers.length; start += SESSIONS_PER_QUERY) {
+      const batch = subscribers.slice(start, start + SESSIONS_PER_QUERY);
+      const users = await findSessions(
+        this.context,
+        batch.map(({ tokenHash }) => tokenHash),
+      );
+      for (const subscriber of batch) {
+        const user = users.get(subscriber.tokenHash);
+        if (!user) {
+          this.remove(subscriber);
+          subscriber.socket.close(SOCKET_SIGNED_OUT, 'Signed out');
+        } else if (!isVerifiedPharmacist(user)) this.reviewers.delete(subscriber);
+        else if (this.byUser.get(user.id)?.has(subscriber)) this.reviewers.add(subscriber);
+      }
+    }
+  }
+
+  private remove(subscriber: Subscriber): void {
+    this.reviewers.delete(subscriber);
+    const own = this.byUser.get(subscriber.userId);
+    own?.delete(subscriber);
+    if (own?.size === 0) this.byUser.delete(subscriber.userId);
+  }
+
+  private of(userId: string): Subscriber[] {
+    return [...(this.byUser.get(userId) ?? [])];
+  }
+
+  private everyone(): Subscriber[] {
+    return [...this.byUser.values()].flatMap((own) => [...own]);
+  }
+}

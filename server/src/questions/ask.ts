@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import type { AskRequest, FollowUpRequest, Message, ProfileRecord, Thread } from '@medq/core';
+import { limitsAreOn } from '../config';
+import type { ServerContext } from '../context';
+import { precompiled } from '../db/precompiled';
+import type { Database, QuestionRow } from '../db/tables';
+import { limitReached, notFound } from '../http/errors';
+import { loadProfiles, loadRecord } from '../record/load';
+import { answerQuestion, type MessageDraft } from './answer';
+import { changeQuestion, refuseIfFull } from './change';
+import { assessmentOf, dueFrom, insertMessage, isWaiting, PLAIN_MESSAGE } from './rows';
+import { toMessageRow, UNCLAIMED, waitingQuestions, type Assessment } from './rows';
+import { questionSignal } from './signal';
+import { checkRecord, takeSnapshot } from './snapshot';
+import { findQuestion, toThread } from './threads';
+
+export const MAX_WAITING_QUESTIONS = 200;
+
+const insertQuestion = precompiled((db, row: QuestionRow) =>
+  db
+    .insertInto('questions')
+    .values({
+      id: row.id,
+      owner_id: row.owner_id,
+      profile_id: row.profile_id,
+      text: row.text,
+      status: row.status,
+      assessment: row.assessment,
+      context_snapshot: row.context_snapshot,
+      created_at: row.created_at,
+      updated_at: row.updated_at,
+      due_at: row.due_at,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id'),
+);
+
+const fromApp = (draft: MessageDraft, questionId: string, now: Date): Message => ({
+  id: randomUUID(),
+  questionId,
+  authorId: null,
+  authorRole: 'ai',
+  ...draft,
+  signature: null,
+  createdAt: now.toISOString(),
+});
+
+async function consider(
+  { db, labels }: ServerContext,
+  record: ProfileRecord,
+  text: string,
+  now: Date,
+  requested = false,
+) {
+  const check = checkRecord(labels.knowledge(), record, now);
+  const { findings, messages, ...assessment } = await answerQuestion(labels, {
+    text,
+    record,
+    check,
+    requestPharmacist: requested,
+    now,
+    loadProfiles: () => loadProfiles(db, record.ownerId),
+  });
+  return { check, findings, drafts: messages, assessment };
+}
+
+async function ownQuestion(db: Database, ownerId: string, id: string, now: Date): Promise<QuestionRow> {
+  const question = await findQuestion(db, id, now);
+  if (question?.owner_id !== ownerId) throw notFound('question');
+  return question;
+}
+
+/** Keeps one account from burying everybody else's questions. */
+async function refuseIfFlooding(trx: Database, ownerId: string): Promise<void> {
+  const waiting = await waitingQuestions(trx).select('id').where('owner_id', '=', ownerId).execute();
+  if (waiting.length > MAX_WAITING_QUESTIONS) {
+    throw limitReached(
+      `At most ${MAX_WAITING_QUESTIONS} questions can wait for a pharmacist. Cancel one first.`,
+    );
+  }
+}
+
+export async function ask(context: ServerContext, ownerId: string, request: AskRequest): Promise<Thread> {
+  const { id = randomUUID(), profileId, text, requestPharmacist } = request;
+  const now = context.clock();
+  const record = await loadRecord(context.db, ownerId, profileId);
+  const { check, findings, drafts, assessment } = await consider(
+    context,
+    record,
+    text,
+    now,
+    requestPharmacist,
+  );
+  const queued = assessment.reasons.length > 0;
+  const snapshot = takeSnapshot(record, check, findings, now);
+  const messages = drafts.map((draft) => fromApp(draft, id, now));
+  const row: QuestionRow = {
+    id,
+    owner_id: ownerId,
+    profile_id: profileId,
+    text,
+    status: queued ? 'queued' : 'answered_auto',
+    assessment: JSON.stringify(assessment),
+    context_snapshot: JSON.stringify(snapshot),
+    created_at: now.toISOString(),
+    updated_at: now.toISOString(),
+    due_at: queued ? dueFrom(now) : null,
+    claimed_by: null,
+    claimed_at: null,
+  };
+
+  return context.events.transact(async (trx, publish) => {
+    const [created] = await insertQuestion(trx, row);
+    if (!created) return toThread(trx, await ownQuestion(trx, ownerId, id, now), now);
+    if (queued && !assessment.emergency && limitsAreOn(context.config)) await refuseIfFlooding(trx, ownerId);
+    for (const [position, message] of messages.entries())
+      await insertMessage(trx, toMessageRow(message, position));
+    publish(
+      questionSignal(
+        row,
+        queued ? ['message.created', 'question.status', 'queue.updated'] : ['message.created'],
+      ),
+    );
+    return toThread(trx, row, now, { messages, snapshot });
+  });
+}
+
+/** A follow-up gets no answer from the app but the emergency message. The pharmacist sees the record as it is now. */
+export async function followUp(
+  context: ServerContext,
+  ownerId: string,
+  questionId: string,
+  request: FollowUpRequest,
+) {
+  const { id = randomUUID(), body } = request;
+  const now = context.clock();
+  const { profile_id, text } = await ownQuestion(context.db, ownerId, questionId, now);
+  const record = await loadRecord(context.db, ownerId, profile_id);
+  const first = await consider(context, record, text, now);
+  const latest = await consider(context, record, body, now);
+  const snapshot = takeSnapshot(record, latest.check, [...latest.findings, ...first.findings], now);
+  const alarms = latest.drafts.filter(({ parts }) => parts?.type === 'emergency');
+
+  return changeQuestion(context, questionId, ({ question, messages }) => {
+    if (messages.some((message) => message.id === id)) return undefined;
+    if (alarms.length === 0) refuseIfFull(messages);
+    const before = assessmentOf(question);
+    const stillWaiting = isWaiting(question);
+    const assessment: Assessment = {
+      ...before,
+      reasons: [...new Set([...before.reasons, 'follow_up' as const])],
+      emergency: latest.assessment.emergency || (stillWaiting && before.emergency),
+      timeSensitive: latest.assessment.timeSensitive || (stillWaiting && before.timeSensitive),
+    };
+    return {
+      set: {
+        ...(!stillWaiting && { ...UNCLAIMED, due_at: dueFrom(now) }),
+        assessment: JSON.stringify(assessment),
+        context_snapshot: JSON.stringify(snapshot),
+      },
+      append: [
+        {
+          id,
+          questionId,
+          authorId: ownerId,
+          authorRole: 'user',
+          body,
+          ...PLAIN_MESSAGE,
+          createdAt: now.toISOString(),
+        },
+        ...alarms.map((draft) => fromApp(draft, questionId, now)),
+      ],
+    };
+  });
+}

@@ -1,0 +1,46 @@
+import { HOURS_TO_REPLY, type ThreadNotice } from '@medq/core';
+import { precompiled } from '../db/precompiled';
+import type { Database } from '../db/tables';
+import type { Assessment } from './rows';
+
+const NOTICES = {
+  due: {
+    text: `A pharmacist will read this and reply, usually within ${HOURS_TO_REPLY} hours.`,
+    urgent: false,
+  },
+  time_sensitive: {
+    text: 'A question about a missed, doubled or upcoming dose should not wait. Phone your pharmacy now.',
+    urgent: true,
+  },
+  overdue: { text: 'A reply is overdue. Do not keep waiting: phone your pharmacy now.', urgent: true },
+  no_pharmacist: {
+    text: 'No verified pharmacist is on this server yet, so nobody may reply. Phone your pharmacy with this question.',
+    urgent: true,
+  },
+} satisfies Record<ThreadNotice['code'], Omit<ThreadNotice, 'code'>>;
+
+const selectVerified = precompiled((db, { askerId }: { askerId: string }) =>
+  db
+    .selectFrom('credentials')
+    .select('user_id')
+    .where('verified_at', 'is not', null)
+    .where('user_id', '!=', askerId)
+    .limit(1),
+);
+
+/** Pharmacists do not answer their own questions. */
+export const someoneCanReview = async (db: Database, askerId: string): Promise<boolean> =>
+  (await selectVerified(db, { askerId })).length > 0;
+
+/** For a waiting question. An emergency has its own message, and is never told to wait. */
+export function noticesFor(assessment: Assessment, overdue: boolean, reviewable: boolean): ThreadNotice[] {
+  const applies = {
+    time_sensitive: assessment.timeSensitive && !assessment.emergency,
+    overdue,
+    no_pharmacist: !reviewable,
+    due: reviewable && !overdue && !assessment.emergency,
+  };
+  return (Object.keys(applies) as ThreadNotice['code'][])
+    .filter((code) => applies[code])
+    .map((code) => ({ code, ...NOTICES[code] }));
+}

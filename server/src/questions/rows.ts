@@ -1,0 +1,76 @@
+import { HOURS_A_CLAIM_LASTS, HOURS_TO_REPLY, type Message } from '@medq/core';
+import { addHours } from 'date-fns';
+import { precompiled } from '../db/precompiled';
+import type { Database, MessageRow, QuestionRow } from '../db/tables';
+import type { Answer } from './answer';
+
+export type Assessment = Omit<Answer, 'findings' | 'messages'>;
+export type MessageContent = Pick<Message, 'body' | 'citations' | 'triage' | 'parts' | 'signature'>;
+
+export const assessmentOf = (row: Pick<QuestionRow, 'assessment'>) =>
+  JSON.parse(row.assessment) as Assessment;
+
+export const WAITING = ['queued', 'claimed'] as const;
+
+export const isWaiting = ({ status }: Pick<QuestionRow, 'status'>): boolean =>
+  status === 'queued' || status === 'claimed';
+
+export const UNCLAIMED = { status: 'queued', claimed_by: null, claimed_at: null } as const;
+
+export const dueFrom = (now: Date): string => addHours(now, HOURS_TO_REPLY).toISOString();
+
+type Claim = Pick<QuestionRow, 'status' | 'claimed_by' | 'claimed_at'>;
+
+export const claimExpiry = ({ status, claimed_at }: Claim): string | null =>
+  status === 'claimed' && claimed_at ? addHours(claimed_at, HOURS_A_CLAIM_LASTS).toISOString() : null;
+
+/** A lapsed claim is over from that instant, whether or not the sweep has written so yet. */
+export function asOf<Row extends Claim>(row: Row, now: Date): Row {
+  const expiry = claimExpiry(row);
+  return expiry && expiry <= now.toISOString() ? { ...row, ...UNCLAIMED } : row;
+}
+
+/** Waiting questions. The index that finds them holds only those with a due time. */
+export const waitingQuestions = (db: Database) =>
+  db.selectFrom('questions').where('due_at', 'is not', null).where('status', 'in', WAITING);
+
+export const toMessageRow = (
+  { id, questionId, authorId, authorRole, createdAt, ...content }: Message,
+  position: number,
+): MessageRow => ({
+  id,
+  question_id: questionId,
+  position,
+  author_id: authorId,
+  author_role: authorRole,
+  content: JSON.stringify(content satisfies MessageContent),
+  created_at: createdAt,
+});
+
+export const toMessage = (row: MessageRow): Message => ({
+  id: row.id,
+  questionId: row.question_id,
+  authorId: row.author_id,
+  authorRole: row.author_role,
+  ...(JSON.parse(row.content) as MessageContent),
+  createdAt: row.created_at,
+});
+
+export const PLAIN_MESSAGE = { citations: [], triage: null, parts: null, signature: null };
+
+/** Returns no row if the id is taken. */
+export const insertMessage = precompiled(
+  (db, { id, question_id, position, author_id, author_role, content, created_at }: MessageRow) =>
+    db
+      .insertInto('messages')
+      .values({ id, question_id, position, author_id, author_role, content, created_at })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id'),
+);
+
+const selectMessages = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('messages').selectAll().where('question_id', '=', id).orderBy('position'),
+);
+
+export const loadMessages = async (db: Database, id: string): Promise<Message[]> =>
+  (await selectMessages(db, { id })).map(toMessage);

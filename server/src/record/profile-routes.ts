@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import {
+  changeProfile,
+  createProfile,
+  MAX_PROFILES,
+  newProfileSchema,
+  profileChangesSchema,
+  profileRecordSchema,
+  profileSchema,
+} from '@medq/core';
+import { z } from 'zod';
+import { lockUser } from '../accounts/users';
+import { limitsAreOn } from '../config';
+import { ApiError, limitReached, notFound } from '../http/errors';
+import { idParams, noContent, type Routes } from '../http/routes';
+import { loadProfiles, loadRecord, loadRecords, toProfile } from './load';
+import { removeProfile } from './remove';
+import { fieldsOf, lockProfile, saveProfile } from './write';
+
+export const profileRoutes: Routes = async (app, context) => {
+  const { db, clock, events } = context;
+  const config = { access: 'signedIn' } as const;
+
+  app.get(
+    '/records',
+    {
+      config,
+      schema: {
+        summary: 'Every profile with its three lists',
+        response: { 200: z.array(profileRecordSchema) },
+      },
+    },
+    ({ session }) => loadRecords(db, session.user.id),
+  );
+
+  app.get(
+    '/profiles',
+    { config, schema: { summary: 'The account’s profiles', response: { 200: z.array(profileSchema) } } },
+    ({ session }) => loadProfiles(db, session.user.id),
+  );
+
+  app.get(
+    '/profiles/:id',
+    {
+      config,
+      schema: {
+        summary: 'A profile with its lists',
+        params: idParams,
+        response: { 200: profileRecordSchema },
+      },
+    },
+    ({ session, params }) => loadRecord(db, session.user.id, params.id),
+  );
+
+  app.post(
+    '/profiles',
+    {
+      config,
+      schema: { summary: 'Create a profile', body: newProfileSchema, response: { 200: profileSchema } },
+    },
+    ({ session: { user }, body }) =>
+      db.transaction().execute(async (trx) => {
+        await lockUser(trx, user.id);
+        const profile = createProfile({ ...body, id: body.id ?? randomUUID(), ownerId: user.id }, clock());
+        const { id, createdAt } = profile;
+        const created = await trx
+          .insertInto('profiles')
+          .values({
+            id,
+            owner_id: user.id,
+            revision: randomUUID(),
+            fields: fieldsOf(profile),
+            created_at: createdAt,
+          })
+          .onConflict((conflict) => conflict.column('id').doNothing())
+          .returning('id')
+          .executeTakeFirst();
+        const own = trx.selectFrom('profiles').where('owner_id', '=', user.id);
+        if (!created) {
+          const first = await own.selectAll().where('id', '=', id).executeTakeFirst();
+          if (!first) throw notFound('id');
+          return toProfile(first);
+        }
+        if (limitsAreOn(context.config) && (await own.select('id').execute()).length > MAX_PROFILES) {
+          throw limitReached(`An account can have at most ${MAX_PROFILES} profiles.`);
+        }
+        return profile;
+      }),
+  );
+
+  app.patch(
+    '/profiles/:id',
+    {
+      config,
+      schema: {
+        summary: 'Change some fields of a profile',
+        params: idParams,
+        body: profileChangesSchema,
+        response: { 200: profileSchema },
+      },
+    },
+    ({ session, params, body }) =>
+      db.transaction().execute(async (trx) => {
+        const profile = changeProfile(await lockProfile(trx, session.user.id, params.id), body, clock());
+        const allergies = trx
+          .selectFrom('entries')
+          .select('id')
+          .where('profile_id', '=', profile.id)
+          .where('list', '=', 'allergies');
+        if (body.noKnownAllergies && (await allergies.executeTakeFirst())) {
+          const message = 'This record lists an allergy. Remove it before saying that there are none.';
+          throw new ApiError(409, 'has_allergies', message, 'noKnownAllergies');
+        }
+        await saveProfile(trx, profile);
+        return profile;
+      }),
+  );
+
+  app.delete(
+    '/profiles/:id',
+    {
+      config,
+      schema: {
+        summary: 'Delete a profile and all that belongs to it',
+        params: idParams,
+        response: noContent,
+      },
+    },
+    async ({ session, params }, reply) => {
+      await events.transact(async (trx, publish) =>
+        removeProfile(trx, publish, await lockProfile(trx, session.user.id, params.id)),
+      );
+      return reply.code(204).send();
+    },
+  );
+};
