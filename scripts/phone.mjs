@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import { createInterface } from 'node:readline';
+import { buildPack, buildServer, SERVER_BUNDLE } from './steps/build.mjs';
+import { install } from './steps/install.mjs';
+import { commandOf, EXPO_ENV, fail, inRoot, node, say } from './steps/run.mjs';
+
+function addressOnThisNetwork() {
+  const found = Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  // Home routers mostly hand out the first range; containers and VPNs add others.
+  return found.find((address) => address.startsWith('192.168.')) ?? found[0];
+}
+
+async function serveOnThisNetwork() {
+  const host = process.env.HOST && process.env.HOST !== '0.0.0.0' ? process.env.HOST : addressOnThisNetwork();
+  if (!host) fail('This computer is on no network that a phone could reach.');
+  await buildServer();
+  const server = spawn(process.execPath, [inRoot(SERVER_BUNDLE), 'serve'], {
+    env: { ...process.env, HOST: host },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  process.on('exit', () => server.kill());
+  server.on('exit', (code) => code && fail('The server stopped.'));
+  const url = await new Promise((resolve) =>
+    createInterface(server.stdout).on('line', (line) => {
+      const ready = /ready at (\S+)/.exec(line);
+      if (ready) resolve(ready[1]);
+      else say(line);
+    }),
+  );
+  say(`The server is at ${url}, open to this network without encryption. Set HOST to use another address.`);
+  return url;
+}
+
+await install();
+await buildPack();
+const url = process.env.EXPO_PUBLIC_API_URL || (await serveOnThisNetwork());
+say('Put the phone on the same network, and scan the code with Expo Go.');
+process.exit(
+  await node([commandOf('expo', 'app'), 'start', '--go', ...process.argv.slice(2)], {
+    cwd: inRoot('app'),
+    env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: url },
+  }),
+);
