@@ -1,1 +1,2 @@
-export {};
+export { checkSideEffect, medicineAskedAbout } from './check-side-effect';
+export * from './contract';

@@ -111,7 +111,6 @@ so drowsy, pupils are tiny | oxycodone
 vomiting, tremor and unsteady on my feet | lithium
 pounding headache after cheese | phenelzine
 eye pain and blurry vision | topiramate
-I accidentally took my methotrexate every day this week
 wheezing and it keeps coming back | albuterol | asthma
 she has a fever | | | 0.1
 he seems confused today | | | 84
@@ -142,6 +141,7 @@ gave my baby ten times the dose
 I injected the wrong insulin
 I took my glipizide twice by mistake
 my kid drank bleach
+I accidentally took my methotrexate every day this week
 `);
 
 export const SELF_HARM = lines(`

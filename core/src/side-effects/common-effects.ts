@@ -1,0 +1,58 @@
+import type { Pack } from '@medq/knowledge';
+import type { Citation } from '../contracts/check';
+import type { Product } from '../contracts/product';
+import { findSymptoms } from '../emergency/symptoms/find-symptoms';
+import type { Label } from '../labels/label';
+import { summaryCitation, summaryFor } from '../pack/summaries';
+
+/** The symptoms that a label lists as common, by id, each with the passage that says so. */
+export type CommonEffects = ReadonlyMap<string, Citation>;
+
+const SECTIONS = [
+  'adverse_reactions',
+  'spl_medguide',
+  'spl_patient_package_insert',
+  'information_for_patients',
+];
+const SAYS_COMMON = /\bmost (?:common|frequent)|\b(?:common|frequent)(?:ly \w+)? (?:adverse|side|reactions)/i;
+/** Lists of rare effects, and of those that made people stop or came from stopping, use the same words. */
+const SAYS_OTHERWISE =
+  /\b(?:less|not|least) (?:common|frequent)|discontinu|withdraw|drop ?out|overdos|serious|\brare/i;
+
+const symptomsIn = (pack: Pack, text: string) =>
+  findSymptoms(pack, text).flatMap(({ id, negated }) => (negated ? [] : id));
+
+const quotedEffects = new WeakMap<Label, CommonEffects>();
+
+function quotedIn(pack: Pack, label: Label): CommonEffects {
+  if (!quotedEffects.has(label)) {
+    const effects = new Map<string, Citation>();
+    for (const passage of SECTIONS.flatMap((section) => label.passages(section))) {
+      const lists = passage.text
+        .split(/(?<=[a-z)]\.) (?=[A-Z])/)
+        .filter((sentence) => SAYS_COMMON.test(sentence) && !SAYS_OTHERWISE.test(sentence));
+      for (const id of lists.flatMap((sentence) => symptomsIn(pack, sentence)))
+        if (!effects.has(id)) effects.set(id, label.cite(passage));
+    }
+    quotedEffects.set(label, effects);
+  }
+  return quotedEffects.get(label)!;
+}
+
+/**
+ * What the product's label lists as common: the imported label's own "most common" passages, and our summary of the
+ * label, which the phone has too. Undefined when neither is at hand.
+ */
+export function commonEffectsOf(pack: Pack, product: Product, label?: Label): CommonEffects | undefined {
+  const summary = summaryFor(pack, product)?.summary;
+  const note = summary?.topics.sideEffects;
+  if (!summary?.commonEffects || !note) return label && quotedIn(pack, label);
+  const effects = new Map(label && quotedIn(pack, label));
+  for (const term of summary.commonEffects) {
+    for (const id of symptomsIn(pack, term).filter((id) => !effects.has(id))) {
+      const passage = label?.locate(note.section, [...note.find, term]);
+      effects.set(id, label && passage ? label.cite(passage) : summaryCitation(summary, note));
+    }
+  }
+  return effects;
+}

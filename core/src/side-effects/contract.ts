@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { citationSchema, findingSchema } from '../contracts/check';
+import { idSchema, requiredText } from '../contracts/fields';
+import { emergencySchema } from '../emergency/contract';
+
+export const MAX_SYMPTOM_LENGTH = 2000;
+
+export const sideEffectRequestSchema = z.object({
+  profileId: idSchema,
+  medication: requiredText('A name', 200, 'Enter the name of the medicine.'),
+  symptom: requiredText('A description', MAX_SYMPTOM_LENGTH, 'Describe what you are feeling.'),
+});
+export type SideEffectRequest = z.infer<typeof sideEffectRequestSchema>;
+
+export const sideEffectResultSchema = z.object({
+  triage: z.enum(['expected', 'call', 'urgent']),
+  /** What to do and why. For an urgent result, the emergency message. */
+  explanation: z.string(),
+  citations: z.array(citationSchema),
+  emergency: z.boolean(),
+  /** Who to call. Empty unless it is urgent. */
+  phones: emergencySchema.shape.phones,
+  /** Sent with every urgent result. */
+  disclaimer: z.string().nullable(),
+  /** The symptoms that were read from the description, by their everyday names. */
+  symptoms: z.array(z.string()),
+  /** Where the medicine matches an allergy in the record. */
+  allergyFindings: z.array(findingSchema),
+});
+export type SideEffectResult = z.infer<typeof sideEffectResultSchema>;
