@@ -1,0 +1,103 @@
+import type { VisitSummary, VisitSummaryLine, VisitSummarySection } from './summary';
+
+/** In points. The page is US Letter, but the text is fitted to A4's width too. */
+export const PAGE_MARGIN = 36;
+const TEXT_WIDTH = 595 - 2 * PAGE_MARGIN;
+const TEXT_HEIGHT = 792 - 2 * PAGE_MARGIN;
+
+/** In ems, as the style sheet sets them. */
+export const METRICS = {
+  line: 1.3,
+  rowPadding: 0.2,
+  headingSpace: 0.9,
+  columnGap: 1.5,
+  name: 1.8,
+  band: 0.9,
+};
+
+export interface PageLayout {
+  fontSize: number;
+  /** Of the medicines and allergies. */
+  columns: number;
+  questionLines: number;
+}
+
+/** Roomiest first. Questions are shortened before anything else gives way. */
+const LAYOUTS: PageLayout[] = [
+  { fontSize: 11, columns: 1, questionLines: 4 },
+  { fontSize: 11, columns: 1, questionLines: 2 },
+  { fontSize: 11, columns: 1, questionLines: 1 },
+  ...[10, 9.5, 9, 8.5, 8, 7.5, 7, 6.5].flatMap((fontSize) =>
+    [1, 2].map((columns) => ({ fontSize, columns, questionLines: 1 })),
+  ),
+];
+/** When one page cannot hold it all, it runs on in type that can be read. */
+const RUNNING_ON: PageLayout = { fontSize: 9, columns: 1, questionLines: 1 };
+
+const FIRST_WIDE_CODE_POINT = 0x1100;
+const WRAPPING_WASTE = 4;
+
+/** The printer's fonts are unknown, so widths are estimated on the wide side of Arial and Roboto, in ems. */
+function widthOfCharacter(character: string): number {
+  if (character.codePointAt(0)! >= FIRST_WIDE_CODE_POINT) return 1.1;
+  if (/[ .,:;'()/fijlt]/.test(character)) return 0.32;
+  if (/[MWmw@%]/.test(character)) return 0.95;
+  return /[a-z\d]/.test(character) ? 0.57 : 0.73;
+}
+
+const widthOf = (text: string) => [...text].reduce((sum, character) => sum + widthOfCharacter(character), 0);
+
+const linesFor = (text: string, width: number) =>
+  widthOf(text) <= width ? 1 : Math.ceil(widthOf(text) / (width - WRAPPING_WASTE));
+
+const textOf = ({ title, details, alert, mark }: VisitSummaryLine) =>
+  [title, ...details, alert, mark].filter(Boolean).join('  -  ');
+
+function shortened(text: string, room: number): string {
+  if (widthOf(text) <= room) return text;
+  let used = widthOfCharacter('…');
+  const kept = [...text].filter((character) => (used += widthOfCharacter(character)) <= room);
+  return `${kept.join('').trimEnd()}…`;
+}
+
+/** The section's lines as they are printed. Only questions are ever shortened. */
+export function printedLines({ id, lines }: VisitSummarySection, layout: PageLayout): VisitSummaryLine[] {
+  if (id !== 'questions') return lines;
+  const room = (TEXT_WIDTH / layout.fontSize - WRAPPING_WASTE) * layout.questionLines;
+  return lines.map((line) => ({
+    ...line,
+    details: line.details.map((text) => shortened(text, room - widthOf(line.title))),
+  }));
+}
+
+export const columnsOf = ({ id }: VisitSummarySection, { columns }: PageLayout): number =>
+  id === 'questions' ? 1 : id === 'conditions' ? columns + 1 : columns;
+
+function heightOf(summary: VisitSummary, layout: PageLayout): number {
+  const { line, rowPadding, headingSpace, columnGap, name, band } = METRICS;
+  const width = TEXT_WIDTH / layout.fontSize;
+  const sections = summary.sections.map((section) => {
+    const columns = columnsOf(section, layout);
+    const columnWidth = (width - columnGap * (columns - 1)) / columns;
+    const rows = printedLines(section, layout).map(
+      (row) => linesFor(textOf(row), columnWidth) * line + 2 * rowPadding + 0.1,
+    );
+    const tallest = Math.max(line + 2 * rowPadding, ...rows);
+    const total = rows.reduce((sum, row) => sum + row, 0);
+    return (
+      headingSpace + line + 0.4 + Math.max(tallest, total / columns + (tallest * (columns - 1)) / columns)
+    );
+  });
+  const inBand = width - 2 * band;
+  const header =
+    2 * band +
+    line * (1 + name * linesFor(summary.name, inBand / name) + linesFor(summary.facts.join('  -  '), inBand));
+  const footer = headingSpace + line * linesFor(summary.footnote, width);
+  return layout.fontSize * sections.reduce((sum, height) => sum + height, header + footer);
+}
+
+/** The roomiest layout that keeps the summary on one page. Nothing is left off to achieve that. */
+export function layoutFor(summary: VisitSummary): PageLayout & { onePage: boolean } {
+  const fitting = LAYOUTS.find((layout) => heightOf(summary, layout) <= TEXT_HEIGHT);
+  return { ...(fitting ?? RUNNING_ON), onePage: fitting !== undefined };
+}

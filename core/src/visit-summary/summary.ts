@@ -1,0 +1,173 @@
+import { format, parseISO } from 'date-fns';
+import { ageInMonths, daysSince } from '../calendar-date';
+import { checkSafety } from '../check/check-safety';
+import type { Knowledge } from '../check/types';
+import type { CheckResult } from '../contracts/check';
+import type { Medication } from '../contracts/entries';
+import type { ProfileRecord } from '../contracts/profile';
+import type { Question } from '../contracts/question';
+import { genericNameOf } from '../names/describe-product';
+import { formatWeight } from '../record';
+import { capitalise, listOf } from '../wording';
+
+const QUESTIONS_SHOWN = 10;
+const RECENT_STOP_DAYS = 90;
+const TYPE_NAMES = { rx: 'Rx', otc: 'OTC', supplement: 'Supplement', herbal: 'Herbal' };
+
+export interface VisitSummaryLine {
+  title: string;
+  /** Each is printed as it stands, so that typed text in any script keeps its own direction. */
+  details: string[];
+  /** An allergy match, shown in red. */
+  alert?: string;
+  /** Says that the safety check could not cover it. */
+  mark?: string;
+}
+
+export interface VisitSummarySection {
+  id: 'allergies' | 'medications' | 'stopped' | 'conditions' | 'questions';
+  title: string;
+  lines: VisitSummaryLine[];
+  whenEmpty: string;
+}
+
+/** What the preview and the PDF both show. */
+export interface VisitSummary {
+  name: string;
+  facts: string[];
+  prepared: string;
+  sections: VisitSummarySection[];
+  footnote: string;
+}
+
+export type VisitQuestion = Pick<Question, 'profileId' | 'text' | 'createdAt'>;
+
+const printed = (date: Date) => format(date, 'MMM d, yyyy');
+const stated = (parts: (string | false | null | undefined)[]) =>
+  parts.filter((part): part is string => Boolean(part));
+
+function factsOf(
+  { dob, sex, weightKg, weightUnit, weightDate, pregnant, breastfeeding }: ProfileRecord,
+  now: Date,
+) {
+  const months = ageInMonths(dob, now);
+  const age =
+    months < 24 ? `${months} ${months === 1 ? 'month' : 'months'}` : `age ${Math.floor(months / 12)}`;
+  const weight =
+    weightKg && listOf([...new Set([formatWeight(weightKg, weightUnit), formatWeight(weightKg, 'kg')])], '/');
+  return stated([
+    `Born ${printed(parseISO(dob))} (${age})`,
+    sex && capitalise(sex),
+    weight
+      ? `Weight ${weight}${weightDate ? ` on ${printed(parseISO(weightDate))}` : ''}`
+      : 'Weight not recorded',
+    pregnant && 'Pregnant',
+    breastfeeding && 'Breastfeeding',
+  ]);
+}
+
+function directionsText({ doseText, frequencyPerDay }: Medication): string {
+  if (doseText) return doseText;
+  if (!frequencyPerDay) return 'Directions not recorded';
+  return frequencyPerDay === 1 ? 'Once a day' : `${frequencyPerDay} times a day`;
+}
+
+function medicationLine(medication: Medication, { findings, items }: CheckResult): VisitSummaryLine {
+  const { name, product, strength, form, type, active, status, stopDate } = medication;
+  const compact = (text: string) => text.toLowerCase().replace(/\s/g, '');
+  const isUnsaid = (text: string) => !compact(name).includes(compact(text));
+  const allergies = findings
+    .filter(({ kind, involves }) => kind === 'allergy' && involves.includes(name))
+    .flatMap(({ concerns = [] }) => concerns);
+  const coverage = active ? items.find((item) => item.name === name)?.coverage : 'rules';
+  return {
+    title: stated([name, strength && isUnsaid(strength) && strength]).join(' '),
+    details: stated([
+      product?.ingredients.some(isUnsaid) && genericNameOf(product),
+      stated([form && isUnsaid(form) && form, type && TYPE_NAMES[type]]).join(', '),
+      active ? directionsText(medication) : medication.doseText,
+      !active && `${capitalise(status)}${stopDate ? ` ${printed(parseISO(stopDate))}` : ''}`,
+    ]),
+    alert: allergies.length > 0 ? `Allergy warning: ${listOf([...new Set(allergies)])}` : undefined,
+    mark: coverage === 'rules' ? undefined : coverage === 'label' ? 'Not fully checked' : 'Not checked',
+  };
+}
+
+/**
+ * One person's record and last ten questions, for a doctor's visit. `questions` may hold other people's too, and is
+ * undefined when they could not be loaded.
+ */
+export function buildVisitSummary(
+  knowledge: Knowledge,
+  record: ProfileRecord,
+  questions: readonly VisitQuestion[] | undefined,
+  now: Date,
+): VisitSummary {
+  const check = checkSafety(knowledge, record, now);
+  const markIf = (unchecked: string[], name: string) =>
+    unchecked.includes(name) ? 'Not checked' : undefined;
+  const linesOf = (medications: Medication[]) =>
+    medications.map((medication) => medicationLine(medication, check));
+  const stopped = record.medications.filter(
+    ({ active, status, stopDate, name }) =>
+      !active &&
+      (status === 'paused' ||
+        !stopDate ||
+        daysSince(stopDate, now) <= RECENT_STOP_DAYS ||
+        check.items.some((item) => item.name === name)),
+  );
+  const sections: VisitSummarySection[] = [
+    {
+      id: 'allergies',
+      title: 'Allergies',
+      lines: record.allergies.map(({ substance, reaction, severity }) => ({
+        title: substance,
+        details: stated([reaction || 'Reaction not recorded', severity]),
+        mark: markIf(check.unchecked.allergies, substance),
+      })),
+      whenEmpty: record.noKnownAllergies ? 'No known allergies' : 'None recorded',
+    },
+    {
+      id: 'medications',
+      title: 'Medications',
+      lines: linesOf(record.medications.filter(({ active }) => active)),
+      whenEmpty: 'None recorded',
+    },
+    { id: 'stopped', title: 'Paused or recently stopped', lines: linesOf(stopped), whenEmpty: '' },
+    {
+      id: 'conditions',
+      title: 'Conditions',
+      lines: record.conditions.map(({ name }) => ({
+        title: name,
+        details: [],
+        mark: markIf(check.unchecked.conditions, name),
+      })),
+      whenEmpty: 'None recorded',
+    },
+    {
+      id: 'questions',
+      title: 'Recent questions',
+      lines: (questions ?? [])
+        .filter(({ profileId }) => profileId === record.id)
+        .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
+        .slice(0, QUESTIONS_SHOWN)
+        .map(({ text, createdAt }) => ({
+          title: printed(new Date(createdAt)),
+          details: [text.replace(/\s+/g, ' ')],
+        })),
+      whenEmpty: questions ? 'None asked' : 'Not loaded on this device',
+    },
+  ];
+  const hasMarks = sections.some(({ lines }) => lines.some(({ mark }) => mark));
+  return {
+    name: record.name,
+    facts: factsOf(record, now),
+    prepared: `Prepared ${printed(now)}`,
+    sections: sections.filter(({ id, lines }) => id !== 'stopped' || lines.length > 0),
+    footnote: stated([
+      'Entered by the patient or a caregiver in Medication Question, and not verified by a clinician.',
+      hasMarks &&
+        '“Not checked” means that the app could not check that entry for allergies and interactions.',
+    ]).join(' '),
+  };
+}

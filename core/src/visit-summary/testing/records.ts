@@ -1,0 +1,31 @@
+import type { NewAllergy, NewMedication } from '../../contracts/entries';
+import type { NewProfile, ProfileRecord } from '../../contracts/profile';
+import type { Knowledge } from '../../check/types';
+import { createAllergy, createCondition, createMedication, createProfile } from '../../entries';
+
+export interface RecordSeed extends Partial<NewProfile> {
+  medications?: NewMedication[];
+  allergies?: NewAllergy[];
+  conditions?: string[];
+}
+
+export const PROFILE_ID = 'profile';
+
+export function recordOf(
+  knowledge: Knowledge,
+  { medications = [], allergies = [], conditions = [], ...fields }: RecordSeed,
+  now: Date,
+): ProfileRecord {
+  const placed = (index: number) => ({ id: String(index), profileId: PROFILE_ID });
+  return {
+    ...createProfile(
+      { name: 'Rose Moreau', dob: '1954-03-21', ...fields, id: PROFILE_ID, ownerId: 'owner' },
+      now,
+    ),
+    medications: medications.map((entry, index) =>
+      createMedication(knowledge, { ...entry, ...placed(index) }, now),
+    ),
+    allergies: allergies.map((entry, index) => createAllergy({ ...entry, ...placed(index) }, now)),
+    conditions: conditions.map((name, index) => createCondition(knowledge, { name, ...placed(index) }, now)),
+  };
+}
