@@ -1,3 +1,4 @@
 import type { Area } from '@/types/area';
+import { SideEffectTool } from './SideEffectTool';
 
-export const sideEffectsArea: Area = {};
+export const sideEffectsArea: Area = { tools: { 'side-effects': SideEffectTool } };

@@ -1,3 +1,4 @@
 import type { Area } from '@/types/area';
+import { VisitSummaryTool } from './VisitSummaryTool';
 
-export const visitSummaryArea: Area = {};
+export const visitSummaryArea: Area = { tools: { 'visit-summary': VisitSummaryTool } };

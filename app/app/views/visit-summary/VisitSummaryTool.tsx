@@ -1,0 +1,62 @@
+import {
+  buildVisitSummary,
+  VISIT_SUMMARY_MARGIN,
+  visitSummaryFitsOnePage,
+  visitSummaryHtml,
+} from '@medq/core';
+import { useMemo, useState } from 'react';
+import { Share } from 'react-native-feather';
+import { Button } from '@/app/components/buttons/Button';
+import { Notice } from '@/app/components/feedback/Notice';
+import { OfflineNotice } from '@/app/components/feedback/States';
+import { Body } from '@/app/components/layout/Body';
+import { exportPdf } from '@/data/device/print';
+import { useKnowledge } from '@/data/knowledge';
+import type { ToolProps } from '@/types/area';
+import { SummaryPreview } from './SummaryPreview';
+import { useRecentQuestions } from './useRecentQuestions';
+
+export function VisitSummaryTool({ record }: ToolProps) {
+  const knowledge = useKnowledge();
+  const questions = useRecentQuestions(record.id);
+  const [exporting, setExporting] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const summary = useMemo(
+    () => buildVisitSummary(knowledge, record, questions, new Date()),
+    [knowledge, record, questions],
+  );
+
+  function share() {
+    setExporting('busy');
+    const page = {
+      name: `Visit summary ${record.name}`,
+      html: visitSummaryHtml(summary),
+      margin: VISIT_SUMMARY_MARGIN,
+    };
+    exportPdf(page).then(
+      () => setExporting('idle'),
+      () => setExporting('failed'),
+    );
+  }
+
+  return (
+    <Body
+      footer={
+        <>
+          {exporting === 'failed' && (
+            <Notice
+              tone="major"
+              message="The PDF could not be made. Try again, or show this screen at your visit."
+            />
+          )}
+          <Button label="Export PDF" icon={Share} onPress={share} busy={exporting === 'busy'} />
+        </>
+      }
+    >
+      <OfflineNotice />
+      {!visitSummaryFitsOnePage(summary) && (
+        <Notice message="This record is too long for one page. The PDF runs on, so that nothing is left off." />
+      )}
+      <SummaryPreview summary={summary} />
+    </Body>
+  );
+}

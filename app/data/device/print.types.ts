@@ -1,0 +1,7 @@
+export interface PrintablePage {
+  /** The file's name, without its extension. */
+  name: string;
+  html: string;
+  /** In points. */
+  margin: number;
+}
