@@ -13,7 +13,7 @@ function readSection(dataDir: string, section: string, schema: z.ZodType, proble
   const folder = folderOf(section);
   for (const name of readdirSync(path.join(dataDir, folder)).sort()) {
     const file = `${folder}/${name}`;
-    const document = parseDocument(readFileSync(path.join(dataDir, file), 'utf8'));
+    const document = parseDocument(readFileSync(path.join(dataDir, file), 'utf8'), { merge: true });
     if (document.errors.length > 0) {
       problems.push(...document.errors.map((error) => `${file}: ${error.message}`));
       continue;

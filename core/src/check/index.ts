@@ -1,1 +1,9 @@
+export { resolveAllergy, searchAllergens, type AllergyReading, type NamedAllergen } from './allergy-names';
+export { checkSafety, inReadingOrder } from './check-safety';
+export { SEVERITY_RANK } from './concern';
+export { conditionsOf, resolveCondition, searchConditions, type NamedCondition } from './condition-names';
+export * from './headline';
+export { spacingBetween, type Spacing } from './interactions';
+export { medicinesOf, type Medicine, type MedicinePart } from './medicines';
+export * from './proposals';
 export * from './types';

@@ -1,6 +1,7 @@
 import type { Pack } from '@medq/knowledge';
 import type { Product } from '../contracts/product';
 import type { LabelEvidence } from '../labels/evidence';
+import type { LabelHint } from '../labels/shelf';
 import type { Resolver } from '../names/types';
 
 /** What the clinical rules read. The phone has no labels; the server has those that were imported. */
@@ -8,7 +9,7 @@ export interface Knowledge {
   pack: Pack;
   resolver: Resolver;
   /** The right label for a product, if one is imported. */
-  labelFor?: (product: Product) => LabelEvidence | undefined;
+  labelFor?: (product: Product, hint?: LabelHint) => LabelEvidence | undefined;
 }
 
 /** A medication of the record, or an item that is only being tried against it. */

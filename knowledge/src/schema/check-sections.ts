@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { referenceTo, routeSchema, selectorsSchema, severitySchema, text } from './common';
 
-/** In `why` and `advice`, {a} and {b} stand for the medicines that the rule's sides picked. */
+/** In `why` and `advice`, {a} and {b} stand for the medicines that the rule's sides picked, and {hours} for the gap. */
 const wording = {
   /** A few words on what can happen. */
   title: text,
@@ -69,7 +69,7 @@ const foodRuleSchema = z.strictObject({
   ...drugRules,
   food: text,
   /** The pack's ids for the food, by which a label passage about it is found. */
-  namedAs: z.array(referenceTo('ingredients', 'properties')).optional(),
+  namedAs: z.array(referenceTo('ingredients', 'classes', 'properties')).optional(),
   lingers: z.boolean().optional(),
 });
 
@@ -112,6 +112,8 @@ export type AllergyRule = z.infer<typeof allergyRuleSchema>;
 
 export const checkSections = {
   interactionRules: mechanismSchema,
+  /** For one ingredient in two products. Where no rule fits, it is moderate. */
+  duplicateRules: z.strictObject(drugRules),
   regimenRules: regimenRuleSchema,
   conditionRules: conditionRuleSchema,
   ageRules: ageRuleSchema,

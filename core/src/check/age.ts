@@ -1,0 +1,31 @@
+import type { AgeRule, Pack } from '@medq/knowledge';
+import type { Finding } from '../contracts/check';
+import { matchingSelector } from '../pack/traits';
+import { fill, findingFrom, type Concern } from './concern';
+import { ruleFits } from './drug-rules';
+import type { Medicine } from './medicines';
+import { perTraits } from './per-traits';
+
+const rulesAbout = perTraits((pack, traits) =>
+  Object.values(pack.ageRules).filter(({ drugs }) => matchingSelector(traits, drugs)),
+);
+
+const appliesAt = ({ underMonths = Infinity, fromYears = 0 }: AgeRule, months: number) =>
+  months < underMonths && months >= fromYears * 12;
+
+/** Medicines that are not for a child of this age, or that the Beers Criteria say to avoid from 65. */
+export function ageFindings(pack: Pack, medicines: readonly Medicine[], months: number): Finding[] {
+  return medicines.flatMap((medicine) => {
+    const concerns = medicine.parts.flatMap(({ id, traits, phrase }) =>
+      rulesAbout(pack, traits)
+        .filter((rule) => appliesAt(rule, months) && ruleFits(rule, traits, medicine.product.route))
+        .map((rule): Concern => ({
+          ...rule,
+          why: fill(rule.why, phrase),
+          advice: rule.advice && fill(rule.advice, id),
+          citations: [],
+        })),
+    );
+    return concerns.length > 0 ? [findingFrom('age', [medicine], concerns)] : [];
+  });
+}

@@ -1,0 +1,141 @@
+import type { AllergyRule, Pack, Route, Severity } from '@medq/knowledge';
+import type { Citation, Finding } from '../contracts/check';
+import { entryOf, matchingSelector } from '../pack/traits';
+import { allergenNamed, familyOf, type AllergyReading, type NamedAllergen } from './allergy-names';
+import { quoteOf } from './cite';
+import { fill, findingFrom, type Concern } from './concern';
+import type { Medicine, MedicinePart } from './medicines';
+import type { PersonRecord } from './types';
+
+export type RecordedAllergy = PersonRecord['allergies'][number] & AllergyReading;
+
+const WORDING: Record<Severity, Pick<Concern, 'title' | 'advice'>> = {
+  major: {
+    title: 'Allergy match',
+    advice: 'Call the prescriber or a pharmacist before taking another dose.',
+  },
+  moderate: {
+    title: 'Possible cross-allergy',
+    advice:
+      'Call the prescriber or a pharmacist before taking another dose, and tell them what the reaction was.',
+  },
+  minor: {
+    title: 'Related to an allergy',
+    advice: 'A reaction is unlikely. Make sure that the prescriber knows of the allergy.',
+  },
+};
+
+const SIGNS = 'Hives or a rash. Call 911 for swelling of the face or throat, wheezing or faintness.';
+const SEVERE_REACTION = /anaphyla|throat|breath|angioedema|stevens|sjs|\bdress\b|necrolysis|shock/i;
+const ABOUT_ALLERGY = /allerg|hypersensitiv|anaphyla|cross-?(reactiv|sensitiv)/i;
+
+type Match = Pick<Concern, 'severity' | 'why' | 'source'> & { citations?: Citation[] };
+
+function crossReacts(rule: AllergyRule, allergen: string[], drug: string[], route: Route): boolean {
+  if (rule.routes && !rule.routes.includes(route)) return false;
+  const holds = (family: string[], ids: string[] = []) => ids.some((id) => family.includes(id));
+  if (rule.within?.some((ids) => holds(allergen, ids) && holds(drug, ids))) return true;
+  const traits = new Map(drug.map((id) => [id, 1]));
+  return holds(allergen, rule.allergies) && matchingSelector(traits, rule.drugs ?? []) !== undefined;
+}
+
+function activeMatch(
+  pack: Pack,
+  allergenId: string,
+  part: MedicinePart,
+  route: Route,
+  severe: boolean,
+): Match | undefined {
+  const drug = familyOf(pack, part.id);
+  const source = 'The allergy in this record';
+  if (allergenId === part.id)
+    return { severity: 'major', why: 'The record lists an allergy to {b}, and this is {a}.', source };
+  if (drug.includes(allergenId)) {
+    const why = `The record lists an allergy to {b}, and {a} is one of the ${pack.classes[allergenId]?.name}.`;
+    return { severity: 'major', why, source };
+  }
+  const allergen = familyOf(pack, allergenId);
+  const rule = Object.values(pack.allergyRules).find((candidate) =>
+    crossReacts(candidate, allergen, drug, route),
+  );
+  if (rule) return { ...rule, severity: (severe && rule.ifSevere) || rule.severity };
+
+  // A class whose members are never doubled up is a class of close relatives.
+  const shared = drug
+    .map((id) => (allergen.includes(id) ? entryOf(pack.classes, id) : undefined))
+    .find((c) => c?.duplicate);
+  const why = `The record lists an allergy to {b}, and {a} is in the same group, the ${shared?.name}.`;
+  return shared && { severity: severe ? 'major' : 'moderate', why, source };
+}
+
+function inactiveMatch(
+  pack: Pack,
+  allergenId: string,
+  { product, label, name }: Medicine,
+): Match | undefined {
+  const mention = label?.allergenWarnings.get(allergenId);
+  const listed = entryOf(pack.products, product.namedProduct ?? '')?.allergens ?? [];
+  if (!mention && !listed.some((text) => allergenNamed(pack, text)?.ids.includes(allergenId)))
+    return undefined;
+  return {
+    severity: 'major',
+    why: 'The record lists an allergy to {b}, and the label for {a} warns of it. Products of other makers may differ.',
+    source: `The label for ${name}`,
+    citations: label && mention ? [quoteOf(label, mention)] : [],
+  };
+}
+
+/** The label's own passage on an allergy to this drug or family. */
+function allergyPassage(pack: Pack, { label }: Medicine, allergenId: string): Citation[] {
+  const mention = familyOf(pack, allergenId)
+    .flatMap((id) => label?.mentions.get(id) ?? [])
+    .find(({ excerpt }) => ABOUT_ALLERGY.test(excerpt));
+  return label && mention ? [quoteOf(label, mention)] : [];
+}
+
+function concernsOf(
+  pack: Pack,
+  medicine: Medicine,
+  allergen: NamedAllergen,
+  named: string,
+  severe: boolean,
+): Concern[] {
+  return allergen.ids.flatMap((id) => {
+    const matches = medicine.parts.map(
+      (part) => [activeMatch(pack, id, part, medicine.product.route, severe), part.phrase] as const,
+    );
+    return [...matches, [inactiveMatch(pack, id, medicine), medicine.name] as const].flatMap(
+      ([match, phrase]) =>
+        match
+          ? {
+              ...WORDING[match.severity],
+              severity: match.severity,
+              why: fill(match.why, phrase, named),
+              watchFor: SIGNS,
+              source: match.source,
+              citations: match.citations ?? allergyPassage(pack, medicine, id),
+            }
+          : [],
+    );
+  });
+}
+
+/** One finding for each medicine that matches an allergy or may cross-react with it. */
+export function allergyFindings(
+  pack: Pack,
+  medicines: readonly Medicine[],
+  allergy: RecordedAllergy,
+): Finding[] {
+  const severe = allergy.severity === 'severe' || SEVERE_REACTION.test(allergy.reaction ?? '');
+  return medicines.flatMap((medicine) => {
+    const concerns = [
+      ...allergy.allergens.flatMap((allergen) =>
+        concernsOf(pack, medicine, allergen, allergy.substance, severe),
+      ),
+      ...allergy.guesses.flatMap((guess) =>
+        concernsOf(pack, medicine, guess, `"${allergy.substance}", which may mean ${guess.name}`, severe),
+      ),
+    ];
+    return concerns.length > 0 ? [findingFrom('allergy', [medicine], concerns, [allergy.substance])] : [];
+  });
+}

@@ -1,0 +1,36 @@
+import type { Pack } from '@medq/knowledge';
+import type { Finding } from '../contracts/check';
+import { bestFirst, supportIn } from './cite';
+import { fill, findingFrom, type Concern } from './concern';
+import { firstFitting } from './drug-rules';
+import type { Medicine } from './medicines';
+import { perTraits } from './per-traits';
+
+/** Food rules name no routes: what a form does is already in its traits. */
+const rulesAbout = perTraits((pack, traits) =>
+  Object.values(pack.foodRules).flatMap((group) => firstFitting(group, traits, 'oral') ?? []),
+);
+
+/** One finding for each medicine that some food or drink matters to. */
+export function foodFindings(pack: Pack, medicines: readonly Medicine[]): Finding[] {
+  return medicines.flatMap((medicine) => {
+    const foods = new Set<string>();
+    const concerns = medicine.parts.flatMap(({ id, traits, phrase }) =>
+      rulesAbout(pack, traits)
+        .filter(({ lingers }) => lingers || !medicine.washingOut)
+        .map((rule): Concern => {
+          foods.add(rule.food);
+          return {
+            severity: rule.severity,
+            title: rule.title,
+            why: fill(rule.why, phrase),
+            advice: fill(rule.advice, id),
+            watchFor: rule.watchFor,
+            source: rule.source,
+            citations: bestFirst(supportIn(pack, medicine, { subjects: rule.namedAs ?? [] })),
+          };
+        }),
+    );
+    return concerns.length > 0 ? [findingFrom('food', [medicine], concerns, [...foods])] : [];
+  });
+}

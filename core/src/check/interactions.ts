@@ -1,0 +1,89 @@
+import type { Pack } from '@medq/knowledge';
+import type { Product } from '../contracts/product';
+import { traitsOf } from '../pack/traits';
+import { bestFirst, supportIn } from './cite';
+import { claimAbout } from './claims';
+import { fill, type Concern } from './concern';
+import { labelConcerns } from './label-warnings';
+import type { Medicine, MedicinePart } from './medicines';
+import { rulesBetween, type RuleMatch } from './rule-index';
+
+interface Side {
+  medicine: Medicine;
+  part: MedicinePart;
+}
+
+function survivesWashout({ mechanism }: RuleMatch, a: Side, b: Side): boolean {
+  if (!a.medicine.washingOut && !b.medicine.washingOut) return true;
+  return mechanism.lingers === true && (mechanism.mutual === true || !b.medicine.washingOut);
+}
+
+function concernOf(pack: Pack, { mechanism, rule }: RuleMatch, a: Side, b: Side): Concern | undefined {
+  if (rule.severity === 'none') return undefined;
+  const advice = (rule.advice ?? mechanism.advice).replace('{hours}', String(rule.hoursApart));
+  return {
+    severity: rule.severity,
+    title: rule.title ?? mechanism.title,
+    why: fill(rule.why ?? mechanism.why, a.part.phrase, b.part.phrase),
+    advice: fill(advice, a.part.id, b.part.id),
+    watchFor: rule.watchFor ?? mechanism.watchFor,
+    hoursApart: rule.hoursApart,
+    source: rule.source ?? mechanism.source,
+    citations: bestFirst(
+      supportIn(pack, a.medicine, claimAbout(pack, b.part, rule.b, mechanism.cues)),
+      supportIn(pack, b.medicine, claimAbout(pack, a.part, rule.a, mechanism.cues)),
+    ),
+  };
+}
+
+/** Everything that the rules, and then the two labels, say about taking two medicines together. */
+export function interactionConcerns(pack: Pack, first: Medicine, second: Medicine): Concern[] {
+  if (first.washingOut && second.washingOut) return [];
+  const concerns: Concern[] = [];
+  let ruleSpoke = false;
+  for (const x of first.parts) {
+    for (const y of second.parts) {
+      // The same ingredient twice is a duplicate, not an interaction.
+      if (x.id === y.id) continue;
+      for (const match of rulesBetween(pack, x.traits, y.traits)) {
+        const [one, other] = [
+          { medicine: first, part: x },
+          { medicine: second, part: y },
+        ];
+        const [a, b] = match.reversed ? [other, one] : [one, other];
+        if (!survivesWashout(match, a, b)) continue;
+        ruleSpoke = true;
+        const concern = concernOf(pack, match, a, b);
+        if (concern) concerns.push(concern);
+      }
+    }
+  }
+  if (first.washingOut || second.washingOut || concerns.some(({ severity }) => severity === 'major'))
+    return concerns;
+  return concerns.concat(
+    labelConcerns(pack, first, second, ruleSpoke),
+    labelConcerns(pack, second, first, ruleSpoke),
+  );
+}
+
+export interface Spacing {
+  hours: number;
+  reason: string;
+}
+
+/** The longest gap that any rule wants between doses of two products. */
+export function spacingBetween(pack: Pack, first: Product, second: Product): Spacing | undefined {
+  const spacings = first.ingredients.flatMap((x) =>
+    second.ingredients
+      .filter((y) => y !== x)
+      .flatMap((y) =>
+        rulesBetween(pack, traitsOf(pack, x, first), traitsOf(pack, y, second)).map(
+          ({ mechanism, rule, reversed }) => ({
+            hours: rule.hoursApart ?? 0,
+            reason: fill(rule.why ?? mechanism.why, reversed ? y : x, reversed ? x : y),
+          }),
+        ),
+      ),
+  );
+  return spacings.filter(({ hours }) => hours > 0).sort((x, y) => y.hours - x.hours)[0];
+}

@@ -1,0 +1,97 @@
+import type { Pack } from '@medq/knowledge';
+import { daysSince } from '../calendar-date';
+import type { CheckedItem } from '../contracts/check';
+import type { Product } from '../contracts/product';
+import type { LabelEvidence } from '../labels/evidence';
+import type { Resolution } from '../names/types';
+import { entryOf, traitsOf, type Traits } from '../pack/traits';
+import type { Knowledge, MedicineEntry, PersonRecord } from './types';
+
+/** One ingredient of a medicine. */
+export interface MedicinePart {
+  id: string;
+  traits: Traits;
+  /** How a finding names it: "warfarin", "ibuprofen (in Advil PM)". */
+  phrase: string;
+}
+
+/** A recognized medicine that is in the body: being taken, or stopped and not yet washed out. */
+export interface Medicine {
+  entry: MedicineEntry;
+  name: string;
+  product: Product;
+  /** While washing out, only the ingredients that still act. */
+  parts: MedicinePart[];
+  washingOut: boolean;
+  label: LabelEvidence | undefined;
+}
+
+const hasProperties = (pack: Pack, id: string) => {
+  const ingredient = entryOf(pack.ingredients, id);
+  return ingredient?.classes !== undefined || ingredient?.properties !== undefined;
+};
+
+function partOf(pack: Pack, id: string, entry: MedicineEntry, product: Product): MedicinePart {
+  const isNamed = product.ingredients.length === 1 && entry.name.toLowerCase().includes(id);
+  const remarks = [isNamed ? '' : `in ${entry.name}`, entry.active === false ? 'recently stopped' : ''];
+  const remark = remarks.filter(Boolean).join(', ');
+  return { id, traits: traitsOf(pack, id, product), phrase: remark ? `${id} (${remark})` : id };
+}
+
+function stillActing(pack: Pack, entry: MedicineEntry, product: Product, now: Date): string[] {
+  if (entry.active !== false) return product.ingredients;
+  if (!entry.stopDate) return [];
+  const days = daysSince(entry.stopDate, now);
+  return product.ingredients.filter((id) => days <= (entryOf(pack.ingredients, id)?.washoutDays ?? -1));
+}
+
+function noteOn(medicine: Medicine, resolution: Resolution): string | undefined {
+  if (medicine.washingOut) return 'No longer taken, but it still acts in the body, so it was checked too.';
+  const wasAssumed =
+    !medicine.entry.product && resolution.status === 'recognised' && resolution.otherRoutes.length > 0;
+  if (!wasAssumed) return undefined;
+  return `Checked as the ${medicine.product.route} form. If yours is another, add that to its name.`;
+}
+
+/** Resolves the entries. An entry that is stopped and washed out is in neither list. */
+export function readMedicines(
+  { pack, resolver, labelFor }: Knowledge,
+  entries: readonly MedicineEntry[],
+  now: Date,
+): { medicines: Medicine[]; items: CheckedItem[] } {
+  const medicines: Medicine[] = [];
+  const items: CheckedItem[] = [];
+  for (const entry of entries) {
+    const { name } = entry;
+    const washingOut = entry.active === false;
+    const resolution = resolver.resolve(name);
+    const product = entry.product ?? (resolution.status === 'recognised' ? resolution.product : undefined);
+    if (!product) {
+      const suggestions = resolution.status === 'uncertain' ? resolution.suggestions : [];
+      const { status } = resolution;
+      if (!washingOut) items.push({ name, status, ingredients: [], suggestions, coverage: 'none' });
+      continue;
+    }
+    const parts = stillActing(pack, entry, product, now).map((id) => partOf(pack, id, entry, product));
+    if (parts.length === 0) continue;
+
+    const hint =
+      resolution.status === 'recognised' ? { name: resolution.displayName, type: resolution.type } : {};
+    const medicine = { entry, name, product, parts, washingOut, label: labelFor?.(product, hint) };
+    const byRules = product.ingredients.every((id) => hasProperties(pack, id));
+    medicines.push(medicine);
+    items.push({
+      name,
+      status: 'recognised',
+      ingredients: product.ingredients,
+      suggestions: [],
+      coverage: byRules ? 'rules' : medicine.label ? 'label' : 'none',
+      note: noteOn(medicine, resolution),
+    });
+  }
+  return { medicines, items };
+}
+
+/** The person's recognized medicines that are being taken or are still washing out. */
+export const medicinesOf = (knowledge: Knowledge, person: PersonRecord, now: Date): Medicine[] =>
+  readMedicines(knowledge, person.medications, now).medicines;

@@ -1,0 +1,61 @@
+import type { CheckResult, Finding } from '../contracts/check';
+import type { Product } from '../contracts/product';
+import { checkSafety } from './check-safety';
+import type { Knowledge, MedicineEntry, PersonRecord } from './types';
+
+type Additions = Partial<Pick<PersonRecord, 'medications' | 'allergies' | 'conditions'>>;
+
+/** What tells one finding from another. */
+export const findingKey = ({ kind, severity, involves, concerns }: Finding): string =>
+  JSON.stringify([kind, severity, involves, concerns]);
+
+/** What saving these entries would add to the person's findings. Its items and unchecked entries cover the whole record. */
+export function findingsAddedBy(
+  knowledge: Knowledge,
+  person: PersonRecord,
+  additions: Additions,
+  now: Date,
+): CheckResult {
+  const { medications = [], allergies = [], conditions = [] } = additions;
+  const before = checkSafety(knowledge, person, now);
+  const after = checkSafety(
+    knowledge,
+    {
+      ...person,
+      medications: [...person.medications, ...medications],
+      allergies: [...person.allergies, ...allergies],
+      conditions: [...person.conditions, ...conditions],
+    },
+    now,
+  );
+  const known = new Set(before.findings.map(findingKey));
+  return { ...after, findings: after.findings.filter((finding) => !known.has(findingKey(finding))) };
+}
+
+/**
+ * The findings that involve one medicine. If the person already takes it (the same entry, or the same ingredients by
+ * the same route), that entry is meant, and it is no duplicate of itself.
+ */
+export function findingsAbout(
+  knowledge: Knowledge,
+  person: PersonRecord,
+  entry: MedicineEntry,
+  now: Date,
+): CheckResult {
+  const productOf = ({ name, product }: MedicineEntry): Product | undefined => {
+    const resolution = product ? undefined : knowledge.resolver.resolve(name);
+    return resolution?.status === 'recognised' ? resolution.product : (product ?? undefined);
+  };
+  const identityOf = (medicine: MedicineEntry) => {
+    const product = productOf(medicine);
+    return product ? `${[...product.ingredients].sort().join('+')}|${product.route}` : medicine.name;
+  };
+  const identity = identityOf(entry);
+  const recorded =
+    person.medications.find(
+      (medicine) => medicine === entry || (entry.id !== undefined && medicine.id === entry.id),
+    ) ??
+    person.medications.find((medicine) => medicine.active !== false && identityOf(medicine) === identity);
+  const medications = recorded ? person.medications : [...person.medications, entry];
+  return checkSafety(knowledge, { ...person, medications }, now, recorded ?? entry);
+}

@@ -1,0 +1,42 @@
+import type { Pack } from '@medq/knowledge';
+import type { Finding } from '../contracts/check';
+import { matchingSelector } from '../pack/traits';
+import { listOf } from '../wording';
+import { bestFirst, supportIn } from './cite';
+import { claimAbout } from './claims';
+import { fill, findingFrom } from './concern';
+import type { Medicine } from './medicines';
+import { perTraits } from './per-traits';
+
+/** For each regimen rule, the group that an ingredient falls in, or -1. */
+const groupsOf = perTraits((pack, traits) =>
+  Object.values(pack.regimenRules).map(({ groups }) =>
+    groups.findIndex((group) => matchingSelector(traits, group)),
+  ),
+);
+
+/** Risks that no pair shows. Each finding names every medicine that takes part. */
+export function regimenFindings(pack: Pack, medicines: readonly Medicine[]): Finding[] {
+  const all = medicines.flatMap((medicine) =>
+    medicine.parts.map((part) => ({ medicine, part, groups: groupsOf(pack, part.traits) })),
+  );
+  return Object.values(pack.regimenRules).flatMap((rule, index) => {
+    const members = all.filter(({ groups }) => groups[index]! >= 0);
+    if (members.length < 3) return [];
+    const involved = [...new Set(members.map(({ medicine }) => medicine))];
+    const isComplete = new Set(members.map(({ groups }) => groups[index])).size === rule.groups.length;
+    const ingredients = new Set(members.map(({ part }) => part.id));
+    if (!isComplete || involved.length < (rule.atLeast ?? 2) || ingredients.size < 3) return [];
+
+    const claims = members.map(({ part, groups }) =>
+      claimAbout(pack, part, rule.groups[groups[index]!]!, rule.cues),
+    );
+    const supports = involved.map((medicine) => {
+      const others = claims.filter((_, at) => members[at]!.medicine !== medicine);
+      const alsoKnownAs = [...new Set(others.flatMap(({ subjects }) => subjects))];
+      return supportIn(pack, medicine, { subjects: [], alsoKnownAs, cues: rule.cues });
+    });
+    const why = fill(rule.why, listOf([...new Set(members.map(({ part }) => part.phrase))]));
+    return [findingFrom('regimen', involved, [{ ...rule, why, citations: bestFirst(...supports) }])];
+  });
+}

@@ -1,0 +1,67 @@
+import type { Mechanism, Pack } from '@medq/knowledge';
+import { perPack } from '../pack/per-pack';
+import { matchingSelector, type Traits } from '../pack/traits';
+import { perTraits } from './per-traits';
+
+export interface IndexedRule {
+  mechanism: Mechanism;
+  rule: Mechanism['rules'][number];
+  /** Its place among all rules. Within a mechanism, the lower one is the more specific. */
+  order: number;
+}
+
+/** The rules whose sides an ingredient fits, as bit sets, so that a pair costs a few ANDs. */
+interface Sides {
+  a: Uint32Array;
+  b: Uint32Array;
+}
+
+const allRules = perPack((pack): IndexedRule[] =>
+  Object.values(pack.interactionRules)
+    .flatMap((mechanism) => mechanism.rules.map((rule) => ({ mechanism, rule })))
+    .map((entry, order) => ({ ...entry, order })),
+);
+
+const sidesOf = perTraits((pack, traits): Sides => {
+  const rules = allRules(pack);
+  const bitsOf = (side: keyof Sides) => {
+    const bits = new Uint32Array(Math.ceil(rules.length / 32));
+    for (const { rule, order } of rules) {
+      if (matchingSelector(traits, rule[side])) bits[order >> 5]! |= 1 << (order & 31);
+    }
+    return bits;
+  };
+  return { a: bitsOf('a'), b: bitsOf('b') };
+});
+
+/** Each mechanism's first rule that has `a` on its side a and `b` on its side b. */
+function firstRules(rules: IndexedRule[], a: Sides, b: Sides): IndexedRule[] {
+  const found: IndexedRule[] = [];
+  for (let word = 0; word < a.a.length; word++) {
+    for (let bits = a.a[word]! & b.b[word]!; bits !== 0; bits &= bits - 1) {
+      const indexed = rules[word * 32 + 31 - Math.clz32(bits & -bits)]!;
+      if (found.at(-1)?.mechanism !== indexed.mechanism) found.push(indexed);
+    }
+  }
+  return found;
+}
+
+export interface RuleMatch extends IndexedRule {
+  /** The second ingredient is the rule's side a. */
+  reversed: boolean;
+}
+
+/** The rules that speak for two ingredients, exceptions (`severity: none`) included. */
+export function rulesBetween(pack: Pack, first: Traits, second: Traits): RuleMatch[] {
+  const rules = allRules(pack);
+  const [x, y] = [sidesOf(pack, first), sidesOf(pack, second)];
+  const matches: RuleMatch[] = firstRules(rules, x, y).map((indexed) => ({ ...indexed, reversed: false }));
+  for (const indexed of firstRules(rules, y, x)) {
+    const rival = indexed.mechanism.mutual
+      ? matches.findIndex(({ mechanism }) => mechanism === indexed.mechanism)
+      : -1;
+    if (rival < 0) matches.push({ ...indexed, reversed: true });
+    else if (indexed.order < matches[rival]!.order) matches[rival] = { ...indexed, reversed: true };
+  }
+  return matches;
+}

@@ -1,0 +1,43 @@
+import type { Pack, Summary, SummaryNote } from '@medq/knowledge';
+import type { Citation } from '../contracts/check';
+import type { Product } from '../contracts/product';
+import { perPack } from './per-pack';
+
+const keyOf = ({ ingredients, route }: Pick<Product, 'ingredients' | 'route'>) =>
+  `${[...ingredients].sort().join('+')}|${route}`;
+
+const summariesByProduct = perPack((pack) => {
+  const index = new Map<string, Summary[]>();
+  for (const summary of Object.values(pack.summaries)) {
+    index.set(keyOf(summary), [...(index.get(keyOf(summary)) ?? []), summary]);
+  }
+  return index;
+});
+
+export interface SummaryMatch {
+  summary: Summary;
+  /** False when it is of another release form, salt or age group, whose doses differ. */
+  exact: boolean;
+}
+
+/** Our summary of the label of the same ingredients by the same route, the closest form first. */
+export function summaryFor(pack: Pack, product: Product, type?: string): SummaryMatch | undefined {
+  const matches = (summariesByProduct(pack).get(keyOf(product)) ?? []).map((summary) => ({
+    summary,
+    exact:
+      summary.release === product.release &&
+      (!summary.salt || !product.salt || summary.salt === product.salt) &&
+      !product.forChildren,
+  }));
+  const fit = ({ summary, exact }: SummaryMatch) => Number(exact) * 2 + Number(summary.type === type);
+  return matches.sort((a, b) => fit(b) - fit(a))[0];
+}
+
+export const summaryCitation = ({ label }: Summary, note: SummaryNote): Citation => ({
+  setId: label.setId,
+  section: note.section,
+  excerpt: note.text,
+  verbatim: false,
+  drug: label.name,
+  labelDate: label.date,
+});

@@ -1,0 +1,103 @@
+bleeding:
+  title: Serious bleeding
+  why: "{a} and {b} each make bleeding more likely, and together the risk adds up."
+  advice: If both are needed, ask whether the stomach should be protected and how to watch for bleeding.
+  watchFor: Black or bloody stools, vomit like coffee grounds, unusual bruises, bleeding that does not stop, a sudden bad headache.
+  source: FDA labeling of anticoagulants, antiplatelets and NSAIDs
+  cues: [bleed, hemorrhag, hemostasis, hematoma, ulcer, blood.thinning]
+  mutual: true
+  rules:
+    - a: [anticoagulants]
+      b: [nsaids]
+      severity: major
+      why: "{a} slows clotting, and {b} weakens platelets and can cause stomach ulcers. Together they can cause serious bleeding."
+      advice: Ask what to take for pain instead. Acetaminophen is usually the safer choice.
+    - {a: ["bleeding:strong"], b: ["bleeding:moderate"], severity: major}
+    - {a: [anticoagulants], b: [salicylates], severity: major}
+    - a: [ketorolac]
+      b: [nsaids, salicylates, pentoxifylline]
+      severity: major
+      why: "{a} must not be taken with {b}: together they can cause serious stomach bleeding and kidney harm."
+      source: FDA labeling of ketorolac
+    - {a: ["cancer-drugs & bleeding:moderate"], b: ["bleeding:moderate"], severity: major}
+    - a: [aspirin]
+      b: [antiplatelets]
+      severity: moderate
+      why: "{a} and {b} are often prescribed together to prevent clots, but together they raise the risk of bleeding."
+      advice: Make sure that the prescriber means both to be taken, and for how long.
+    - {a: ["bleeding:moderate"], b: ["bleeding:moderate"], severity: moderate}
+    - a: [vitamin-k-antagonists]
+      b: [ginkgo, danshen, dong quai]
+      severity: major
+      source: NIH NCCIH fact sheets, and the herbal table of warfarin's labeling
+    - {a: ["bleeding:moderate"], b: [ssris, snris, clomipramine, vortioxetine, vilazodone], severity: moderate, why: "{b} weakens platelets, which adds to the risk of bleeding from {a}.", advice: Report any unusual bleeding or bruising.}
+    - {a: ["bleeding:strong"], b: ["bleeding & !topical-nsaids"], severity: moderate, advice: "Tell the prescriber about both, and report any unusual bleeding or bruising."}
+    - {a: ["bleeding:moderate"], b: [ginkgo], severity: moderate, source: NIH NCCIH fact sheet on ginkgo}
+    - {a: ["bleeding:moderate"], b: [bleeding], severity: minor, why: "{b} may add a little to the risk of bleeding from {a}.", advice: Report any unusual bleeding or bruising.}
+
+stomach-ulcers:
+  title: Stomach ulcers
+  why: "{a} and {b} each harm the stomach lining, so together they make ulcers and bleeding more likely."
+  advice: Take them with food, for as short a time as will do, and ask about protecting the stomach.
+  watchFor: Stomach pain, black stools.
+  source: FDA labeling of NSAIDs and corticosteroids
+  cues: [ulcer, gastrointestinal, "gi ", stomach, bleed]
+  mutual: true
+  rules:
+    - {a: [nsaids, salicylates], b: [corticosteroids], severity: moderate}
+    - {a: [nsaids], b: ["salicylates & !aspirin", deferasirox], severity: moderate}
+    - {a: [nsaids, aspirin], b: ["bisphosphonates & bound-by-metals"], severity: minor}
+    - {a: [anticoagulants], b: [deferasirox], severity: major, title: Serious bleeding, why: "{b} can cause stomach ulcers, and {a} makes them bleed more."}
+
+aspirin-blocked:
+  title: Aspirin protects the heart less
+  why: "{b} can keep low-dose {a} from protecting against heart attack and stroke."
+  advice: Take the aspirin at least 30 minutes before, or 8 hours after, {b}. For regular use, ask about another pain reliever.
+  source: FDA's advisory on ibuprofen with aspirin
+  cues: [cardioprotect, antiplatelet, benefit of aspirin, heart attack]
+  rules:
+    - {a: [aspirin], b: [ibuprofen, naproxen], severity: moderate}
+
+warfarin-stronger:
+  title: Serious bleeding
+  why: "{b} strengthens {a}, so the blood can become too thin."
+  advice: The INR should be checked within a few days of starting or stopping {b}, and the dose may need to change.
+  watchFor: Black or bloody stools, unusual bruises, bleeding that does not stop.
+  source: FDA labeling of warfarin
+  cues: [inr, prothrombin, bleed, anticoagula, cyp2c9, blood.thinning, coagulation]
+  rules:
+    - a: [vitamin-k-antagonists]
+      b: [acetaminophen]
+      severity: minor
+      title: The INR may rise with regular use
+      why: A dose of {b} now and then is the usual choice with {a}. Several days of full doses can raise the INR.
+      advice: Tell the anticoagulation clinic if it is needed for more than a few days.
+    - {a: [vitamin-k-antagonists], b: [statins, corticosteroids, proton-pump-inhibitors, thyroid-hormones, ssris, snris], severity: moderate, title: The INR may change, why: "{b} can change the effect of {a}."}
+    - {a: [vitamin-k-antagonists], b: ["raises-inr:strong", "cyp2c9-inhibitor:moderate", azole-antifungals], severity: major}
+    - {a: [vitamin-k-antagonists], b: [raises-inr, cyp2c9-inhibitor, "cyp3a-inhibitor:moderate", "cyp1a2-inhibitor:moderate", antibiotics & !rifamycins & !lowers-inr], severity: moderate, title: The INR may rise, why: "{b} can strengthen {a}."}
+
+warfarin-weaker:
+  title: Blood clots
+  why: "{b} weakens {a}, so a clot can form. When {b} is stopped, the blood can become too thin."
+  advice: The INR should be checked within a few days of starting or stopping {b}.
+  watchFor: A swollen, painful leg, sudden breathlessness, or signs of a stroke.
+  source: FDA labeling of warfarin
+  cues: [inr, prothrombin, anticoagula, induc, decrease]
+  rules:
+    - {a: [vitamin-k-antagonists], b: ["cyp3a-inducer:strong", "cyp2c9-inducer:moderate", st. john's wort], severity: major}
+    - {a: [vitamin-k-antagonists], b: ["lowers-inr:moderate", cyp2c9-inducer, "cyp3a-inducer:moderate"], severity: moderate}
+    - {a: [vitamin-k-antagonists], b: [lowers-inr], severity: minor, title: The INR may fall, why: "There are a few reports that {b} weakens {a}."}
+
+clots:
+  title: Blood clots
+  why: "{a} and {b} each make blood clots more likely."
+  advice: Ask whether both are needed, and whether something should be taken to prevent clots.
+  watchFor: A swollen, painful leg, chest pain, sudden breathlessness, or signs of a stroke.
+  source: FDA labeling of tranexamic acid, estrogens and thalidomide analogs
+  cues: [thromb, clot]
+  mutual: true
+  rules:
+    - {a: ["causes-clots:strong"], b: [estrogens, hormonal-contraceptives, "causes-clots:moderate", tretinoin], severity: major}
+    - {a: [thalidomide-analogs, carfilzomib], b: [estrogens, red-cell-stimulants, serms], severity: major}
+    - {a: [estrogens], b: [estrogens], severity: none}
+    - {a: ["causes-clots:moderate"], b: ["causes-clots:moderate"], severity: minor}

@@ -1,0 +1,77 @@
+# A fall is major where the label says to avoid the pair, or where the treatment must not fail.
+
+cyp3a-induction:
+  <<: &falls
+    title: A medicine may stop working
+    advice: Ask whether {b} needs another dose, or one of the two should be swapped. The effect lasts for some weeks after {a} is stopped.
+    source: FDA's table of enzyme and transporter substrates, inhibitors and inducers
+    cues: [decreas, induc, reduc, lower, loss of, efficacy, effectiveness, clearance]
+    lingers: true
+  why: "{a} speeds up CYP3A, the enzyme that clears {b}, so the level of {b} can fall too low to work."
+  rules:
+    - a: [cyp3a-inducer & !corticosteroids, griseofulvin]
+      b: [hormonal-contraceptives]
+      severity: major
+      title: Birth control may fail
+      advice: Use condoms as well, during {a} and for 28 days after, and ask about a method that is not affected, such as an IUD.
+      watchFor: Bleeding between periods, a missed period.
+    - {a: [cyp3a-inducer], b: [vitamin-k-antagonists], severity: none}
+    - {a: ["cyp3a-inducer:moderate"], b: ["avoid-cyp3a-inducers:strong", "cyp3a-substrate:moderate & must-not-fail:strong"], severity: major}
+    - a: ["cyp3a-inducer:strong"]
+      b: [avoid-cyp3a-inducers, "cyp3a-substrate & must-not-fail:strong", "cyp3a-substrate:moderate & must-not-fail", "cyp3a-substrate & opioids", "cyp3a-substrate:strong & dihydropyridines"]
+      severity: major
+    - {a: ["cyp3a-inducer:strong"], b: [cyp3a-substrate, thyroid-hormones, doxycycline], severity: moderate}
+    - {a: ["cyp3a-inducer:moderate"], b: ["cyp3a-substrate:moderate", avoid-cyp3a-inducers, "cyp3a-substrate & must-not-fail", "cyp3a-substrate & opioids", estrogens, progestins], severity: moderate}
+    - {a: [cyp3a-inducer], b: ["cyp3a-substrate:moderate & must-not-fail:strong", "avoid-cyp3a-inducers:strong"], severity: moderate}
+
+pgp-induction:
+  <<: *falls
+  why: "{a} speeds up P-glycoprotein, the pump that clears {b}, so the level of {b} can fall too low to work."
+  rules:
+    - {a: ["pgp-inducer:moderate"], b: ["pgp-substrate & must-not-fail:strong"], severity: major}
+    - {a: [st. john's wort], b: [cardiac-glycosides], severity: major}
+    - {a: ["pgp-inducer:moderate"], b: ["pgp-substrate:moderate"], severity: moderate}
+
+cyp2c19-induction:
+  <<: *falls
+  why: "{a} speeds up CYP2C19, the enzyme that clears {b}, so the level of {b} can fall too low to work."
+  rules:
+    - {a: ["cyp2c19-inducer:moderate"], b: [cyp2c19-prodrug], severity: moderate, title: Bleeding, why: "{a} turns more of {b} into its active form.", advice: Report any unusual bleeding or bruising.}
+    - {a: ["cyp2c19-inducer:moderate"], b: ["cyp2c19-substrate:moderate & must-not-fail:strong"], severity: major}
+    - {a: ["cyp2c19-inducer:moderate"], b: ["cyp2c19-substrate:moderate"], severity: moderate}
+
+cyp2c9-induction:
+  <<: *falls
+  why: "{a} speeds up CYP2C9, the enzyme that clears {b}, so the level of {b} can fall too low to work."
+  rules:
+    - {a: [cyp2c9-inducer], b: [vitamin-k-antagonists], severity: none}
+    - {a: ["cyp2c9-inducer:moderate"], b: ["cyp2c9-substrate:moderate"], severity: moderate}
+
+cyp2c8-induction:
+  <<: *falls
+  why: "{a} speeds up CYP2C8, the enzyme that clears {b}, so the level of {b} can fall too low to work."
+  rules:
+    - {a: ["cyp2c8-inducer:moderate"], b: ["cyp2c8-substrate:moderate"], severity: moderate}
+
+cyp1a2-induction:
+  <<: *falls
+  why: "{a} speeds up CYP1A2, the enzyme that clears {b}, so the level of {b} can fall too low to work."
+  rules:
+    - {a: ["cyp1a2-inducer:moderate"], b: ["cyp1a2-substrate:moderate & !caffeine & !melatonin"], severity: moderate}
+
+cyp2b6-induction:
+  <<: *falls
+  why: "{a} speeds up CYP2B6, the enzyme that clears {b}, so the level of {b} can fall too low to work."
+  rules:
+    - {a: ["cyp2b6-inducer:moderate"], b: ["cyp2b6-substrate:moderate"], severity: moderate}
+
+other-induction:
+  <<: *falls
+  why: "{a} makes the body clear {b} faster, so the level of {b} can fall too low to work."
+  source: FDA labeling of the two drugs
+  rules:
+    - {a: [carbapenems], b: [valproate], severity: major, title: Seizures, advice: A higher dose does not make up for it. Ask about another antibiotic.}
+    - {a: [estrogens], b: [lamotrigine], severity: major, title: Seizures or mood swings, why: "{a} halves the level of {b}, which climbs again in a pill-free week.", advice: The lamotrigine dose usually has to change when an estrogen is started or stopped.}
+    - {a: ["ugt-inducer:moderate"], b: ["ugt-substrate:moderate & must-not-fail:strong"], severity: major}
+    - {a: ["ugt-inducer:moderate"], b: ["ugt-substrate:moderate"], severity: moderate}
+    - {a: [sugammadex], b: [hormonal-contraceptives], severity: major, title: Birth control may fail, why: "{a} binds the hormones of {b}.", advice: Use condoms as well for 7 days.}

@@ -1,0 +1,120 @@
+muscle-breakdown:
+  title: Muscle breakdown
+  why: "{a} and {b} can each damage muscle. Severe damage can lead to kidney failure."
+  advice: Report unexplained muscle pain at once, and ask whether a dose should be lower.
+  watchFor: Muscle pain or weakness, dark urine.
+  source: FDA labeling of statins
+  cues: [myopath, rhabdo, muscle]
+  mutual: true
+  rules:
+    - {a: [statins], b: [gemfibrozil, red yeast rice, fusidic acid], severity: major}
+    - {a: [simvastatin, lovastatin], b: [danazol], severity: major}
+    - {a: [simvastatin, lovastatin], b: [amiodarone, dronedarone, ranolazine, lomitapide], severity: major, why: "{b} raises the level of {a}, which can damage muscle.", advice: "The label limits the dose of {a} with {b}. Ask whether yours is within it."}
+    - {a: [simvastatin], b: [amlodipine], severity: moderate, why: "{b} raises the level of {a}, which can damage muscle.", advice: The label limits simvastatin to 20 mg a day with amlodipine. Ask whether yours is within it.}
+    - {a: [statins], b: [statins], severity: none}
+    - {a: ["harms-muscles:moderate"], b: [harms-muscles], severity: moderate}
+
+tendons:
+  title: A torn tendon
+  why: "{a} can inflame and tear tendons, and {b} makes that several times more likely, above all after age 60."
+  advice: Ask whether another antibiotic would do. Rest at the first pain in a tendon, and call.
+  watchFor: Pain, swelling or a snap in the heel, shoulder or hand.
+  source: FDA's boxed warning for quinolones
+  cues: [tendon, tendinitis]
+  rules:
+    - {a: [quinolones], b: [corticosteroids], severity: major}
+
+liver-harm:
+  title: Liver harm
+  why: "{a} and {b} can each injure the liver."
+  advice: Ask about liver blood tests, and avoid alcohol.
+  watchFor: Yellow skin or eyes, dark urine, nausea, pain under the right ribs.
+  source: FDA labeling of the two drugs, and NIH LiverTox
+  cues: [hepat, liver, transaminase]
+  mutual: true
+  rules:
+    - {a: [leflunomide, teriflunomide, lomitapide, mipomersen, pexidartinib], b: ["harms-liver:moderate"], severity: major}
+    - {a: [methotrexate], b: [retinoids, alcohol], severity: major}
+    - {a: [acetaminophen], b: [alcohol], severity: major, why: "Three or more drinks a day make severe liver damage from {a} more likely."}
+    - {a: [pyrazinamide], b: [rifampin], severity: major}
+    - {a: ["harms-liver:strong"], b: ["harms-liver:strong", alcohol], severity: moderate}
+    - {a: [acetaminophen], b: [isoniazid, carbamazepine, phenytoin, rifampin], severity: moderate, why: "{b} turns more of {a} into a form that harms the liver.", advice: Keep well under the daily maximum of acetaminophen.}
+    - {a: ["harms-liver:strong"], b: ["harms-liver:moderate"], severity: minor}
+
+pancreatitis:
+  title: Pancreatitis
+  why: "{a} and {b} can each inflame the pancreas."
+  advice: Ask whether both are needed.
+  watchFor: Severe pain in the upper belly, with vomiting.
+  source: FDA labeling of the two drugs
+  cues: [pancreatitis]
+  mutual: true
+  rules:
+    - {a: [didanosine], b: ["harms-pancreas:strong", stavudine, hydroxyurea, pentamidine, ribavirin], severity: major}
+    - {a: [glp1-agonists], b: [dpp4-inhibitors], severity: moderate, why: "{a} and {b} work on the same hormone, so together they add little, and each can inflame the pancreas."}
+
+infections:
+  title: Serious infection
+  why: "{a} and {b} both weaken the immune system, so serious infections are more likely."
+  advice: Make sure that the specialist means both to be taken, and keep up the blood tests.
+  watchFor: Fever, chills, a cough, a sore that does not heal.
+  source: FDA labeling of immunosuppressants
+  cues: [infection, immunosuppress, immune]
+  mutual: true
+  rules:
+    - {a: [tnf-blockers, jak-inhibitors], b: [immune-biologics & suppresses-immunity, jak-inhibitors], severity: major}
+    - {a: [jak-inhibitors], b: [thiopurines, calcineurin-inhibitors, mtor-inhibitors], severity: major}
+    - {a: [natalizumab, s1p-modulators, cladribine], b: ["suppresses-immunity:strong", methotrexate], severity: major}
+    - {a: [tnf-blockers, jak-inhibitors], b: [cytotoxics & !methotrexate], severity: major}
+    - {a: [corticosteroids], b: [corticosteroids], severity: none}
+    - {a: [corticosteroids], b: [calcineurin-inhibitors, mtor-inhibitors, methotrexate, cytotoxics], severity: minor, why: "{a} and {b} are often prescribed together. Both weaken the immune system."}
+    - {a: ["suppresses-immunity:strong"], b: ["suppresses-immunity:moderate"], severity: moderate}
+
+live-vaccines:
+  title: Infection from a vaccine
+  why: "{b} weakens the immune system, so the live germs in {a} can cause an infection."
+  advice: Live vaccines are usually put off until some months after the treatment. Tell whoever gives the vaccine.
+  source: CDC's General Best Practice Guidelines for Immunization
+  cues: [vaccin]
+  rules:
+    - {a: [live-vaccines], b: ["suppresses-immunity:moderate"], severity: major}
+    - {a: [vaccines], b: ["suppresses-immunity:strong"], severity: minor, title: The vaccine may work less well, why: "{b} can weaken the response to {a}.", advice: "It is still worth having. Ask about the best time for it."}
+
+marrow:
+  title: Low blood counts
+  why: "{a} and {b} can each lower the blood counts, which brings infections and bleeding."
+  advice: Blood counts should be checked more often.
+  watchFor: Fever, a sore throat, mouth sores, unusual bruises.
+  source: FDA labeling of the two drugs
+  cues: [marrow, myelosuppress, neutropeni, agranulocyt, leukopeni, hematolog, pancytopeni, blood count]
+  mutual: true
+  rules:
+    - {a: [clozapine, deferiprone], b: ["suppresses-marrow:moderate"], severity: major}
+    - {a: [thiopurines], b: [xanthine-oxidase-inhibitors, ribavirin], severity: major, why: "{b} keeps the body from clearing {a}, which can shut down the bone marrow.", advice: "They are either kept apart, or the dose of {a} is cut to a fraction, with close blood tests."}
+    - {a: [methotrexate, pemetrexed, pralatrexate], b: [antifolate], severity: major, why: "{a} and {b} both block folate. Together they can shut down the bone marrow, which can be fatal."}
+    - {a: [zidovudine], b: [ganciclovir, valganciclovir, ribavirin], severity: major}
+    - {a: [thiopurines], b: [ace-inhibitors, aminosalicylates, trimethoprim], severity: moderate, why: "{b} makes low blood counts from {a} more likely."}
+    - {a: ["suppresses-marrow:strong"], b: ["suppresses-marrow:moderate"], severity: moderate}
+
+methemoglobin:
+  title: Blood that carries too little oxygen
+  why: "{a} and {b} can each change hemoglobin so that it carries less oxygen."
+  advice: Use the smallest amounts that will do.
+  watchFor: Gray or blue lips or skin, breathlessness. Call 911.
+  source: FDA labeling of local anesthetics and dapsone
+  cues: [methemoglobin]
+  mutual: true
+  rules:
+    - {a: ["causes-methemoglobinemia:strong"], b: ["causes-methemoglobinemia:moderate"], severity: moderate}
+
+reaction-to-alcohol:
+  title: A violent reaction to alcohol
+  why: "{a} with {b} can cause flushing, vomiting and a racing heart."
+  advice: Do not take them together.
+  source: FDA labeling of disulfiram and metronidazole
+  cues: [alcohol, disulfiram, psychotic]
+  lingers: true
+  mutual: true
+  rules:
+    - {a: [alcohol-reaction], b: [alcohol], severity: major}
+    - {a: [disulfiram], b: [nitroimidazoles], severity: major, title: Confusion or psychosis, why: "{a} with {b} has caused sudden confusion and psychosis.", advice: These are not meant to be taken within 2 weeks of each other.}
