@@ -1,3 +1,4 @@
+import { screenForEmergency } from '@medq/core';
 import type {
   CheckResult,
   ComplexityReason,
@@ -40,14 +41,25 @@ export interface Answer {
   suggestedProfile?: SuggestedProfile;
 }
 
-export async function answerQuestion(_labels: LabelStore, { requestPharmacist }: Asked): Promise<Answer> {
+export async function answerQuestion(labels: LabelStore, asked: Asked): Promise<Answer> {
+  const { text, record, requestPharmacist, now } = asked;
+  const emergency = screenForEmergency(labels.knowledge(), text, record, now);
   return {
     kind: 'general',
     reasons: requestPharmacist ? ['no_citation', 'requested'] : ['no_citation'],
     confidence: 0,
-    emergency: false,
+    emergency: emergency !== undefined,
     timeSensitive: false,
     findings: [],
-    messages: [],
+    messages: emergency
+      ? [
+          {
+            body: emergency.message,
+            citations: [],
+            triage: 'urgent',
+            parts: { type: 'emergency', ...emergency },
+          },
+        ]
+      : [],
   };
 }
