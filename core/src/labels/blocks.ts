@@ -14,9 +14,9 @@ export interface Block {
   statements: Statement[];
 }
 
-const TITLE = /^(\d{1,2})\.? (?:[A-Z][A-Z/,-]+ |& )+/;
+const TITLE = /^\d{1,2}\.? (?:[A-Z][A-Z/,-]+ |& )+/;
 const PLAIN_TITLE =
-  /^(?:\d{1,2}\.? )?(?:boxed warning|contraindications?|warnings?(?: and precautions)?|precautions|(?:drug[- ])?drug interactions|indications? (?:and|&) usage|dosage (?:and|&) administration|dosage forms (?:and|&) strengths|adverse reactions|use in specific populations|overdosage|description|clinical pharmacology|clinical studies|drug abuse and dependence|how supplied(?: ?\/ ?storage and handling)?|patient counseling information|information for patients|mechanism of action|nursing mothers|p(?:ediatric|regnancy) use|geriatric use|directions|uses|purposes?)\b(?![:.]? [A-Z]{2,}\b[-:]| (?:of|with|to|in|are|is|and|may|have|were|for|that)\b)[:.]? /i;
+  /^(?:\d{1,2}\.? )?(?:boxed warning|contraindications?|warnings(?: and precautions)?|precautions|(?:drug[- ])?drug interactions|indications? (?:and|&) usage|dosage (?:and|&) administration|dosage forms (?:and|&) strengths|adverse reactions|use in specific populations|overdosage|description|clinical pharmacology|clinical studies|drug abuse and dependence|how supplied(?: ?\/ ?storage and handling)?|patient counseling information|information for patients|mechanism of action|nursing mothers|pediatric use|geriatric use|directions|uses|purposes?)\b(?! (?:of|with|to|in|are|is|and|may|have|were|for|that)\b)[:.]? /i;
 const NUMBERED = /(?:^| )(\d{1,2})\.(\d{1,2})\.? (?=[A-Z])/g;
 const MINOR_WORD =
   /^(a|an|and|as|at|by|due|for|from|in|into|of|on|or|that|the|to|with|without|when|during|after|who|and\/or|may|can)$/;

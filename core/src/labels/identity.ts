@@ -35,12 +35,22 @@ const tidied = (name: string) =>
     )
     .replace(/^[\s,]+|[\s,]+$/g, '');
 
+/** Old records join a combination's parts with no more than a space or a hyphen. */
+function partsOf(pack: Pack, name: string): string[] {
+  const whole = ingredientIdOf(pack, name);
+  if (isKnown(pack, whole)) return [whole];
+  const splits = [...name.slice(0, 80).matchAll(/[ -]/g)].map(({ index }) =>
+    [name.slice(0, index), name.slice(index + 1)].map((part) => ingredientIdOf(pack, part)),
+  );
+  return splits.find((parts) => parts.every((id) => isKnown(pack, id) && !FILLER.test(id))) ?? [whole];
+}
+
 const idsOf = (pack: Pack, names: readonly string[]) => [
   ...new Set(
     names
       .map(tidied)
       .filter(Boolean)
-      .map((name) => ingredientIdOf(pack, name)),
+      .flatMap((name) => partsOf(pack, name)),
   ),
 ];
 
@@ -68,6 +78,8 @@ function readElements(pack: Pack, elements: string): { ids: string[]; name: stri
   const words = asWritten.map((word) => word.toLowerCase());
   let best: { ids: string[]; start: number; end: number; isOpen: boolean } | undefined;
   for (let start = 0; start < Math.min(best ? best.start + 8 : 14, words.length); start++) {
+    // "Anti-Itch with Aloe" names an extra, not the drug.
+    if (!best && /^(with|plus)$/.test(words[start - 1] ?? '')) continue;
     const ids: string[] = [];
     let end = start;
     let isOpen = words[start - 1] === ',' && !best;
@@ -105,8 +117,8 @@ function readElements(pack: Pack, elements: string): { ids: string[]; name: stri
 
 function ingredientsOf(pack: Pack, { genericName = '', substances }: LabelFacts): string[] {
   const bySubstance = idsOf(pack, substances);
-  const whole = idsOf(pack, [genericName]);
-  const byName = whole.every((id) => isKnown(pack, id)) ? whole : idsOf(pack, genericName.split(JOINERS));
+  const whole = ingredientIdOf(pack, tidied(genericName));
+  const byName = isKnown(pack, whole) ? [whole] : idsOf(pack, genericName.split(JOINERS));
   const allKnown = (ids: string[]) => ids.length > 0 && ids.every((id) => isKnown(pack, id));
   const isSameSet = byName.length === bySubstance.length && byName.every((id) => bySubstance.includes(id));
   // The generic name has the order in which strengths are written, and all the parts of a kit.

@@ -9,6 +9,8 @@ const LIST_LENGTH = 1000;
 const MAX_SENTENCES = 4;
 /** "Cimetidine: In a study ...", "Lithium – Levels rise ..." and "Stomach bleeding warning: ..." open a new subject. */
 const RUN_IN_HEADING = /^[A-Z][^.:]{2,70}(?::| ?[–—] ?| - ) ?[A-Z]/;
+const DRUG_FACTS_HEADING =
+  /^(Ask a doctor|When using this|Stop use and|If pregnant or|Keep out of reach|Do not use [a-z]+ you)/;
 const LEANS_BACK =
   /^(Therefore|Thus|However|Accordingly|Consequently|This|These|Such|If so|It|They|Because of this)\b/;
 
@@ -21,9 +23,10 @@ function belongsWith(block: Block, group: readonly Statement[], next: Statement)
   const length = next.end - group[0]!.start;
   if (length > LIST_LENGTH) return false;
   if (block.isRow) return true;
-  if (next.leadIn) return next.leadIn === last.leadIn || next.leadIn === last;
+  if (next.leadIn)
+    return next.leadIn === last || (next.leadIn === last.leadIn && (!next.highlights || !!last.highlights));
   const words = block.text.slice(next.start, next.end);
-  if (last.highlights || opensSubject(words)) return false;
+  if (last.highlights || opensSubject(words) || DRUG_FACTS_HEADING.test(words)) return false;
   const isFragment = last.end - group[0]!.start < 40 || block.text[last.end - 1] === ':';
   return isFragment || (group.length < MAX_SENTENCES && (length <= USUAL_LENGTH || LEANS_BACK.test(words)));
 }

@@ -58,6 +58,7 @@ const FORM_WORDS: [string, DoseForm, Route[]][] = [
   ['gel', 'gel', ['topical', 'transdermal', 'vaginal', 'rectal', 'mouth']],
   ['topical powder', 'powder', ['topical']],
   ['topical (?:solution|suspension)', 'liquid', ['topical']],
+  ['external use|affected areas?', 'cream', ['topical']],
   [
     'oral (?:solution|suspension|liquid|concentrate)|syrup|elixir|teaspoon\\w*|each \\d+ ?ml',
     'liquid',

@@ -2,12 +2,12 @@ import { readdir, realpath, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Pack } from '@medq/knowledge';
 import type { Database } from '../db/tables';
-import { basisOf, heldLabels, loadSets, readState, worthKeeping, type SetSummary } from './catalogue';
+import { heldLabels, loadSets, worthKeeping, type SetSummary } from './catalogue';
 import { Intake } from './intake';
 import { inBatches } from './packing';
 import { isLabelFileName, readLabelFile } from './readers/files';
 import type { ImportReport } from './report';
-import { reidentify, settle } from './settle';
+import { isSettled, reidentify, settle } from './settle';
 
 export type ImportProgress = (stage: 'reading' | 'indexing', fraction: number) => void;
 
@@ -127,7 +127,7 @@ export async function importLabels(
   const stamps = new Map(
     (await db.selectFrom('label_files').selectAll().execute()).map((row) => [row.path, row.stamp]),
   );
-  if ((await readState(db, 'settled')) !== basisOf(pack)) await reidentify(db, pack);
+  if (!(await isSettled(db, pack))) await reidentify(db, pack);
   const before = await heldRanks(db);
 
   const known = await loadSets(db);
@@ -143,7 +143,8 @@ export async function importLabels(
     await readFiles(new Intake(db, pack, sets, stillMissing.setIds), again, emptyReport());
     await remember(db, whole);
   }
-  await settle(db, pack, (fraction) => onProgress?.('indexing', fraction));
+  if (intake.hasWritten || !(await isSettled(db, pack)))
+    await settle(db, pack, (fraction) => onProgress?.('indexing', fraction));
 
   const after = await heldRanks(db);
   for (const [setId, rank] of after) {

@@ -25,12 +25,12 @@ const count = <Key>(counts: Map<Key, number>, key: Key, more = 1) =>
  */
 export class Intake {
   readonly outcomes = new Map<IntakeOutcome, number>();
+  hasWritten = false;
   private readonly sets: Map<string, SetSummary>;
   private readonly best: Map<string, SetSummary>;
   private document = emptyDocument();
   private texts: Promise<LabelTextsTable>[] = [];
   private accepted: LabelSetsTable[] = [];
-  private hasWritten = false;
 
   /** `missing` are labels that were passed over once and are needed now. */
   constructor(
@@ -70,6 +70,7 @@ export class Intake {
     rows.sort((a, b) => (a.set_id < b.set_id ? -1 : 1));
     this.accepted = [];
     if (rows.length === 0) return;
+    this.hasWritten = true;
     await this.db.transaction().execute(async (transaction) => {
       await writeState(transaction, 'settled', '');
       for (const batch of inBatches(rows, SETS_PER_WRITE)) {

@@ -18,6 +18,10 @@ const ROWS_PER_PAGE = 2000;
 const LABELS_PER_PAGE = 64;
 const SHORTEST_NEW_NAME = 7;
 
+type Edition = { set_id: string; rank: string };
+
+const keyOf = ({ set_id, rank }: Edition) => set_id + rank;
+
 /** A new pack may know more names, so what each label is for is worked out again. */
 export async function reidentify(db: Database, pack: Pack): Promise<void> {
   for (let after = ''; ;) {
@@ -46,13 +50,20 @@ export async function reidentify(db: Database, pack: Pack): Promise<void> {
 }
 
 /** A text stays while its product's better label is not held, so that no product is left with none. */
-async function dropSuperseded(db: Database, pack: Pack): Promise<void> {
+async function sortTexts(db: Database, pack: Pack): Promise<{ kept: Set<string>; superseded: Edition[] }> {
   const texts = await db.selectFrom('label_texts').select(['set_id', 'rank']).execute();
-  const held = new Set(texts.map(({ set_id, rank }) => set_id + rank));
-  const sets = (await loadSets(db)).filter(({ set_id, rank }) => held.has(set_id + rank));
-  const kept = new Set(worthKeeping(pack, sets).map(({ set_id, rank }) => set_id + rank));
-  const dropped = texts.filter(({ set_id, rank }) => !kept.has(set_id + rank));
-  for (const batch of inBatches(dropped, LABELS_PER_PAGE)) {
+  const held = new Set(texts.map(keyOf));
+  const kept = new Set(
+    worthKeeping(
+      pack,
+      (await loadSets(db)).filter((set) => held.has(keyOf(set))),
+    ).map(keyOf),
+  );
+  return { kept, superseded: texts.filter((text) => !kept.has(keyOf(text))) };
+}
+
+async function drop(db: Database, editions: readonly Edition[]): Promise<void> {
+  for (const batch of inBatches(editions, LABELS_PER_PAGE)) {
     await db.transaction().execute(async (transaction) => {
       for (const { set_id, rank } of batch) {
         for (const table of ['label_texts', 'label_evidence'] as const) {
@@ -76,13 +87,15 @@ function newIngredients(pack: Pack, identities: readonly LabelIdentity[]): strin
 async function findMentions(
   db: Database,
   pack: Pack,
+  kept: ReadonlySet<string>,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const rows = await heldLabels(db)
+  const held = await heldLabels(db)
     .leftJoin('label_evidence as evidence', 'evidence.set_id', 'sets.set_id')
     .select(['sets.set_id', 'sets.rank', 'sets.identity', 'evidence.rank as foundRank', 'evidence.basis'])
     .where('sets.identity', 'is not', null)
     .execute();
+  const rows = held.filter((row) => kept.has(keyOf(row)));
   const others = newIngredients(
     pack,
     rows.map((row) => JSON.parse(row.identity!)),
@@ -123,16 +136,20 @@ async function findMentions(
   }
 }
 
-/** Brings all that is derived from the labels up to date with them and with the pack. One query when it already is. */
+export const isSettled = async (db: Database, pack: Pack): Promise<boolean> =>
+  (await readState(db, 'settled')) === basisOf(pack);
+
+/** Brings all that is derived from the labels up to date with them and with the pack. */
 export async function settle(
   db: Database,
   pack: Pack,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  if ((await readState(db, 'settled')) === basisOf(pack)) return;
   await reidentify(db, pack);
-  await dropSuperseded(db, pack);
-  await findMentions(db, pack, onProgress);
+  const { kept, superseded } = await sortTexts(db, pack);
+  await findMentions(db, pack, kept, onProgress);
+  // Last, since running servers read the old texts until they see the new revision.
+  await drop(db, superseded);
   await writeState(db, 'settled', basisOf(pack));
   await writeState(db, 'revision', randomUUID());
 }

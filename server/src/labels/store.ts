@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/tables';
 import { readState } from './catalogue';
 import { expand } from './packing';
-import { settle } from './settle';
+import { isSettled, settle } from './settle';
 import { loadSnapshot, type LabelKnowledge } from './snapshot';
 
 export interface LabelStore {
@@ -35,7 +35,7 @@ export async function openLabelStore(
   pack: Pack,
   { onError }: LabelStoreOptions = {},
 ): Promise<LabelStore> {
-  await settle(db, pack);
+  if (!(await isSettled(db, pack))) await settle(db, pack);
   let snapshot = await loadSnapshot(db, pack);
 
   const labels = new LRUCache<string, Label>({

@@ -1,0 +1,50 @@
+import type { Pack } from '@medq/knowledge';
+import { perPack } from '../pack/per-pack';
+import { traitsOf } from '../pack/traits';
+import type { LabelInfo } from './contract';
+import type { ScannedStatement } from './excerpts';
+import type { TermInText } from './vocabulary';
+
+const EXAMPLES_OF_CLASS = /^[^.;()]{0,45}(\(|such as|including)[^;()]{0,90}$/;
+const ACTED_ON = /\b(effects?|actions?|levels?|concentrations?) of $/;
+
+const combinedPairs = perPack(
+  (pack: Pack) =>
+    new Set(
+      Object.values(pack.products).flatMap(({ ingredients: ids }) =>
+        ids.flatMap((a) => ids.map((b) => `${a}/${b}`)),
+      ),
+    ),
+);
+
+/** Tells the label's own drug from the others that it names. */
+export function subjectOf(pack: Pack, { product, drug }: LabelInfo) {
+  const traitsByMouth = (id: string) => traitsOf(pack, id, { route: 'oral', release: 'immediate' });
+  const own = new Set(product.ingredients.flatMap((id) => [id, ...traitsByMouth(id).keys()]));
+  const ownName = drug.toLowerCase().split(' ')[0]!;
+  const isOwn = ({ id, kind }: TermInText) => (kind === 'ingredient' || kind === 'class') && own.has(id);
+
+  /** "NSAIDs (e.g., diclofenac)" in an NSAID's label is talk of its own class. */
+  function isExampleOfOwn({ terms, written }: ScannedStatement, term: TermInText): boolean {
+    if (term.kind !== 'ingredient') return false;
+    const group = terms.filter(({ kind, end }) => kind === 'class' && end < term.start).at(-1);
+    if (!group || !isOwn(group) || /other/i.test(written.slice(0, term.start))) return false;
+    return (
+      EXAMPLES_OF_CLASS.test(written.slice(group.end, term.start)) && traitsByMouth(term.id).has(group.id)
+    );
+  }
+
+  /** The valsartan of "sacubitril/valsartan", or a drug that the sentence shows a third one acting on. */
+  function isBystander({ terms, others, written }: ScannedStatement, term: TermInText): boolean {
+    if (term.kind !== 'ingredient') return false;
+    const partner = written[term.start - 1] === '/' && others.find(({ end }) => end === term.start - 1);
+    if (partner) return combinedPairs(pack).has(`${partner.id}/${term.id}`);
+    if (!ACTED_ON.test(written.slice(Math.max(0, term.start - 20), term.start))) return false;
+    const [first] = others;
+    const isThird =
+      first?.kind === 'class' && first.end < term.start && !traitsByMouth(term.id).has(first.id);
+    return isThird && !terms.some(isOwn) && !written.toLowerCase().includes(ownName);
+  }
+
+  return { isOwn, isExampleOfOwn, isBystander };
+}
