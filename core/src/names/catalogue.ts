@@ -10,6 +10,10 @@ export const IMPORTED_RANK = 10;
 /** Within a tier the generic name leads, then its first brand, then every other name. */
 const STEP = { firstBrand: 0.5, other: 1.6 };
 
+/** The pack's keys are in lower case, and people expect "vitamin B12", "penicillin V" and "St. John's wort". */
+const shownName = (id: string) =>
+  id.replace(/(?<= )[a-z]\d{0,2}\b(?![-'])|^st\. [a-z]/g, (part) => part.toUpperCase().replace('ST.', 'St.'));
+
 /** A brand that is listed on several variants of one drug is sold in all those forms. */
 const withBothPresentations = (earlier: NameEntry, later: NameEntry): NameEntry =>
   earlier.kind === 'brand' &&
@@ -44,7 +48,14 @@ export const catalogueOf = perPack((pack: Pack) => {
     const ingredients = [id];
     for (const name of [id, ...(ingredient.aliases ?? [])]) {
       const rank = tierOf(id) + (name === id ? 0 : STEP.other);
-      index.add({ kind: 'generic', name, displayName: id, rank, ingredients, presentations });
+      index.add({
+        kind: 'generic',
+        name,
+        displayName: shownName(name.startsWith('vitamin ') ? name : id),
+        rank,
+        ingredients,
+        presentations,
+      });
     }
     for (const presentation of presentations) {
       presentation.brands?.forEach((name, position) => {
@@ -67,8 +78,15 @@ function mergeImported(earlier: NameEntry, later: NameEntry): NameEntry {
     later.kind === 'family' ||
     combinationKey(earlier.ingredients) !== combinationKey(later.ingredients)
   ) {
-    const { name, key, rank } = earlier;
-    return { kind: 'family', name, key, rank, members: [...new Set([earlier, later].flatMap(choicesOf))] };
+    const { name, key, letters, rank } = earlier;
+    return {
+      kind: 'family',
+      name,
+      key,
+      letters,
+      rank,
+      members: [...new Set([earlier, later].flatMap(choicesOf))],
+    };
   }
   const added = later.presentations.filter(
     (next) =>

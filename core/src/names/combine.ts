@@ -4,9 +4,6 @@ import type { NameMatch } from './read-name';
 const JOINS_TWO_MEDICINES = /\band\b|[&+;]/i;
 const WITH = /\bw(ith)?\b/i;
 
-const isSupplement = ({ presentations: [usual] }: MedicineName) =>
-  usual?.type === 'supplement' || usual?.type === 'herbal';
-
 /**
  * The one product that several names make up: a brand beside its generic name, or the parts of a combination that is
  * sold. Any other two names are two medicines, and reading them as one would hide what they do to each other.
@@ -33,20 +30,18 @@ export function combine(
 
   const isBrandWithGeneric = brands.length === 1 && first.kind === 'brand' && WITH.test(afterFirst);
   if (brands.length > 0 && !isBrandWithGeneric) return undefined;
-  const sold = indexes
+  const presentations = indexes
     .flatMap((index) => index.combinationsOf(ingredients))
     .flatMap((entry) => entry.presentations);
-  const presentations =
-    sold.length > 0 || !names.every(isSupplement) ? sold : first.presentations.slice(0, 1);
   if (presentations.length === 0) return undefined;
   const name = ingredients.join(' / ');
   return {
+    ...first,
     kind: 'generic',
     name,
     displayName: name,
-    key: name,
-    rank: first.rank,
     ingredients,
     presentations,
+    namedProduct: undefined,
   };
 }

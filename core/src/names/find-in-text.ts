@@ -1,21 +1,20 @@
 import { IMPORTED_RANK } from './catalogue';
+import { misspelledAs } from './misspelling-in-text';
 import type { NameEntry } from './name-index';
 import {
-  NEAR_A_NAME,
+  A_MEDICINE_IF_CAPITALIZED,
   NOT_TAKEN_AFTER,
   NOT_TAKEN_BEFORE,
   RARELY_A_MEDICINE,
   SOMETIMES_A_MEDICINE,
 } from './ordinary-words';
 import { COUNTED, MEASURES, QUALIFIERS } from './qualifiers';
-import { endsInDose, qualifierAt } from './read-name';
+import { countsDoses, endsInDose, qualifierAt } from './read-name';
 import { uncertain, type Indexes } from './resolve';
 import type { Salt } from './salts';
-import { closestNames, offersFor } from './suggestions';
-import type { FindOptions, NameInText, Resolution, Resolver } from './types';
+import type { FindOptions, NameInText, Resolver } from './types';
 import { isNumber, wordsOf, type Word } from './words';
 
-const SHORTEST_MISSPELLING = 6;
 const SHORTEST_IMPORTED_NAME = 5;
 const WITHIN_A_NAME = /^(?:[ ./#-]{0,2}| ?(?:[&+/]|and) ?)$/i;
 const BESIDE = /^[ -]?$/;
@@ -27,23 +26,22 @@ const isDistinctive = (entry: NameEntry) =>
     entry.key.length >= SHORTEST_IMPORTED_NAME &&
     entry.presentations[0]?.type === 'rx');
 
+/** A full stop ends a name, except in "St. John's wort" and "No. 3". */
+const continuesName = (words: Word[], at: number) =>
+  WITHIN_A_NAME.test(words[at]!.gap) && (!words[at]!.gap.includes('.') || words[at - 1]!.text.length <= 3);
+
 /** The index after the last word of the longest name that begins at this word. */
 function endOfName(words: Word[], at: number, indexes: Indexes): number | undefined {
   let end: number | undefined;
   let key = '';
-  for (let next = at; next < words.length && (next === at || WITHIN_A_NAME.test(words[next]!.gap)); next++) {
+  for (let next = at; next < words.length && (next === at || continuesName(words, next)); next++) {
     key += words[next]!.text;
     const entry = indexes[0].get(key) ?? indexes[1].get(key);
-    const countsDoses =
-      next > at &&
-      isNumber(words[next]!.text) &&
-      words[next]!.gap === ' ' &&
-      COUNTED.has(words[next + 1]?.text ?? '');
     if (
       entry &&
       isDistinctive(entry) &&
       !endsInDose(words, next) &&
-      !countsDoses &&
+      !countsDoses(words, next) &&
       meansMedicine(words, at, next + 1, key)
     )
       end = next + 1;
@@ -56,8 +54,12 @@ function meansMedicine(words: Word[], from: number, to: number, key: string): bo
   const hasStrength = isNumber(words[to]?.text ?? '') && MEASURES.has(words[to + 1]?.text ?? '');
   if (key.length < 3 || QUALIFIERS.has(key)) return false;
   if (RARELY_A_MEDICINE.has(key)) return false;
+  if (A_MEDICINE_IF_CAPITALIZED.has(key))
+    return hasStrength || (words[from]!.isCapitalized && from > 0 && !/[.!?]/.test(words[from]!.gap));
   if (hasStrength || !SOMETIMES_A_MEDICINE.has(key)) return true;
-  return !NOT_TAKEN_BEFORE.has(words[from - 1]?.text ?? '') && !NOT_TAKEN_AFTER.has(words[to]?.text ?? '');
+  const before = words[from]!.gap === ' ' ? words[from - 1]?.text : undefined;
+  const after = BESIDE.test(words[to]?.gap ?? '') ? words[to]?.text : undefined;
+  return !NOT_TAKEN_BEFORE.has(before ?? '') && !NOT_TAKEN_AFTER.has(after ?? '');
 }
 
 /** The index after the salts, forms and strength that follow a name. */
@@ -85,26 +87,6 @@ function endOfDetails(words: Word[], from: number, salts: ReadonlyMap<string, Sa
   return end;
 }
 
-/** Ordinary words are many, so a word counts as a misspelling only when it is very close for its length. */
-function misspelling({ text }: Word, [known]: Indexes): Resolution {
-  if (
-    text.length < SHORTEST_MISSPELLING ||
-    isNumber(text) ||
-    NEAR_A_NAME.has(text) ||
-    known.get(text) ||
-    QUALIFIERS.has(text)
-  )
-    return { status: 'unknown' };
-  const near = closestNames(text, known.bySpelling.startingWith(text[0]!)).filter(
-    ({ entry, slips, soundsAlike }) =>
-      !RARELY_A_MEDICINE.has(entry.key) &&
-      (slips === 1
-        ? text.length >= 7 || entry.rank < 4
-        : entry.rank < 4 && text.length >= 9 && slips <= (soundsAlike ? 3 : 2)),
-  );
-  return uncertain(near.flatMap(({ entry }) => offersFor(entry)));
-}
-
 /** Every medicine named in running text, with the form and strength that stand beside its name. */
 export function findNames(
   text: string,
@@ -125,7 +107,9 @@ export function findNames(
     if (nameEnd === undefined) {
       const { start, end } = words[at]!;
       const resolution =
-        misspellings && !salts.has(words[at]!.text) ? misspelling(words[at]!, indexes) : undefined;
+        misspellings && !salts.has(words[at]!.text)
+          ? uncertain(misspelledAs(words[at]!.text, indexes[0]))
+          : undefined;
       if (resolution?.status === 'uncertain') found.push({ start, end, resolution });
       at += 1;
       continue;

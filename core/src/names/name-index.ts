@@ -1,11 +1,13 @@
 import type { FullPresentation } from './presentations';
-import { soundOf } from './spelling';
+import { lettersOf, soundOf } from './spelling';
 import { SortedKeys } from './sorted-keys';
 import { textsOf } from './words';
 
 interface Named {
   name: string;
   key: string;
+  /** See `lettersOf`. */
+  letters: number;
   /** Lower comes first. */
   rank: number;
 }
@@ -27,7 +29,7 @@ export interface FamilyName extends Named {
 }
 
 export type NameEntry = MedicineName | FamilyName;
-type Unkeyed = Omit<MedicineName, 'key'> | Omit<FamilyName, 'key'>;
+type Unkeyed = Omit<MedicineName, 'key' | 'letters'> | Omit<FamilyName, 'key' | 'letters'>;
 
 export const combinationKey = (ingredients: readonly string[]) => [...new Set(ingredients)].sort().join('|');
 
@@ -46,7 +48,8 @@ export class NameIndex {
   /** Adds a name. Where its key is taken, `merge` decides what stands there; by default the earlier one. */
   add(unkeyed: Unkeyed, merge: (earlier: NameEntry, later: NameEntry) => NameEntry = (earlier) => earlier) {
     const words = textsOf(unkeyed.name);
-    const entry = { ...unkeyed, key: words.join('') };
+    const key = words.join('');
+    const entry = { key, letters: lettersOf(key), ...unkeyed };
     if (!entry.key) return;
     const earlier = this.byKey.get(entry.key);
     this.byKey.set(entry.key, earlier ? merge(earlier, entry) : entry);
@@ -54,10 +57,10 @@ export class NameIndex {
     if (entry.kind === 'family' || (earlier && earlier.kind !== 'family' && entry.namedProduct)) return;
     if (entry.namedProduct && words.length > 1) this.byWordsInAnyOrder.set(anyOrderKey(words), entry);
     if (entry.ingredients.length > 1) {
-      const key = combinationKey(entry.ingredients);
-      const products = this.byIngredients.get(key);
+      const combination = combinationKey(entry.ingredients);
+      const products = this.byIngredients.get(combination);
       if (products) products.push(entry);
-      else this.byIngredients.set(key, [entry]);
+      else this.byIngredients.set(combination, [entry]);
     }
   }
 
@@ -68,6 +71,10 @@ export class NameIndex {
   /** Finds "Tylenol Extra Strength" from "extra strength Tylenol". */
   getInAnyOrder(words: readonly string[]): NameEntry | undefined {
     return this.byWordsInAnyOrder.get(anyOrderKey(words));
+  }
+
+  get entries(): Iterable<NameEntry> {
+    return this.byKey.values();
   }
 
   /** Whether a longer name begins with these whole words. */

@@ -34,7 +34,7 @@ export function partsOfName(
   return {
     name: name
       .replace(/\s+/g, ' ')
-      .replace(/ ?\( ?\)/, '')
+      .replace(/ ?\( \)/, '')
       .replace(EDGE_PUNCTUATION, ''),
     strength: strength?.text,
     directions: /\( ?$/.test(head) ? tail.replace(')', '') : tail,

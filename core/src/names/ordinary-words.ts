@@ -1,30 +1,53 @@
 import { wordSet } from './words';
 
+// Each list holds keys as `keyOf` gives them, so a phrase has no spaces.
+
 /** Names of medicines that running text nearly always uses in another sense. */
 export const RARELY_A_MEDICINE = wordSet(`
-  water air oxygen nitrogen lead gold silver salt sugar glucose alcohol ethanol coffee tea honey pepper lemon protein
-  today tomorrow sleep pain relief allergy cold flu cough headache fever heartburn nausea control balance daily
-  react option aftermath after take action my way choice next one new day same sam alli ella errin heather camila nora
-  portia apri amethyst emily sharobel muse soma's refresh soothe clear eyes unite tone sustain intense duo rid nix
-  ms mg ca k na d c e b a asa's pot weed grass speed ice boost ensure blood
-  takeaction myway mychoice newday onceaday oneaday optiontwo aftera airborne emergency cope anbesol's
+  acth air alcohol allergy balance beer coffee cold control daily dextrose edta ethanol gaba glucose gold honey
+  hypromellose lead lemon liquor luminal nitrogen onceaday ors oxygen pepper povidone prenatal preparation
+  protein redux retina salt same silver sleep sojourn sugar sulfur tabloid tea thepill today vita vite water
+  wine
 `);
 
-/** Foods, and substances that a blood test measures, which count as a medicine only where someone takes them. */
+/** Brands that are also ordinary words or first names. They count with a capital inside a sentence, or a strength. */
+export const A_MEDICINE_IF_CAPITALIZED = wordSet(`
+  aftermath airborne align amethyst android apri camila charlotte cleareyes commit compoundw cope duo ella emily
+  errin hailey halls heather icyhot larin leena mili movefree muse mychoice myway newday nikki nix nora ocean
+  oneaday option2 optiontwo portia posture react refresh rid soothe takeaction tucks vanquish
+`);
+
+/** Foods, and substances that a blood test measures, which count unless the words beside them say otherwise. */
 export const SOMETIMES_A_MEDICINE = wordSet(`
-  iron calcium potassium magnesium sodium zinc copper fiber garlic ginger cinnamon cranberry licorice soy sage
-  peppermint greentea caffeine collagen lactate albumin urea lipase amylase protease thyroid planb
+  adrenaline albumin amylase calcium cinnamon collagen copper cranberry creatine dopamine fiber folate garlic
+  ginger glutathione immunoglobulin insulin iodine iron lactate licorice lipase magnesium peppermint potassium
+  protease sage sodium soy testosterone thyroid thyroxine tyrosine urea zinc
 `);
 
-/** Words after such a substance that show a test result or a food to be meant. */
+/** Words after such a substance that show a test result, a part of the body or a kind of drug to be meant. */
 export const NOT_TAKEN_AFTER = wordSet(`
-  level levels deficiency count test tests channel sparing rich intake loss retention resistance gland disease problem
-  problems condition function cancer hormone juice ale was is
+  agonist agonists ale antagonist antagonists cancer channel condition count deficiency dehydrogenase disease
+  function gland inhibitor inhibitors intake kinase level levels loss medication medications medicine meds
+  nitrogen problem problems receptor receptors resistance retention rich rush secretion sensitivity sparing test
+  tests was
 `);
 
-export const NOT_TAKEN_BEFORE = wordSet('low high serum blood elevated dietary underactive overactive');
+export const NOT_TAKEN_BEFORE = wordSet(
+  'low high serum plasma blood urinary elevated dietary underactive overactive',
+);
 
-/** English words one slip away from a medicine's name, which are not misspellings of it. */
+/** English words within a slip or two of a medicine's name, which are not misspellings of it. */
 export const NEAR_A_NAME = wordSet(`
-  allergy allergic
+  ability actively actor advisor alive allegory allegro allergic allergy ambience ambient androgen angelic
+  angiotensin annuity aristocrat arthritic articulate aspiring astral atria augmentation augmented augmenting
+  bacterium baser bovine buffering buyer cadet calibrate captivate castrate chocolate clarified collage collate
+  coloration concert concerted conscience consensus contact contrive cortex coverall creating creatinine
+  creative creator cultivate deacon definite dioxin dolphin embed endometrial endometrium enemies entrust
+  erythropoiesis estrogen euthyroid fearing federally ferret fluorescent fluorine fontanelle genteel goodies
+  goods halcyon hurricane immigrant insulting interleukin irony journey lactate lyric lyrical macrolide magnate
+  magnetism meanest methylene micron mitigate monastery moralizing morphing neatest neural nonstop northerly
+  pampering pancreatic pander panhandle paragraph parasitic percolate pipeline precision preparation pressure
+  probate program propane prorate prosaic prostaglandin prostatic protein reactive rebellious restoring rotary
+  seasonal secret secretive singular spermicidal sublimate tendon testis trilogy trivial tubercular turpentine
+  unison vasopressor vitamin
 `);

@@ -19,6 +19,11 @@ const usually = (form: DoseForm, ...routes: Route[]): Qualifier => ({ form, rout
 
 const SKIN: Route[] = ['topical', 'transdermal', 'vaginal', 'rectal', 'ophthalmic'];
 
+/** A strength in percent is that of a cream, a gel or drops. */
+export const IN_PERCENT: Qualifier = {
+  routes: ['topical', 'ophthalmic', 'otic', 'vaginal', 'nasal', 'mouth', 'transdermal'],
+};
+
 // Phrases are written without their spaces, as `keyOf` gives them.
 const GROUPS: [string, Qualifier][] = [
   [
@@ -88,9 +93,12 @@ const GROUPS: [string, Qualifier][] = [
     'mg mgs mcg ug µg μg g gm gram grams milligram milligrams microgram micrograms ml meq iu u unit units',
     {},
   ],
-  ['percent act actuation hr hrs hour hours h cfu billion million x', {}],
+  ['per percent act actuation hr hrs hour hours h cfu billion million x', {}],
   ['extrastrength maximumstrength maxstrength regularstrength doublestrength highpotency strength es ds', {}],
-  ['baby lowdose dose adult adults regular original generic brand usp coated filmcoated buffered plain', {}],
+  [
+    'baby lowdose dose adult adults womens mens regular original generic brand usp coated filmcoated buffered plain',
+    {},
+  ],
   [
     'pill pills medicine medication med meds supplement supplements herbal extract root leaf vial pack dosepak',
     {},

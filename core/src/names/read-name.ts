@@ -1,5 +1,7 @@
 import type { NameEntry, NameIndex } from './name-index';
-import { COUNTED, MEASURES, OPENS_DIRECTIONS, QUALIFIERS, type Qualifier } from './qualifiers';
+import { COUNTED, IN_PERCENT, MEASURES, QUALIFIERS, type Qualifier } from './qualifiers';
+import { opensDirections } from './directions-start';
+import { RARELY_A_MEDICINE } from './ordinary-words';
 import type { Salt } from './salts';
 import { isNumber, wordsOf, type Word } from './words';
 
@@ -23,6 +25,8 @@ export interface Reading {
   directionsAt: number;
   /** What the directions say about the route: "in each eye". */
   laterQualifiers: Qualifier[];
+  /** Further medicines that follow the directions. */
+  laterNames: NameMatch[];
 }
 
 const keyAt = (words: Word[], at: number, count: number) => {
@@ -38,6 +42,10 @@ export function endsInDose(words: Word[], last: number): boolean {
     isNumber(word.text) && words[last - 1]?.end !== word.start && MEASURES.has(words[last + 1]?.text ?? '')
   );
 }
+
+/** Whether this word may be a count: the 3 of "3 tablets". */
+export const countsDoses = (words: Word[], at: number): boolean =>
+  isNumber(words[at]!.text) && words[at]!.gap === ' ' && COUNTED.has(words[at + 1]?.text ?? '');
 
 /** The longest name that begins at this word. */
 function nameAt(words: Word[], at: number, indexes: readonly NameIndex[]): NameMatch | undefined {
@@ -64,17 +72,33 @@ export function qualifierAt(
   return undefined;
 }
 
-/** A small count opens the directions ("1 tab", "1/2 tablet", "1-2 puffs"); "Synthroid 50 tablet" is a strength. */
-function opensDirections(words: Word[], at: number): boolean {
-  const { text, end } = words[at]!;
-  if (!isNumber(text)) return OPENS_DIRECTIONS.has(text) || OPENS_DIRECTIONS.has(keyAt(words, at, 2));
-  const isSmall = (word?: Word) => word !== undefined && isNumber(word.text) && !(parseFloat(word.text) > 4);
-  const before = words[at - 1];
-  const continuesStrength = before && isNumber(before.text) && /^$|[/-]/.test(words[at]!.gap);
-  if (!isSmall(words[at]) || continuesStrength) return false;
-  const next = isSmall(words[at + 1]) && words[at + 1]!.start - end <= 1 ? at + 2 : at + 1;
-  const following = words[next]?.text ?? '';
-  return COUNTED.has(following) || (/^[12½]$/.test(text) && following === 'po');
+/** "Tylenol 3 tablets" may be Tylenol #3 or three Tylenol, so both names are read. */
+function shorterReading(
+  words: Word[],
+  at: number,
+  name: NameMatch,
+  indexes: readonly NameIndex[],
+): NameMatch[] {
+  const last = at + name.wordCount - 1;
+  if (last === at || !countsDoses(words, last)) return [];
+  const shorter = nameAt(words.slice(0, last), at, indexes);
+  return shorter ? [shorter] : [];
+}
+
+/** Reads on through the directions, for the route and for a second medicine: "... daily and aspirin". */
+function readDirectionsFrom(words: Word[], from: number, indexes: readonly NameIndex[], reading: Reading) {
+  let isReason = false;
+  for (let at = from; at < words.length;) {
+    const { text, gap } = words[at]!;
+    // "For ear pain" tells the reason, not the route.
+    isReason ||= text === 'for';
+    const qualified = qualifierAt(words, at);
+    const isAdded = /and|[,;&+]/i.test(gap) || ['with', 'plus', 'also'].includes(words[at - 1]?.text ?? '');
+    const name = isAdded && !qualified ? nameAt(words, at, indexes.slice(0, 1)) : undefined;
+    if (name && !RARELY_A_MEDICINE.has(name.entry.key)) reading.laterNames.push(name);
+    if (qualified && !isReason) reading.laterQualifiers.push(qualified.qualifier);
+    at += qualified?.wordCount ?? 1;
+  }
 }
 
 function isSaltOf(salt: Salt, word: Word, previous: NameMatch | undefined): boolean {
@@ -97,6 +121,7 @@ export function readName(
     unknown: [],
     directionsAt: text.length,
     laterQualifiers: [],
+    laterNames: [],
   };
   let at = 0;
   while (at < words.length) {
@@ -108,12 +133,12 @@ export function readName(
     const isLongerName = name !== undefined && name.wordCount > (qualified?.wordCount ?? 1);
     const hasBegun = previous !== undefined || reading.unknown.length > 0;
 
-    if (hasBegun && opensDirections(words, at) && !(isLongerName && !previous)) break;
+    if (hasBegun && opensDirections(words, at, previous?.entry) && !(isLongerName && !previous)) break;
     if (salt && !isLongerName && (previous || !name) && isSaltOf(salt, word, previous)) {
       reading.salts.push(salt.name);
       at += 1;
     } else if (name && (isLongerName || !qualified)) {
-      reading.names.push(name);
+      reading.names.push(name, ...shorterReading(words, at, name, indexes));
       at += name.wordCount;
     } else if (qualified) {
       reading.qualifiers.push(qualified.qualifier);
@@ -124,11 +149,7 @@ export function readName(
     }
   }
   if (at < words.length) reading.directionsAt = words[at]!.start - Number(words[at]!.gap.endsWith(' .'));
-  // "For ear pain" tells the reason, not the route.
-  while (at < words.length && words[at]!.text !== 'for') {
-    const qualified = qualifierAt(words, at);
-    if (qualified) reading.laterQualifiers.push(qualified.qualifier);
-    at += qualified?.wordCount ?? 1;
-  }
+  if (text.slice(0, reading.directionsAt).includes('%')) reading.qualifiers.push(IN_PERCENT);
+  readDirectionsFrom(words, at, indexes, reading);
   return reading;
 }

@@ -1,15 +1,16 @@
 import type { Pack } from '@medq/knowledge';
 import { combine } from './combine';
-import type { MedicineName, NameIndex } from './name-index';
+import type { MedicineName, NameEntry, NameIndex } from './name-index';
 import { strengthBeside } from './name-parts';
-import { readName, type Reading } from './read-name';
+import { readName, type NameMatch, type Reading } from './read-name';
 import { recognise } from './recognise';
-import { saltsOf } from './salts';
+import { isMineral, saltsOf } from './salts';
 import { byRank, namesNear, offersFor } from './suggestions';
 import type { Recognised, Resolution } from './types';
-import { keyOf, textsOf, wordsOf } from './words';
+import { keyOf, textsOf } from './words';
 
 const MOST_SUGGESTIONS = 8;
+const SHORTEST_BEGINNING = 4;
 
 /** The pack's names, then those that imported labels add. */
 export type Indexes = readonly [known: NameIndex, imported: NameIndex];
@@ -22,19 +23,52 @@ export function uncertain(suggestions: string[]): Resolution {
 /** "Zinc citrate" is not the zinc sulfate that "zinc" alone stands for. */
 function namesAnotherSalt(pack: Pack, { ingredients }: MedicineName, { salts }: Reading): boolean {
   const [first = '', ...rest] = ingredients.length === 1 && salts.length > 0 ? textsOf(ingredients[0]!) : [];
-  const isMineralSalt = rest.length > 0 && (saltsOf(pack).has(first) || first === 'ferrous');
+  const isMineralSalt = rest.length > 0 && isMineral(first);
   return isMineralSalt && salts.some((salt) => !rest.includes(salt) && !salt.endsWith('hydrate'));
 }
 
-function recognisedFrom(pack: Pack, text: string, reading: Reading, indexes: readonly NameIndex[]) {
+function recognisedFrom(
+  pack: Pack,
+  text: string,
+  reading: Reading,
+  indexes: readonly NameIndex[],
+): Recognised | undefined {
   const entry = reading.unknown.length === 0 ? combine(text, reading.names, indexes) : undefined;
   if (!entry || namesAnotherSalt(pack, entry, reading)) return undefined;
+  const isSameMedicine = ({ entry: later }: NameMatch) =>
+    later.kind !== 'family' && later.ingredients.every((id) => entry.ingredients.includes(id));
+  if (!reading.laterNames.every(isSameMedicine)) return undefined;
   const strength = strengthBeside(text, reading)?.text;
   return { ...recognise(pack, entry, reading), ...(strength && { strength }) };
 }
 
-function suggestionsFor(pack: Pack, text: string, { names, unknown }: Reading, indexes: Indexes): string[] {
-  const named = names.flatMap(({ entry }) => offersFor(entry));
+/** What a typed name stands for, if these names account for every word of it. */
+export function recogniseIn(pack: Pack, text: string, indexes: readonly NameIndex[]): Recognised | undefined {
+  const reading = readName(text, indexes, saltsOf(pack));
+  const recognised = recognisedFrom(pack, text, reading, indexes);
+  if (recognised || reading.names.length === 0) return recognised;
+
+  // The strength may stand in the middle of the name: "calcium 600 mg + D".
+  const strength = strengthBeside(text, reading);
+  if (!strength) return undefined;
+  const rest = `${text.slice(0, strength.start)} ${text.slice(strength.end)}`;
+  const whole = recognisedFrom(pack, rest, readName(rest, indexes, saltsOf(pack)), indexes);
+  return whole && { ...whole, strength: strength.text };
+}
+
+/** Names that begin with this key, one for each product. */
+function namesBeginning(prefix: string, indexes: Indexes): NameEntry[] {
+  if (prefix.length < SHORTEST_BEGINNING) return [];
+  const entries = indexes.flatMap((index) => index.bySpelling.startingWith(prefix, 60)).sort(byRank);
+  const productOf = (entry: NameEntry) => (entry.kind === 'brand' && entry.namedProduct) || entry.key;
+  return entries.filter(
+    (entry, at) => entries.findIndex((other) => productOf(other) === productOf(entry)) === at,
+  );
+}
+
+function suggestionsFor(pack: Pack, text: string, indexes: Indexes): string[] {
+  const { names, laterNames, unknown } = readName(text, indexes, saltsOf(pack));
+  const named = [...names, ...laterNames].flatMap(({ entry }) => offersFor(entry));
   const [firstUnknown] = unknown;
   if (!firstUnknown) return named;
 
@@ -42,36 +76,26 @@ function suggestionsFor(pack: Pack, text: string, { names, unknown }: Reading, i
   const key = keyOf(
     text.slice(Math.min(...spans.map(({ start }) => start)), Math.max(...spans.map(({ end }) => end))),
   );
-  const longerThan = (prefix: string) =>
-    prefix.length < 4
-      ? []
-      : indexes.flatMap((index) => index.bySpelling.startingWith(prefix, 40)).sort(byRank);
-  const wholeNames = [...longerThan(key).slice(0, 5), ...namesNear(key, indexes)].flatMap(offersFor);
+  const near = namesNear(key, indexes);
+  const wholeNames = [
+    ...near.filter(({ slips }) => slips === 1).map(({ entry }) => entry),
+    ...namesBeginning(key, indexes).slice(0, 5),
+    ...near.filter(({ slips }) => names.length === 0 || slips < 3).map(({ entry }) => entry),
+  ].flatMap(offersFor);
 
   // With the misspelled word mended, the rest may say more: "metoprolal succ ER".
-  const nearWord = namesNear(firstUnknown.text, indexes);
+  const nearWord = (key === firstUnknown.text ? near : namesNear(firstUnknown.text, indexes)).map(
+    ({ entry }) => entry,
+  );
   const mended = nearWord.slice(0, 3).flatMap(({ name }) => {
     const retyped = text.slice(0, firstUnknown.start) + name + text.slice(firstUnknown.end);
     return recogniseIn(pack, retyped, indexes)?.displayName ?? [];
   });
-  const isOneWord = spans.length === 1 && wordsOf(text).filter((word) => /^\D/.test(word.text)).length === 1;
-  if (isOneWord) return wholeNames;
-  const siblings = names.slice(0, 1).flatMap(({ entry }) => longerThan(entry.key));
-  const rest = names.length > 0 ? siblings : nearWord;
-  return [
-    ...(spans.length === 1 ? [...mended, ...wholeNames] : [...wholeNames, ...mended]),
-    ...named,
-    ...rest.flatMap(offersFor),
-  ];
+  if (spans.length === 1) return /^\S+$/.test(text.trim()) ? wholeNames : [...mended, ...wholeNames];
+  const related = names[0] ? namesBeginning(names[0].entry.key, indexes) : nearWord;
+  return [...wholeNames, ...mended, ...named, ...related.flatMap(offersFor)];
 }
-
-/** What a typed name stands for, if these names account for every word of it. */
-export const recogniseIn = (
-  pack: Pack,
-  text: string,
-  indexes: readonly NameIndex[],
-): Recognised | undefined => recognisedFrom(pack, text, readName(text, indexes, saltsOf(pack)), indexes);
 
 /** What to offer for a name that was not recognised. */
 export const suggestFor = (pack: Pack, text: string, indexes: Indexes): Resolution =>
-  uncertain(suggestionsFor(pack, text, readName(text, indexes, saltsOf(pack)), indexes));
+  uncertain(suggestionsFor(pack, text, indexes));

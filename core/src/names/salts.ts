@@ -1,13 +1,14 @@
 import type { Pack } from '@medq/knowledge';
 import { perPack } from '../pack/per-pack';
 import { catalogueOf } from './catalogue';
-import { keyOf, textsOf } from './words';
+import { keyOf } from './words';
 
 export interface Salt {
   name: string;
   of?: string[];
 }
 
+/** Salts by each word for them. */
 export const saltsOf = perPack(
   (pack): ReadonlyMap<string, Salt> =>
     new Map(
@@ -17,32 +18,44 @@ export const saltsOf = perPack(
     ),
 );
 
+const MINERALS = new Set([
+  'sodium',
+  'potassium',
+  'calcium',
+  'magnesium',
+  'zinc',
+  'strontium',
+  'ferrous',
+  'ferric',
+]);
+
+/** With these the salt is the drug: potassium citrate is not potassium chloride. */
+export const isMineral = (word = ''): boolean => MINERALS.has(word);
+
 /**
  * The ingredient that a label's substance name stands for: "METOPROLOL SUCCINATE" is `metoprolol`, and "POTASSIUM
  * CHLORIDE" stays whole. One that the pack lacks comes back in lower case without its salt.
  */
 export function ingredientIdOf(pack: Pack, substanceName: string): string {
-  const salts = saltsOf(pack);
   const idOf = (words: string[]) => {
     const entry = catalogueOf(pack).get(keyOf(words.join(' ')));
     return entry && entry.kind !== 'family' && entry.ingredients.length === 1
       ? entry.ingredients[0]
       : undefined;
   };
-  const isSalt = (word = '') => salts.has(textsOf(word).join(''));
-  const isMineral = (word = '') => word === 'sodium' || salts.get(word)?.of !== undefined;
+  const isSalt = (word: string) => saltsOf(pack).has(keyOf(word));
 
   const words = substanceName
     .toLowerCase()
     .split(/[\s,]+/)
     .filter(Boolean);
   for (;;) {
-    const id =
-      idOf(words) ??
-      (isMineral(words[0]) && !words.slice(1).every(isSalt) ? idOf(words.slice(1)) : undefined);
+    const [first, ...rest] = words;
+    const isSaltFirst = isMineral(first) && !rest.every(isSalt);
+    const id = idOf(words) ?? (isSaltFirst ? idOf(rest) : undefined);
     if (id) return id;
-    const wouldLeaveBareMineral = words.length === 2 && isMineral(words[0]);
-    if (words.length < 2 || wouldLeaveBareMineral || !isSalt(words.at(-1))) return words.join(' ');
+    const last = rest.at(-1);
+    if (!last || !isSalt(last) || (rest.length === 1 && isMineral(first))) return words.join(' ');
     words.pop();
   }
 }

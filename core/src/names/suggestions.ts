@@ -1,5 +1,5 @@
 import type { NameEntry, NameIndex } from './name-index';
-import { slipsBetween, soundOf } from './spelling';
+import { lacksMoreThan, lettersOf, slipsBetween, soundOf } from './spelling';
 
 const SHORTEST_MISSPELLING = 4;
 const RANK_WEIGHT = 0.12;
@@ -16,32 +16,36 @@ export interface NearName {
 }
 
 /** Those of the candidates that a misspelling could stand for, best first: closest, then commonest. */
-export function closestNames(key: string, candidates: Iterable<NameEntry>): NearName[] {
+export function closestNames(key: string, ...candidates: Iterable<NameEntry>[]): NearName[] {
   const allowed = slipsAllowed(key.length);
   const sound = soundOf(key);
   const near: (NearName & { cost: number })[] = [];
-  for (const entry of candidates) {
-    if (Math.abs(entry.key.length - key.length) > allowed) continue;
+  const letters = lettersOf(key);
+  const consider = (entry: NameEntry) => {
+    if (Math.abs(entry.key.length - key.length) > allowed) return;
+    if (lacksMoreThan(allowed, letters, entry.letters) || lacksMoreThan(allowed, entry.letters, letters))
+      return;
     const slips = slipsBetween(key, entry.key);
-    if (slips > allowed + 1 || near.some((other) => other.entry === entry)) continue;
+    if (slips > allowed + 1 || near.some((other) => other.entry === entry)) return;
     const soundsAlike = soundOf(entry.key) === sound;
-    if (slips > allowed && !soundsAlike) continue;
+    if (slips > allowed && !soundsAlike) return;
     const cost = slips - (soundsAlike ? SAME_SOUND_BONUS : 0) + entry.rank * RANK_WEIGHT;
     near.push({ entry, slips, soundsAlike, cost });
-  }
+  };
+  for (const entries of candidates) for (const entry of entries) consider(entry);
   near.sort((a, b) => a.cost - b.cost);
   return near.filter(({ cost }) => cost <= near[0]!.cost + SPREAD);
 }
 
 /** Names that a misspelling could stand for. All of the pack is compared; of the labels' many names, the nearest. */
-export function namesNear(key: string, [known, imported]: readonly [NameIndex, NameIndex]): NameEntry[] {
+export function namesNear(key: string, [known, imported]: readonly [NameIndex, NameIndex]): NearName[] {
   if (key.length < SHORTEST_MISSPELLING) return [];
-  const candidates = [
-    ...known.bySpelling.startingWith(''),
-    ...imported.bySpelling.startingNearly(key, 3),
-    ...imported.bySound.startingWith(soundOf(key), 10),
-  ];
-  return closestNames(key, candidates).map(({ entry }) => entry);
+  return closestNames(
+    key,
+    known.entries,
+    imported.bySpelling.startingNearly(key, 3),
+    imported.bySound.startingWith(soundOf(key), 10),
+  );
 }
 
 export const byRank = (a: NameEntry, b: NameEntry) => a.rank - b.rank || a.key.length - b.key.length;

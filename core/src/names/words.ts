@@ -6,6 +6,7 @@ export interface Word {
   end: number;
   /** What stands between the word before and this one. */
   gap: string;
+  isCapitalized: boolean;
 }
 
 const WORD = /[a-zà-öø-ɏͰ-ӿ぀-힣µ]+(?:['’`][a-z]+)?|\d+(?:[.,]\d+)*|[½¼¾]/gi;
@@ -19,10 +20,17 @@ export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
   WORD.lastIndex = 0;
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
-    const folded = fold(match[0].toLowerCase());
+    const lower = match[0].toLowerCase();
+    const folded = fold(lower);
     if (folded === 'and') continue;
     const gap = text.slice(words.at(-1)?.end ?? 0, match.index);
-    words.push({ text: folded, start: match.index, end: WORD.lastIndex, gap });
+    words.push({
+      text: folded,
+      start: match.index,
+      end: WORD.lastIndex,
+      gap,
+      isCapitalized: match[0][0] !== lower[0],
+    });
   }
   return words;
 }

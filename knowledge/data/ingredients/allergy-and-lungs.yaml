@@ -105,7 +105,7 @@ brompheniramine:
   use: allergies and cold symptoms
   maxDaily: 24 mg
 doxylamine:
-  brands: [Unisom, Unisom SleepTabs]
+  brands: [Unisom SleepTabs]
   type: otc
   classes: [sedating-antihistamines]
   properties: {harms-nursing: moderate}

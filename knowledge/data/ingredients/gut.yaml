@@ -73,7 +73,6 @@ cimetidine:
   use: heartburn, reflux and ulcers
   maxDaily: 2400 mg
 ranitidine:
-  brands: [Zantac]
   classes: [h2-blockers]
   properties: {}
   use: heartburn, reflux and ulcers

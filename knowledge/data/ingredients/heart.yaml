@@ -173,6 +173,10 @@ irbesartan:
   use: high blood pressure and protecting the kidneys in diabetes
   maxDaily: 300 mg
 
+# As people and lists write it, without saying whether it is the mononitrate or the dinitrate.
+isosorbide:
+  classes: [nitrates]
+  use: preventing chest pain
 isosorbide mononitrate:
   aliases: [ISMN, isosorbide MN, isosorbide mono]
   brands: [Monoket, Ismo]
@@ -999,7 +1003,7 @@ bretylium:
 propafenone:
   brands: [Rythmol]
   classes: [class-1c-antiarrhythmics]
-  properties: {cyp2d6-substrate: moderate, cyp3a-substrate: weak, cyp2d6-inhibitor: moderate, pgp-inhibitor: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, slows-pulse: moderate, raises-inr: strong, needs-liver: moderate}
+  properties: {cyp2d6-substrate: moderate, cyp3a-substrate: weak, cyp2d6-inhibitor: moderate, pgp-inhibitor: moderate, prolongs-qt: moderate, avoid-qt-drugs: strong, slows-pulse: moderate, raises-inr: strong, needs-liver: moderate, cyp1a2-inhibitor: weak}
   use: an irregular heart rhythm
   maxDaily: 900 mg
   variants:
@@ -1129,7 +1133,7 @@ isoproterenol:
 
 ephedrine:
   type: otc
-  brands: [Primatene Tablets, Bronkaid]
+  brands: [Bronkaid]
   classes: [decongestants]
   properties: {stimulating: strong}
   use: mild asthma, and low blood pressure during surgery

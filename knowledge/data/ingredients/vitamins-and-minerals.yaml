@@ -209,13 +209,12 @@ dihydrotachysterol:
   use: low calcium
 calcium carbonate:
   aliases: [calcium, oyster shell calcium]
-  brands: [Tums, Os-Cal, Caltrate, Cal-Gest]
+  brands: [Tums, Cal-Gest]
   type: otc
   classes: [calcium-salts, antacids]
   properties: {}
   use: heartburn and calcium for the bones
 calcium citrate:
-  brands: [Citracal]
   type: supplement
   classes: [calcium-salts, citrate-salts]
   properties: {}

@@ -300,6 +300,16 @@ Humulin 70/30:
   route: injection
   type: otc
   use: diabetes
+Humalog Mix 75/25:
+  brands: [Humalog Mix 50/50, Humalog Mix, Humalog 75/25]
+  ingredients: [insulin lispro]
+  route: injection
+  use: diabetes
+NovoLog Mix 70/30:
+  brands: [NovoLog Mix, NovoLog 70/30]
+  ingredients: [insulin aspart]
+  route: injection
+  use: diabetes
 Ryzodeg:
   ingredients: [insulin degludec, insulin aspart]
   route: injection

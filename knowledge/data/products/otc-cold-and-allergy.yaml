@@ -331,6 +331,23 @@ Aprodine:
   type: otc
   use: allergies with a stuffy nose
 
+Zyrtec Allergy:
+  ingredients: [cetirizine]
+  type: otc
+  use: allergies
+Allegra Allergy:
+  ingredients: [fexofenadine]
+  type: otc
+  use: allergies
+Claritin Allergy:
+  ingredients: [loratadine]
+  type: otc
+  use: allergies
+Xyzal Allergy:
+  ingredients: [levocetirizine]
+  type: otc
+  use: allergies
+
 Cepacol:
   brands: [Chloraseptic Lozenges]
   ingredients: [benzocaine, menthol]

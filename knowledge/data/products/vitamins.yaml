@@ -64,3 +64,30 @@ Metanx:
   type: supplement
   form: capsule
   use: low levels of B vitamins
+
+calcium magnesium zinc:
+  brands: [cal-mag-zinc]
+  ingredients: [calcium carbonate, magnesium oxide, zinc sulfate]
+  type: supplement
+  use: making up for vitamins and minerals that the diet lacks
+calcium magnesium:
+  brands: [cal-mag]
+  ingredients: [calcium carbonate, magnesium oxide]
+  type: supplement
+  use: making up for vitamins and minerals that the diet lacks
+calcium citrate + D:
+  brands: [calcium citrate + D3]
+  ingredients: [calcium citrate, cholecalciferol]
+  type: supplement
+  use: bone health
+vitamin D3 + K2:
+  brands: [D3 + K2, vitamin D3 with K2]
+  ingredients: [cholecalciferol, vitamin k2]
+  type: supplement
+  form: capsule
+  use: making up for vitamins and minerals that the diet lacks
+glucosamine chondroitin MSM:
+  ingredients: [glucosamine, chondroitin, methylsulfonylmethane]
+  type: supplement
+  allergens: [shellfish]
+  use: joint pain

@@ -5,6 +5,7 @@ magnesium: { abbreviations: [mag], of: [omeprazole, esomeprazole] }
 potassium:
   abbreviations: [k, pot, dipotassium]
   of: [losartan, diclofenac, penicillin v, penicillin g, clavulanate, raltegravir, clorazepate, amoxicillin]
+strontium: { of: [esomeprazole] }
 zinc: { of: [bacitracin] }
 sodium: { abbreviations: [na, sod, disodium, trisodium, monosodium] }
 hydrochloride: { abbreviations: [hcl, hci, hydrochlorid, dihydrochloride, dihcl, monohydrochloride] }
@@ -66,7 +67,7 @@ lactate: {}
 lactobionate: {}
 lauroxil: {}
 lysine: {}
-malate: {}
+malate: { abbreviations: [l-malate] }
 marboxil: {}
 medoxomil: {}
 meglumine: {}
@@ -95,3 +96,14 @@ tromethamine: {}
 undecanoate: {}
 valerate: {}
 xinafoate: {}
+epolamine: {}
+dimeglumine: {}
+terephthalate: {}
+isethionate: {}
+diisethionate: {}
+tetrahydrochloride: {}
+heptahydrate: {}
+mepesuccinate: {}
+medocaril: {}
+lauryl: {}
+mononitrate: { of: [thiamine] }

@@ -9,6 +9,8 @@ const BULLET =
 const ABOUT_THE_LIST =
   /^(?:name|patient|dob|date|date of birth|updated|last updated|pharmacy|phone|page|notes?|dr\.?)(?::| \d)/i;
 
+const NAMES_AN_ALLERGY = /\ballergic\b|^allerg(?:y|ies) (?:to\b|[–—-])|\ballergy ?(?:[(:,–—-]|$)/i;
+
 const cleaned = (line: string) =>
   line
     .replace(/\*\*|["|\t]/g, ' ')
@@ -70,6 +72,8 @@ export function readPastedList(knowledge: Knowledge, text: string): ListEntries 
       return;
     }
     if (opened === 'other' && (rest || /^no|^nk/i.test(label))) return skip(NOT_A_MEDICINE);
+    const isAllergy = opened === undefined && NAMES_AN_ALLERGY.test(whole);
+    if (isAllergy && !/\d/.test(whole) && (!isName || rest)) return skip(NOT_A_MEDICINE);
     const isHeading = opened !== undefined || isTiming || (!isName && whole.endsWith(':'));
     if (isHeading && !rest) {
       section = opened ?? 'current';
