@@ -10,7 +10,7 @@ const CIRCUMSTANCE =
 const ABOUT_QUESTIONS = /\bquestions\b/i;
 const NEW_INSTRUCTION =
   /^(?:do not|don.t|take|avoid|keep|follow|schedule|make|resume|continue|you may|no (?:heavy|driving|lifting))\b/i;
-const EMPTY = /^(?:none|no (?:known|information|reason)|n\/a|as follows|see )/i;
+const EMPTY = /^(?:none\b|no (?:known|information|reason)|n\/a|as follows|see (?:above|below|history))/i;
 
 const OF_THE_PAST: Section[] = ['background', 'allergies', 'admission', 'procedures', 'hospitalMedicines'];
 

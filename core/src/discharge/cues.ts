@@ -16,7 +16,7 @@ const BEFORE: [Cue, RegExp][] = [
   [
     'aside',
     words(
-      `${NOT} (?:take more than|exceed|combine|mix)|(?:sensitive|resistant) to|while (?:on|taking)|contains?|containing|apart from|(?:before|after) (?:taking|your)|hours? (?:before|after)`,
+      `${NOT} (?:take more than|exceed|combine|mix)|(?:sensitive|resistant) to|while (?:on|taking)|contains?|containing|(?:interacts?|interaction|combined) with|because of|due to|apart from|(?:before|after) (?:taking|your)|hours? (?:before|after)`,
     ),
   ],
   ['hold', words(`${NOT} (?:restart|resume)|hold(?:ing)?|held|pause|withhold|temporarily stop`)],
@@ -29,7 +29,7 @@ const BEFORE: [Cue, RegExp][] = [
   [
     'doubt',
     words(
-      'consider(?:ing)?|may need|might|possibly|discuss|ask (?:\\w+ ){0,3}(?:about|before|whether)|whether',
+      '(?:consider(?:ing)?|may need to|might|whether to)(?: (?:start|add|stopp?|restart|increas)(?:e|ing)?)?|may need|possibly|discuss|ask (?:\\w+ ){0,3}(?:about|before|whether)|whether',
     ),
   ],
   ['given', words('received|treated with|(?:was|were) given|completed|finished')],
@@ -75,6 +75,16 @@ const COMBINED = /^ ?(?:with|together|within|at the same time|on an empty|more t
 const FOR_A_TIME =
   /\b(?:until|till|temporarily|for now|for (?:the next )?\w+ (?:days?|weeks?|hours)|(?:resume|restart))\b/i;
 
+const ends = (cue?: Cue) => cue === 'stop' || cue === 'hold';
+const TAKE = /\b(?:take|use|give)\b/i;
+/** All that may stand between "stop" and the name that it is about. */
+const POINTS_AT_NAME =
+  /^(?:.*\b(?:such as|including|like|e\.g))?(?:\W|taking|using|your|his|her|the|home|old|all|any|oral|of|or|for now)*$/i;
+const SWAP = /\b(?:switch|replac|chang)/i;
+
+/** Whether the words before a name only list it, as "and" or a bullet does. */
+export const onlyLists = (before: string): boolean => before.length < 80 && POINTS_AT_NAME.test(before);
+
 function cueBefore(before: string): Cue | undefined {
   let nearest: { cue: Cue; end: number } | undefined;
   for (const [cue, pattern] of BEFORE) {
@@ -82,20 +92,31 @@ function cueBefore(before: string): Cue | undefined {
     const end = last ? last.index + last[0].length : -1;
     if (end > (nearest?.end ?? -1)) nearest = { cue, end };
   }
-  return nearest?.cue;
+  if (!nearest || !ends(nearest.cue)) return nearest?.cue;
+  // "Stop smoking and take varenicline", "avoid grapefruit with simvastatin".
+  const between = before.slice(nearest.end);
+  return onlyLists(between) ? nearest.cue : TAKE.test(between) ? undefined : 'aside';
+}
+
+/** What the previous name's cue means for this one. A stop passes along a bare list and no further. */
+function passedOn(inherited: Cue | undefined, before: string, sentence: string): Cue | undefined {
+  if (TAKE.test(before)) return undefined;
+  if (inherited === 'stop' && SWAP.test(sentence) && /\b(?:to|with|by) $/i.test(before)) return 'start';
+  if (onlyLists(before) || inherited === 'start' || inherited === 'continue') return inherited;
+  if (/\b(?:discharged|home)\b/i.test(before)) return undefined;
+  return ends(inherited) ? 'aside' : inherited;
 }
 
 /**
- * `before` runs from the previous name or the start of the sentence, and `rest` to the next name or the end of the
- * entry. `inherited` is the cue of the previous name, which a bare "and" or comma passes on.
+ * `before` runs from the previous name or the start of the `sentence`, and `rest` to the next name or the end of the
+ * entry. `inherited` is the `leading` cue of the previous name.
  */
-export function cueOf(before: string, rest: string, inherited: Cue | undefined) {
-  const leading = cueBefore(before) ?? (/\b(?:take|use|give)\b/i.test(before) ? undefined : inherited);
+export function cueOf(sentence: string, before: string, rest: string, inherited: Cue | undefined) {
+  const own = cueBefore(before);
+  const leading = own ?? passedOn(inherited, before, sentence);
   const trailing = AFTER.find(([, pattern]) => pattern.test(rest));
-  const ends = (cue?: Cue) => cue === 'stop' || cue === 'hold';
   const trailingCounts = trailing && !(ends(trailing[0]) && CONDITIONAL.test(rest));
-  let cue =
-    trailingCounts && (!leading || leading === inherited || leading === 'continue') ? trailing[0] : leading;
+  let cue = trailingCounts && (!own || own === 'continue') ? trailing[0] : leading;
 
   if (ends(cue) && cue === leading) {
     if (CONDITIONAL.test(before) || CONDITIONAL.test(rest.split(/[.;]/)[0]!) || COMBINED.test(rest))
@@ -109,5 +130,11 @@ export function cueOf(before: string, rest: string, inherited: Cue | undefined) 
     /\b(?:on \w+day|on \d|in \w+ (?:day|week)|after \w+ (?:day|week)|when|once your)/i.test(rest)
   )
     cue = 'hold';
-  return { cue, leading };
+  return { cue, leading: cue === 'aside' ? cue : leading };
 }
+
+const ORDER =
+  /^(?:please |you (?:should|may|can|must) )?(?:take|start|begin|stop|discontinue|hold|continue|resume|restart|increase|decrease|reduce|switch|use|do not|don.t|avoid|finish|keep)\b/i;
+
+/** A sentence that tells the reader to do something. */
+export const isOrder = (sentence: string): boolean => ORDER.test(sentence);

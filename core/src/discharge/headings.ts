@@ -29,7 +29,7 @@ const HEADINGS = {
     '(?:(?:hospital|discharge|patient|home|care|other|special) )*instructions|(?:discharge |treatment |assessment and )?plan(?: of care)?|diet|activity|wound care|disposition|recommendations',
   course: '.{0,20}hospital (?:course|summary|stay).{0,20}|summary|assessments?|what happened.{0,25}',
   background:
-    '.{0,30}(?:history|hx)(?: of present illness)?|hpi|pmh|(?:pertinent |significant )?(?:labs?|laborator(?:y|ies)|results|imaging|studies)(?: .{0,20})?|(?:discharge )?(?:physical )?exam(?:ination)?|vital signs|vitals|immunizations?|vaccin(?:es|ations)|review of systems|problems?(?: list)?',
+    '.{0,30}(?:history|hx)(?: of present illness)?|hpi|pmhx?|[fs]hx|ros|heent|(?:pertinent |significant )?(?:labs?|laborator(?:y|ies)|results|imaging|studies)(?: .{0,20})?|(?:discharge )?(?:physical )?exam(?:ination)?|vital signs|vitals|immunizations?|vaccin(?:es|ations)|review of systems|problems?(?: list)?',
 };
 
 export type Section = keyof typeof HEADINGS | 'other';
@@ -47,6 +47,27 @@ export function sectionOfHeading(heading: string): Section | undefined {
     .replace(/[^a-z]+/g, ' ')
     .trim();
   return MATCHERS.find(([, matcher]) => matcher.test(words))?.[0];
+}
+
+const LEAD_INS: [Section, RegExp][] = [
+  ['heldMedicines', /\b(?:hold|pause|temporarily)\b/i],
+  ['stoppedMedicines', /\b(?:stop(?:ped)?|discontinued?|do not take|no longer)\b/i],
+  ['changedMedicines', /\b(?:changed?|increased|decreased|adjusted)\b/i],
+  ['continuedMedicines', /\b(?:continued?|resume|keep taking)\b/i],
+  ['newMedicines', /\b(?:start(?:ed)?|begin|new)\b/i],
+  ['dischargeMedicines', /\b(?:discharged?|home with|take)\b/i],
+];
+
+/** The list that a sentence such as "Please stop taking the following medicines:" opens. */
+export function sectionOfLeadIn(sentence: string): Section | undefined {
+  if (
+    !new RegExp(`\\b(?:${MEDICINES}|the following)\\b`, 'i').test(sentence) ||
+    /\b(?:if|call|symptoms)\b/i.test(sentence)
+  )
+    return undefined;
+  if (/\b(?:not|never) (?:stop|change)/i.test(sentence)) return 'continuedMedicines';
+  if (/\b(?:during|in the hospital|received|were given)\b/i.test(sentence)) return 'hospitalMedicines';
+  return LEAD_INS.find(([, cue]) => cue.test(sentence))?.[0];
 }
 
 export const isMedicineList = (section: Section): boolean => /medicines$/i.test(section);

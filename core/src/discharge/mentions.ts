@@ -1,5 +1,5 @@
-import { identityOfName, isDirectionsWord, strengthOf, type PrintedName } from '../scans/scanned-medicine';
-import { cueOf, type Cue } from './cues';
+import { isDirectionsWord, strengthOf, type PrintedName } from '../scans/scanned-medicine';
+import { cueOf, isOrder, onlyLists, type Cue } from './cues';
 import { isMedicineList, type Section } from './headings';
 import type { Statement } from './statements';
 
@@ -43,38 +43,22 @@ const ROLE_OF_LIST: Partial<Record<Section, Role>> = {
   medicines: 'somewhere',
 };
 
+/** In characters: how far before a name a cue can stand, and how much after it is read. */
+const NEARBY = 200;
+const MAX_REST = 1000;
+const MAX_DETAILS = 10;
+
 const GOING_HOME =
   /\b(?:discharged?(?: [a-z]+){0,6} (?:with|on)|(?:at|on|upon|after) discharge|(?:go|going|sent|went) home|to be going with|prescriptions?|scripts?|(?:will|should|is to|instructed to|advised to|told to) (?:continue|take|start|stop|resume|hold|finish|complete))\b/i;
-const AT_ADMISSION = /\b(?:on|at|before|prior to) admission\b/i;
+const AT_ADMISSION = /^(?:on|at|before|prior to) admission\b/i;
 const IN_HOSPITAL =
   /\b(?:in (?:the )?(?:hospital|ed|er|icu|emergency)|during (?:your|the|this|his|her) (?:stay|admission|hospital\w*|procedure|surgery)|while (?:here|admitted|inpatient)|inpatient only)\b/i;
-const ORDER =
-  /^(?:please |you (?:should|may|can|must) )?(?:take|start|begin|stop|discontinue|hold|continue|resume|restart|increase|decrease|reduce|use|do not|don.t|avoid|finish|keep)\b/i;
+const NARRATIVE = /^(?:the patient|he|she|they|total)\b/i;
+const DOSE = /\d|\b(?:daily|nightly|bid|tid|prn|twice|bedtime|as needed)\b/i;
 const OTHER_NAME = /^(?:commonly known as|also known as|generic (?:name|for)|brand name)\b/i;
 const TEST_OR_FOOD = /^ ?(?:levels?|diet|intake|restrict\w+|deficiency|rich|(?:was|is|of) \d)\b/i;
-const SAME_ENTRY = /^[ (),/]*(?:(?:aka|or|generic for|brand name|commonly known as):? ?)?$/i;
 const NOT_AN_ENTRY =
   /^(?:no|none|see|all|these|those|resume|continue|as|same|please|total|bring|talk|ask|call|what)$/i;
-
-/** "Lotensin (benazepril) 20 mg" is one medicine. */
-function withoutSecondNames({ names, text }: Statement): PrintedName[] {
-  const kept: PrintedName[] = [];
-  for (const name of names) {
-    const previous = kept.at(-1);
-    const isSecond =
-      previous &&
-      identityOfName(previous) === identityOfName(name) &&
-      SAME_ENTRY.test(text.slice(previous.end, name.start));
-    if (!isSecond) kept.push(name);
-    else
-      kept[kept.length - 1] = {
-        ...(strengthOf(name) ? name : previous),
-        start: previous.start,
-        end: name.end,
-      };
-  }
-  return kept.filter(({ end }) => !TEST_OR_FOOD.test(text.slice(end)));
-}
 
 /** A bulleted entry in a list of medicines is a medicine, even when we know no name in it. */
 function unknownEntry({ text, opening, section, names }: Statement): PrintedName[] {
@@ -84,78 +68,93 @@ function unknownEntry({ text, opening, section, names }: Statement): PrintedName
   return [{ name, start: 0, end: name.length, resolution: { status: 'unknown' } }];
 }
 
-function roleOf(
-  { section, text }: Statement,
-  cue: Cue | undefined,
-  rest: string,
-  hasLeft: boolean,
-): Role | undefined {
-  if (cue === 'allergy' || section === 'allergies') return 'allergy';
-  if (cue === 'aside' || section === 'warnings') return undefined;
-  const isForHome = GOING_HOME.test(text) || ORDER.test(text);
-  if (IN_HOSPITAL.test(text) && !isForHome && !(isMedicineList(section) && cue !== 'given'))
-    return 'hospital';
-  const said = cue === 'given' ? (isForHome ? 'listed' : 'hospital') : cue;
-  const listRole = ROLE_OF_LIST[section];
+interface Reading {
+  cue: Cue | undefined;
+  /** Nothing but list punctuation leads up to the name. */
+  isBare: boolean;
+  hasDose: boolean;
+  /** An earlier sentence of the hospital course said that the patient went home. */
+  hasLeft: boolean;
+}
+
+function roleInList(listRole: Role, text: string, said: Role | undefined, isBare: boolean): Role | undefined {
   if (listRole === 'hospital') return listRole;
-  if (listRole === 'stop' && (said === 'change' || said === 'continue'))
-    return said === 'change' ? listRole : 'doubt';
-  if (listRole) return said ?? (listRole === 'somewhere' && AT_ADMISSION.test(text) ? 'before' : listRole);
-  if (section === 'instructions') return said ?? 'listed';
-  if (section === 'background') return undefined;
+  if (listRole !== 'stop' && listRole !== 'hold')
+    return said ?? (listRole === 'somewhere' && AT_ADMISSION.test(text) ? 'before' : listRole);
+  // A list of stops also names what to take instead, and what a medicine interacts with.
+  if (!isBare) return said ?? (/\b(?:take|use)\b/i.test(text) ? 'listed' : undefined);
+  if (said === 'continue') return listRole === 'hold' ? listRole : 'doubt';
+  return said === 'hold' ? said : listRole;
+}
+
+function roleOf({ section, text }: Statement, { cue, isBare, hasDose, hasLeft }: Reading): Role | undefined {
+  if (cue === 'allergy' || section === 'allergies') return 'allergy';
+  if (cue === 'aside' || section === 'background' || (section === 'warnings' && !isOrder(text)))
+    return undefined;
+  const isForHome = GOING_HOME.test(text) || isOrder(text);
+  const listRole = ROLE_OF_LIST[section];
+  if (IN_HOSPITAL.test(text) && !isForHome && !(listRole && cue !== 'given')) return 'hospital';
+  const said = cue === 'given' ? (isForHome ? 'listed' : 'hospital') : cue;
+  if (listRole) return roleInList(listRole, text, said, isBare);
   if (isForHome) return said ?? 'listed';
-  const hasDose = /\d/.test(rest) || /\b(?:daily|nightly|bid|tid|prn|twice|bedtime)\b/i.test(rest);
-  if (section === 'course' || section === 'procedures') return hasLeft && hasDose ? 'doubt' : 'hospital';
-  if (section !== 'other') return undefined;
-  return said ?? (hasDose ? 'somewhere' : undefined);
+  if (section === 'instructions') return said ?? (hasDose ? 'listed' : undefined);
+  // A daily medicine that was added or adjusted during the stay is usually meant to go on.
+  const mayGoOn = hasLeft || cue === 'change' || /\badded\b/i.test(text);
+  if (section === 'course' || section === 'procedures') return mayGoOn && hasDose ? 'doubt' : 'hospital';
+  return section === 'other' ? (said ?? (hasDose ? 'somewhere' : undefined)) : undefined;
+}
+
+/** The sentences under an entry of a list that say more about the same medicine. */
+function detailsUnder(statements: readonly Statement[], index: number): string[] {
+  const { section } = statements[index]!;
+  const details: string[] = [];
+  for (const below of isMedicineList(section) ? statements.slice(index + 1, index + 1 + MAX_DETAILS) : []) {
+    if (below.section !== section || below.opening === 'marked') break;
+    if (OTHER_NAME.test(below.text)) continue;
+    if (
+      below.names.length > 0 ||
+      NARRATIVE.test(below.text) ||
+      !below.text.split(/\W+/).some(isDirectionsWord)
+    )
+      break;
+    details.push(below.text);
+  }
+  return details;
+}
+
+/** Of the words between two names, those after the last comma or "and" lead up to the second. */
+const lastClauseOf = (between: string) => between.split(/[,;)]|\b(?:and|but)\b/i).at(-1)!;
+
+function mentionsIn(statement: Statement, details: string[], hasLeft: boolean): Mention[] {
+  const { text, line, section } = statement;
+  const known = statement.names.filter(({ end }) => !TEST_OR_FOOD.test(text.slice(end, end + NEARBY)));
+  let inherited: Cue | undefined;
+  return [...known, ...unknownEntry(statement)].flatMap(
+    ({ name, resolution, start, end }, position, names) => {
+      const under = position === names.length - 1 ? details : [];
+      const between = text.slice(Math.max(names[position - 1]?.end ?? 0, start - NEARBY), start);
+      const before = position > 0 ? lastClauseOf(between) : between;
+      const rest = [text.slice(end, names[position + 1]?.start), ...under].join(' | ').slice(0, MAX_REST);
+      const { cue, leading } = cueOf(text, before, rest, inherited);
+      inherited = leading;
+      const hasDose = strengthOf({ resolution }) !== undefined || DOSE.test(rest);
+      const role = roleOf(statement, { cue, isBare: onlyLists(before), hasDose, hasLeft });
+      const source = [text, ...under].join(' ');
+      return role
+        ? [{ name, resolution, role, cue, rest, source, line, inList: isMedicineList(section) }]
+        : [];
+    },
+  );
 }
 
 /** Every place where the paper names a medicine, and what it says there. */
 export function readMentions(statements: readonly Statement[]): Mention[] {
-  const mentions: Mention[] = [];
   let hasLeft = false;
-
-  statements.forEach((statement, index) => {
-    const { text, line, section } = statement;
-    if (OTHER_NAME.test(text)) return;
-    const names = [...withoutSecondNames(statement), ...unknownEntry(statement)];
-    const details: string[] = [];
-    for (let next = index + 1; names.length > 0 && isMedicineList(section); next++) {
-      const below = statements[next];
-      if (below?.section !== section || below.opening === 'marked') break;
-      if (OTHER_NAME.test(below.text)) continue;
-      if (below.names.length > 0 || /^(?:the patient|he|she|they|total)\b/i.test(below.text)) break;
-      details.push(below.text);
-    }
-
-    let inherited: Cue | undefined;
-    names.forEach((name, position) => {
-      const isLast = position === names.length - 1;
-      const before = text.slice(names[position - 1]?.end ?? 0, name.start);
-      const rest = [text.slice(name.end, names[position + 1]?.start), ...(isLast ? details : [])].join(' | ');
-      const { cue, leading } = cueOf(position > 0 ? lastClauseOf(before) : before, rest, inherited);
-      inherited = leading;
-      const role = roleOf(statement, cue, `${strengthOf(name) ?? ''} ${rest}`, hasLeft);
-      const source = [text, ...(isLast ? details : [])].join(' ');
-      const { resolution } = name;
-      if (role)
-        mentions.push({
-          name: name.name,
-          resolution,
-          role,
-          cue,
-          rest,
-          source,
-          line,
-          inList: isMedicineList(section),
-        });
-    });
-    hasLeft = section === 'course' && (hasLeft || /\bdischarged\b/i.test(text));
+  return statements.flatMap((statement, index) => {
+    const mentions = OTHER_NAME.test(statement.text)
+      ? []
+      : mentionsIn(statement, detailsUnder(statements, index), hasLeft);
+    hasLeft = statement.section === 'course' && (hasLeft || /\bdischarged\b/i.test(statement.text));
+    return mentions;
   });
-  return mentions;
-}
-
-/** Of the words between two names, those after the last comma or "and" lead up to the second. */
-function lastClauseOf(between: string): string {
-  return between.split(/[,;)]|\b(?:and|but)\b/i).at(-1)!;
 }

@@ -14,6 +14,9 @@ const REMARKS = [
   /[-–—,;:] ?(?:new(?: medication)?|continue|unchanged|no changes?|changed|(?:dose )?(?:increased|decreased|reduced)(?: from.{0,40})?)\.?$/gi,
   /(?:[,;]? (?:and|but|plus|with|instead of|in place of)|[,;])(?: (?:start|stop|continue|hold|take|begin|resume|taking|your))* *$/gi,
 ];
+/** In a sentence, "and" may lead away from the medicine: "... daily and told to follow up". */
+const ON_TO_OTHER_MATTERS =
+  /^[ ,]*and (?!then\b).*|,? and (?:[a-z]+ ){0,3}(?:instructed|advised|told|follow|return|see|recommend).*/i;
 /** Table cells and lines under an entry that are about the order rather than how to take it. */
 const BOOKKEEPING =
   /^(?:what changed|last (?:dose|time|given)|next dose|qty|quantity|refills?|dispense|start(?:ed|ing)?\b.{0,12}\d|active|new$|continue$|changed$|[a-z]{3,9}[ -]\d{1,2}[-, ]+\d{4}|\d{1,2}[/-]\w{1,3}[/-]\d{2,4})/i;
@@ -30,7 +33,7 @@ function withoutRemarks(cell: string): string {
 /** The strength and the directions that a mention gives, without the paper's remarks on what changed. */
 export function prescribedDose(mention: Mention): { strength?: string; doseText: string } {
   const cells = mention.rest
-    .slice(0, 2 * MAX_DOSE_TEXT)
+    .replace(ON_TO_OTHER_MATTERS, '')
     .split('|')
     .map(withoutRemarks)
     .filter((cell) => cell && !BOOKKEEPING.test(cell));
@@ -45,12 +48,12 @@ export function prescribedDose(mention: Mention): { strength?: string; doseText:
   // In "prednisone 40 mg daily, then 20 mg daily" the amount beside the name is the first dose.
   const withAmount = `${strength} ${newDose}`;
   const namesForm = /\b(?:tab|cap|inhaler|patch|pen\b)/i.test(`${mention.name} ${mention.rest.slice(0, 12)}`);
+  const isVolume = /^[\d.]+ mL$/.test(strength ?? '');
   const needsAmount =
     strength &&
-    SINGLE_AMOUNT.test(strength) &&
-    !namesForm &&
+    (isVolume || (SINGLE_AMOUNT.test(strength) && !namesForm)) &&
     newDose &&
     !readDirections(newDose).steps[0]?.dose;
   const doseText = needsAmount && readDirections(withAmount).understood ? withAmount : newDose;
-  return { strength, doseText: doseText.slice(0, MAX_DOSE_TEXT) };
+  return { strength: isVolume ? undefined : strength, doseText: doseText.slice(0, MAX_DOSE_TEXT) };
 }

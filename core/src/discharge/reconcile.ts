@@ -32,6 +32,8 @@ function differs(
   recorded: MedicineEntry,
   prescribed: MedicineEntry,
 ): boolean | undefined {
+  // A paper that says only "metoprolol" is not taken to mean the plain tablet.
+  if (prescribed.product?.release === 'extended' && recorded.product?.release === 'immediate') return true;
   const facts = [recorded, prescribed].map((entry) => {
     const directions = directionsOf(entry);
     const [total] = dailyAmounts(pack, entry);
@@ -108,9 +110,10 @@ export function reconcile(
 ): DischargeMedication {
   const { mention } = verdict;
   const isEnding = verdict.role === 'stop' || verdict.role === 'hold';
-  const { strength, doseText } = isEnding
-    ? { strength: strengthOf(mention), doseText: '' }
-    : prescribedDose(mention);
+  const { strength, doseText } =
+    isEnding || mention.role === 'hospital'
+      ? { strength: strengthOf(mention), doseText: '' }
+      : prescribedDose(mention);
   const product = mention.resolution.status === 'recognised' ? mention.resolution.product : undefined;
   // A name that carries the old strength must not be saved beside the new one.
   const isOutdated =

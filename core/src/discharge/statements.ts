@@ -1,7 +1,15 @@
 import type { Knowledge } from '../check';
+import { readDirections } from '../directions';
 import { namesIn, type PrintedName } from '../scans/scanned-medicine';
 import { linesOf, sentencesOf } from '../scans/sentences';
-import { isMedicineList, MAX_HEADING_LENGTH, sectionOfHeading, type Section } from './headings';
+import { isOrder } from './cues';
+import {
+  isMedicineList,
+  MAX_HEADING_LENGTH,
+  sectionOfHeading,
+  sectionOfLeadIn,
+  type Section,
+} from './headings';
 
 /** A sentence or a list entry of the paper. */
 export interface Statement {
@@ -51,6 +59,8 @@ function isContinuation(previous: string, text: string): boolean {
 
 /** The section that a sentence opens, and what follows the heading. */
 function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean, current: Section) {
+  const leadIn = sentence.endsWith(':') && !sectionOfHeading(sentence) && sectionOfLeadIn(sentence);
+  if (leadIn && namesIn(knowledge, sentence).length === 0) return { section: leadIn, rest: '' };
   const colon = sentence.slice(0, MAX_HEADING_LENGTH).search(/:(?!\d)/);
   if (colon < 0 && !isWholeLine) return undefined;
   const heading = colon < 0 ? sentence : sentence.slice(0, colon);
@@ -77,6 +87,20 @@ function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean,
   return isCapitals && endsSection ? { section: 'other' as const, rest } : undefined;
 }
 
+const LISTS_OF_FACTS: Section[] = ['diagnoses', 'admission', 'procedures', 'allergies'];
+const NEXT_STEPS = /^(?:follow[ -]?up|f\/u|call|return|received|allergic)\b/i;
+
+/** Short papers go on from "Diagnosis: ..." to what to do without another heading. */
+function leavesTheFacts(sentence: string, names: PrintedName[], section: Section): boolean {
+  if (section === 'allergies' && /^(?:allergic|avoid|do not)\b/i.test(sentence)) return false;
+  const rest = sentence.slice(names[0]?.end ?? sentence.length);
+  const isPrescribed =
+    names[0]?.start === 0 &&
+    !/\b(?:rash|hives|reaction|caus|swelling)/i.test(rest) &&
+    readDirections(rest).steps.some(({ frequency }) => frequency);
+  return isOrder(sentence) || NEXT_STEPS.test(sentence) || isPrescribed;
+}
+
 /** Reads a paper as statements, each under the section that its heading gives it. */
 export function readStatements(knowledge: Knowledge, text: string) {
   const statements: Statement[] = [];
@@ -96,9 +120,18 @@ export function readStatements(knowledge: Knowledge, text: string) {
         if (heading && !(isMarked && heading.rest)) standing = section;
         const words = heading ? heading.rest : sentence;
         const opening = index > 0 && !heading ? undefined : isMarked ? 'marked' : 'plain';
-        if (words) statements.push({ text: words, line, section, opening, names: namesIn(knowledge, words) });
+        const names = namesIn(knowledge, words);
+        if (!heading && LISTS_OF_FACTS.includes(section) && leavesTheFacts(words, names, section))
+          section = standing = 'other';
+        if (words) statements.push({ text: words, line, section, opening, names });
       });
     }
+  }
+  // A plain "Medications" ahead of the history is the list that the person came in with.
+  let below: Section | undefined;
+  for (const statement of [...statements].reverse()) {
+    if (statement.section !== 'medicines') below = statement.section;
+    else if (below === 'background') statement.section = 'homeMedicines';
   }
   return { statements, sections };
 }

@@ -29,7 +29,7 @@ function aboutMedicines(medications: DischargeMedication[]): string {
 export function summarise(result: Omit<DischargeResult, 'summary'>): string {
   const { diagnoses, procedures, medications, notMentioned, followUps, warningSigns } = result;
   return [
-    named('The paper says the stay was for', diagnoses) ||
+    named('Why you were in the hospital', diagnoses) ||
       'We did not find the reason for the stay in this text.',
     named('What was done', procedures),
     aboutMedicines(medications),

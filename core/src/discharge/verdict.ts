@@ -58,7 +58,12 @@ export function verdictOn(mentions: Mention[], facts: PaperFacts): Verdict {
   const withRole = (...roles: Role[]) => mentions.filter(({ role }) => roles.includes(role));
   const taking = withRole(...TAKING);
   const [ending] = [...withRole('hold'), ...withRole('stop')];
-  if (taking.length > 0) return verdictOnTaking(taking, ending, facts);
+  if (taking.length > 0) {
+    const verdict = verdictOnTaking(taking, ending, facts);
+    return verdict.role === 'listed' && withRole('before').length > 0
+      ? { ...verdict, role: 'continue' }
+      : verdict;
+  }
   if (ending) return { role: ending.role as 'stop' | 'hold', mention: ending };
 
   const [allergy] = withRole('allergy');
@@ -69,7 +74,7 @@ export function verdictOn(mentions: Mention[], facts: PaperFacts): Verdict {
   if (before)
     return unclear(
       before,
-      'You took it before this stay, and the paper does not say whether to go on with it.',
+      'It is listed as taken before this stay, and the paper does not say whether to go on with it.',
     );
   const [somewhere] = withRole('somewhere').filter((mention) => !isByVein(mention));
   if (somewhere && facts.hasHomeList)

@@ -4,7 +4,7 @@ import { checkedItemSchema, findingSchema } from '../contracts/check';
 import type { Product } from '../contracts/product';
 import { isGrammarWord } from '../directions/grammar/rule';
 import { grammarWordOf } from '../directions/vocabulary';
-import type { Resolution } from '../names';
+import type { Resolution, Resolver } from '../names';
 
 export const scannedMedicineSchema = z.object({
   /** As printed, with its strength. */
@@ -36,14 +36,63 @@ const NOT_A_NAME =
 /** A word that can stand in dosing directions. */
 export const isDirectionsWord = (word: string): boolean => isGrammarWord(grammarWordOf(word.toLowerCase()));
 
+/** What may follow the name that the resolver found: the rest of a strength, a release time, a form. */
+const MORE_OF_THE_NAME =
+  /^\)?(?: ?\d{0,6}[.,]?\d{1,6}(?:[/-][\d.]{1,6})? ?(?:mg|mcg|g|meq|units?|%)s?(?![a-z]))?(?: ?(?:\/|per) ?(?:[\d.]{1,5} ?)?(?:ml|hr|hour|act(?:uation)?|spray|dose|tablet)\b)?(?: (?:12|24) hr)?(?: (?:oral|er|xr|dr|ec|chewable|tablets?|capsules?|suspension|solution|syrup|patch|inhaler|pen)\b)*/i;
+const BETWEEN_TWO_NAMES = /^[ (),/”®™]*(?:(?:aka|generic for|brand name|commonly known as):? ?)?$/i;
+
+function widened(resolver: Resolver, line: string, found: PrintedName): PrintedName {
+  const [more = ''] = MORE_OF_THE_NAME.exec(line.slice(found.end)) ?? [];
+  const isSecondAmount =
+    strengthOf(found) !== undefined && /^\)? ?[\d.]/.test(more) && !/^ (?:12|24) hr/.test(more);
+  if (!more || isSecondAmount || found.resolution.status !== 'recognised') return found;
+  const name = found.name + more.replace(/^\)/, '');
+  const resolution = resolver.resolve(name);
+  const isSame =
+    readingOfName({ name, resolution }).ingredients.join() === found.resolution.product.ingredients.join();
+  // Half of "400 mg/5 mL" is a wrong strength, so none is better.
+  const fallback = {
+    ...found.resolution,
+    strength: /\/|per/.test(more) ? undefined : found.resolution.strength,
+  };
+  return { ...found, name, end: found.end + more.length, resolution: isSame ? resolution : fallback };
+}
+
+function knownNamesIn(resolver: Resolver, line: string): PrintedName[] {
+  const names: PrintedName[] = [];
+  for (const found of resolver.findIn(line, { misspellings: false })) {
+    const previous = names.at(-1);
+    if (previous && found.start < previous.end) continue;
+    const name = widened(resolver, line, { ...found, name: line.slice(found.start, found.end) });
+    const ingredientsOf = (each: PrintedName) => readingOfName(each).ingredients.join();
+    // "Lotensin (benazepril) 20 mg" is one medicine.
+    const isSecondName =
+      previous &&
+      ingredientsOf(previous) === ingredientsOf(name) &&
+      BETWEEN_TWO_NAMES.test(line.slice(previous.end, name.start));
+    if (!isSecondName) names.push(name);
+    else
+      names[names.length - 1] = { ...joined(resolver, previous, name), start: previous.start, end: name.end };
+  }
+  return names;
+}
+
+/** The first name, which says the salt and release, with the strength of whichever has one. */
+function joined(resolver: Resolver, first: PrintedName, second: PrintedName): PrintedName {
+  if (strengthOf(first) || !strengthOf(second)) return first;
+  const name = `${first.name} ${second.name.slice(second.name.search(/[\d.]/))}`;
+  const resolution = resolver.resolve(name);
+  return identityOfName({ name, resolution }) === identityOfName(second)
+    ? { ...first, name, resolution }
+    : second;
+}
+
 /**
  * The medicines that a line names. A name that we do not know counts only where it opens the line and has a strength,
  * since any other word could be a person or a street.
  */
 export function namesIn({ resolver }: Knowledge, line: string): PrintedName[] {
-  const known = resolver
-    .findIn(line, { misspellings: false })
-    .map((found) => ({ ...found, name: line.slice(found.start, found.end) }));
+  const known = knownNamesIn(resolver, line);
   const [name, word = ''] = NAME_WITH_STRENGTH.exec(line) ?? [];
   if (
     !name ||

@@ -12,13 +12,16 @@ const DATE = '\\d{1,2}[/-]\\d{1,2}[/-]\\d{2,4}';
 const DETAIL = new RegExp(
   [
     '^(?:rx|℞|ndc|dea|npi|lot|exp|mfg|mfr|manufactur\\w+|distributed|dist|qty|quantity|date|orig\\w*|filled|written)\\b',
-    '^(?:dr|doctor|prescriber|prescribed by|rph|pharmacist|patient|pt|name|dob|mr|mrs|ms|miss|tel|phone|ph|fax)\\b[.:# ]',
+    '^(?:dr|prescriber|prescribed by|rph|patient|dob|mr|mrs|ms|miss|tel|phone|fax)\\b[.:# ]',
+    '^(?:doctor|pharmacist|pt|name|ph) ?:',
+    '^(?:\\d{1,3} )?(?:tablets|capsules)$',
     '^(?:generic (?:for|equivalent)|substituted for|sub for|ic |brand\\b|this is an? |you may report side effects)',
     `^(?:use (?:by|before)|discard (?:after|by)|do not use after|expires?)\\W{0,3}${DATE}`,
     '\\b(?:refills?|pharmacy|drugstore|walgreens|cvs|rite aid)\\b',
     '\\b(?:qty|quantity|ndc|rx)\\W{0,3}\\d',
+    `\\b(?:date|filled)\\W{0,3}${DATE}`,
     '\\d{3}\\W{1,2}\\d{3}-\\d{4}',
-    '\\b[a-z]{2},? \\d{5}\\b',
+    '\\b[a-z]{2},? \\d{5}\\b(?! ?(?:units?|iu)\\b)',
     '^\\d{1,6} (?:[a-z.]+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane|way|hwy)\\b',
     ', (?:md|do|np|pa|dds|pharmd|rph)\\.?$',
     `^\\W{0,3}${DATE}$`,
@@ -29,7 +32,7 @@ const DETAIL = new RegExp(
 );
 /** The fill's details, where they share a line with the directions. */
 const TRAILING_DETAIL =
-  / (?=(?:qty|quantity|refills?|no refills?|rx ?#)\b\W{0,3}(?:\d|$|none|left|remaining))/i;
+  / (?=(?:qty|quantity|(?:no |may |\d{1,2} )?refills?|rx ?#)\b\W{0,3}(?:\d|$|none|left|remaining))/i;
 
 const VERBS =
   'take|give|use|apply|inhale|inject|insert|instill|place|put|chew|dissolve|spray|mix|swallow|drink';
@@ -39,13 +42,14 @@ const OPENER = new RegExp(
 );
 const HAS_VERB = new RegExp(`\\b(?:${VERBS})\\b`, 'i');
 const DANGLING =
-  /(?:[,:-]|\b(?:and|or|then|not|never|to|the|a|of|with|without|you|may|by|for|in|on|at|than|every|containing))$/i;
+  /(?:[,:-]|\b(?:and|or|then|not|never|to|the|a|of|with|without|you|your|may|by|for|in|on|at|than|every|containing))$/i;
 const CONDITION = /^(?:if|when|unless|after|before|on|in case|only)\b/i;
 const LEADS_ON = /^(?:then|and|or|but|except|followed|unless|until)\b/i;
 const INSTRUCTION_WORD =
   /\b(?:not|no|never|except|unless|skip|hold|avoid|only|stop|alternate|must|should|do)\b/i;
 /** Call-out letters, bullets and stray marks before a line's words. */
 const LEADING_MARKS = /^(?:[^\w\s.½¼¾(]{1,3} ?|\([a-z]\) )+/i;
+const PERSON = /^[A-Z][a-z]+,?(?: [A-Z]\.?)? [A-Z][a-z]+$/;
 const FIELD_NAME = /^(?:sig|directions|instructions|drug|medication|medicine|rx|meds) ?: ?/i;
 const PACKAGING = /^(?:[\s.,:()®™-]|usp|oral|tab(?:let)?s?|cap(?:sule)?s?|hcl|er|xr|dr)*$/i;
 
@@ -53,7 +57,8 @@ const isInstruction = (line: string) => OPENER.test(line) || LEADS_ON.test(line)
 const isDetail = (line: string) =>
   DETAIL.test(line) &&
   !HAS_VERB.test(line.replace(/^(?:do not )?use (?:by|before|after)/i, '')) &&
-  !readWarnings(line);
+  !readWarnings(line) &&
+  !readDirections(line).steps.some(({ frequency }) => frequency);
 
 /** A line of its own that is worth a warning, unlike a name, a town or a code. */
 const couldInstruct = (line: string) =>
@@ -91,6 +96,8 @@ function medicineOpening(knowledge: Knowledge, line: string) {
 function continues(open: string, line: string): boolean {
   if (LEADS_ON.test(line)) return true;
   if (endsSentence(open, line)) return false;
+  if (PERSON.test(line) && /\b[a-z]+$/.test(open) && !DANGLING.test(open) && !couldInstruct(line))
+    return false;
   return DANGLING.test(open) || CONDITION.test(sentencesOf(open).at(-1)!) || !OPENER.test(line);
 }
 
@@ -107,10 +114,14 @@ function splitIntoSentences(text: string): LabelPart[] {
 export function readLayout(knowledge: Knowledge, text: string): LabelPart[] {
   const parts: LabelPart[] = [];
   let open: LabelPart | undefined;
+  let isAfterGap = false;
 
   function addLine(line: string) {
-    if (!/[\p{L}\d]/u.test(line)) return;
-    const [words = '', ...details] = line.split(TRAILING_DETAIL);
+    const isAdjacent = parts.at(-1) === open && !isAfterGap;
+    isAfterGap = !/[\p{L}\d]/u.test(line);
+    if (isAfterGap) return;
+    const at = isDetail(line) && line.split(' ').length < 5 ? -1 : line.search(TRAILING_DETAIL);
+    const [words, ...details] = at < 0 ? [line] : [line.slice(0, at), line.slice(at + 1)];
     const isCutShort = open !== undefined && DANGLING.test(open.text);
     const medicine = isCutShort ? undefined : medicineOpening(knowledge, words);
     if (medicine && !isDetail(medicine.text)) {
@@ -119,7 +130,7 @@ export function readLayout(knowledge: Knowledge, text: string): LabelPart[] {
       addLine(medicine.rest);
     } else if (isDetail(words)) parts.push({ kind: 'detail', text: words });
     // Columns can put a detail between two lines of the directions, so a sentence stays open across details.
-    else if (open && (parts.at(-1) === open || couldInstruct(words)) && continues(open.text, words))
+    else if (open && (isAdjacent || couldInstruct(words)) && continues(open.text, words))
       open.text += ` ${words}`;
     else if (couldInstruct(words) || readWarnings(words))
       parts.push((open = { kind: 'sentence', text: words }));

@@ -21,6 +21,8 @@ const STICKER_PATTERNS = {
   blurred_vision: `${MAY} blurred vision`,
   alcohol_intensifies:
     'alcohol (may|can|could) (intensify|increase|worsen) (this|the) effect|alcohol may make this worse',
+  impairs_driving: `(${IT} )?may (impair|affect) (the|your) ability to ${DRIVE}`,
+  care_until_familiar: 'use (care|caution) until you (become|are) familiar with its effects',
   care_driving: `use (care|caution) (when|while) (driving|operating|using)( ${VEHICLE})?(( or)?( operating| using)? ${MACHINES})?`,
   no_driving_until: `do not ${DRIVE} until you know how ${IT} affects you`,
   no_driving: `(do not ${DRIVE}|avoid driving( or operating ${MACHINES})?)${WHILE}`,
@@ -51,7 +53,7 @@ const STICKER_PATTERNS = {
   not_if_pregnant: `do not (take|use)( ${IT})? if (you are |you become )?pregnant(( or)? (think you may be|suspect you are|plan to become|planning to become|may become) pregnant)?`,
   ask_if_pregnant: `if (you are )?pregnant or (breast ?feeding|nursing) ${ASK}( before (use|using|taking)( ${IT})?)?`,
   no_aspirin: `do not take aspirin( or (aspirin containing products|products containing aspirin))? without (the )?((knowledge and )?consent of|asking|consulting) ${DOCTOR}`,
-  ask_other_medicines: `${ASK} before (taking|using) (any )?other (medicines?|medications?|drugs)`,
+  ask_other_medicines: `${ASK} before (taking|using) (any )?other (medicines?|medications?|drugs)|do not take (any )?other (medicines?|medications?|drugs) without (first )?(asking|consulting|checking with) ${DOCTOR}`,
   no_sudden_stop: `do not stop (taking|using)( ${IT})?( suddenly| abruptly)? (without (asking|consulting|talking to|talking with) ${DOCTOR}|unless ${DOCTOR} tells you to( stop)?)`,
   do_not_skip: 'do not (skip|miss) (any )?doses',
   stay_upright: `(do not lie down|(stay|remain) upright) for (at least )?${SPAN}( after (taking|use)( ${IT})?)?`,

@@ -90,6 +90,10 @@ function translateGroup(knowledge: Knowledge, { headings, sentences }: Group, la
   const names = [
     ...headings.flatMap(({ names }) => names),
     ...dosing.flatMap((sentence) => namesIn(knowledge, sentence)),
+    // A medicine among words that were not understood is still checked, if a strength shows that it is the label's own.
+    ...(headings.length > 0
+      ? []
+      : others.flatMap((sentence) => namesIn(knowledge, sentence)).filter(strengthOf)),
   ];
   return {
     passages,

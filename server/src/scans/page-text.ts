@@ -1,11 +1,15 @@
-import { needsRetake, type RecognisedText } from '@medq/core';
+import { needsRetake, type RecognisedText, type ScanType } from '@medq/core';
 import type { Page, Word } from 'tesseract.js';
+import { blocksOf } from './columns';
 
 const SURE = 75;
 /** A misread digit changes a dose and looks as right as any other, so numbers are doubted sooner. */
 const SURE_OF_NUMBER = 90;
 const MIN_SURE_SHARE = 0.35;
 const MIN_SURE_CHARACTERS = 15;
+
+/** What logos, circled letters and rules are read as. */
+const NO_TEXT = /^(?:[©®™][)]?|[~=_—-]*[~=_][~=_—-]*)$/;
 
 export interface PageReading {
   lines: Word[][];
@@ -24,16 +28,21 @@ const isStrayMarks = (line: Word[]) =>
 export function readingOf(page: Page): PageReading {
   const lines = (page.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs.flatMap((paragraph) => paragraph.lines))
-    .map(({ words }) => words)
+    .map(({ words }) => words.filter(({ text }) => !NO_TEXT.test(text)))
     .filter((line) => !isStrayMarks(line));
   const words = lines.flat().filter(({ text }) => text.length > 2);
   const sureCharacters = lengthOf(words.filter(({ confidence }) => confidence >= SURE));
   return { lines, sureCharacters, sureShare: sureCharacters / (lengthOf(words) || 1) };
 }
 
-export function recognisedTextOf({ lines, sureCharacters, sureShare }: PageReading): RecognisedText {
+export function recognisedTextOf(
+  { lines, sureCharacters, sureShare }: PageReading,
+  type: ScanType,
+): RecognisedText {
   if (sureShare < MIN_SURE_SHARE) return { text: '', doubtful: [], retake: true };
-  const text = lines.map((line) => line.map((word) => word.text).join(' ')).join('\n');
+  const text = (type === 'label' ? blocksOf(lines) : [lines])
+    .map((block) => block.map((line) => line.map((word) => word.text).join(' ')).join('\n'))
+    .join('\n\n');
   const doubtful = lines.flat().filter(isDoubtful);
   return {
     text,

@@ -63,7 +63,7 @@ export function createPhotoReader(maxWaiting = MAX_WAITING): PhotoReader {
         user_defined_dpi: '300',
         debug_file: '/dev/null',
       });
-      return recognisedTextOf(await bestReading(worker, turned));
+      return recognisedTextOf(await bestReading(worker, turned), type);
     } catch (error) {
       await stopWorker();
       throw error;

@@ -140,5 +140,5 @@ export const mannerRules = [
   rule('and | slash', [means('link', 'and')]),
   rule('comma | dash', [means('link', 'comma')]),
   rule('fullstop', [means('link', 'stop')]),
-  rule('sig | directions | please | regularly | thereafter | scheduled', []),
+  rule('this (medicine | medication) | sig | directions | please | regularly | thereafter | scheduled', []),
 ];

@@ -45,7 +45,11 @@ export function parsePhrases(text: string, tokens: readonly Token[]) {
 
   for (let index = 0, offset = 0; index < tokens.length;) {
     const { start, problem } = tokens[index]!;
-    const found = phraseAt(words, offset);
+    const phrase = phraseAt(words, offset);
+    // The number in "hold if pulse under 55" belongs to the words before it, and is no dose.
+    const isStray: boolean =
+      followsUnread && phrase?.meanings.every((each) => each.kind === 'dose' && !each.value.unit) === true;
+    const found: typeof phrase = isStray ? undefined : phrase;
     const taken = found?.words ?? `${mended[index]} `;
     index += taken.split(' ').length - 1;
     offset += taken.length;

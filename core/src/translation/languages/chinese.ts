@@ -99,6 +99,8 @@ export const chinese: Language = {
     dizziness: '本药可能引起头晕',
     blurred_vision: '本药可能引起视物模糊',
     alcohol_intensifies: '酒精可能加重这种作用',
+    impairs_driving: '本药可能影响驾驶或操作机器的能力',
+    care_until_familiar: '在了解本药对您的影响之前，请多加小心',
     care_driving: '驾驶或操作机器时请小心',
     no_driving_until: '在了解本药对您的影响之前，请勿驾驶或操作机器',
     no_driving: '用药期间请勿驾驶或操作机器',

@@ -9,6 +9,8 @@ export const english: Language = {
     dizziness: 'this medicine may make you dizzy',
     blurred_vision: 'this medicine may blur your vision',
     alcohol_intensifies: 'alcohol can make this effect stronger',
+    impairs_driving: 'this medicine may make it harder to drive or use machines',
+    care_until_familiar: 'be careful until you know how it affects you',
     care_driving: 'be careful when you drive or use machines',
     no_driving_until: 'do not drive or use machines until you know how it affects you',
     no_driving: 'do not drive or use machines while you use this medicine',

@@ -124,6 +124,8 @@ export const french: Language = {
     dizziness: 'ce médicament peut causer des vertiges',
     blurred_vision: 'ce médicament peut troubler la vue',
     alcohol_intensifies: 'l’alcool peut renforcer cet effet',
+    impairs_driving: 'ce médicament peut réduire votre capacité à conduire ou à utiliser des machines',
+    care_until_familiar: 'soyez prudent tant que vous ne connaissez pas ses effets sur vous',
     care_driving: 'soyez prudent si vous conduisez ou utilisez des machines',
     no_driving_until: 'ne conduisez pas et n’utilisez pas de machines avant de connaître ses effets sur vous',
     no_driving: 'ne conduisez pas et n’utilisez pas de machines pendant ce traitement',

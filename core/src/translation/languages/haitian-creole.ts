@@ -109,6 +109,8 @@ export const haitianCreole: Language = {
     dizziness: 'medikaman sa a ka ba ou tèt vire',
     blurred_vision: 'medikaman sa a ka fè ou wè twoub',
     alcohol_intensifies: 'alkòl ka fè efè sa a vin pi fò',
+    impairs_driving: 'medikaman sa a ka diminye kapasite ou pou kondui oswa sèvi ak machin',
+    care_until_familiar: 'fè atansyon toutotan ou poko konnen efè li sou ou',
     care_driving: 'fè atansyon lè w ap kondui oswa sèvi ak machin',
     no_driving_until: 'pa kondui ni sèvi ak machin toutotan ou poko konnen efè li sou ou',
     no_driving: 'pa kondui ni sèvi ak machin pandan w ap itilize medikaman sa a',

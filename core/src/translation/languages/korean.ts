@@ -102,6 +102,8 @@ export const korean: Language = {
     dizziness: '이 약은 어지러움을 일으킬 수 있습니다',
     blurred_vision: '이 약은 시야를 흐리게 할 수 있습니다',
     alcohol_intensifies: '술은 이 작용을 더 강하게 할 수 있습니다',
+    impairs_driving: '이 약은 운전이나 기계 조작 능력을 떨어뜨릴 수 있습니다',
+    care_until_familiar: '약이 어떤 영향을 주는지 알 때까지 주의하세요',
     care_driving: '운전하거나 기계를 다룰 때 주의하세요',
     no_driving_until: '약이 어떤 영향을 주는지 알기 전에는 운전하거나 기계를 다루지 마세요',
     no_driving: '이 약을 사용하는 동안 운전하거나 기계를 다루지 마세요',

@@ -118,6 +118,8 @@ export const portuguese: Language = {
     dizziness: 'este medicamento pode causar tontura',
     blurred_vision: 'este medicamento pode deixar a visão embaçada',
     alcohol_intensifies: 'o álcool pode aumentar esse efeito',
+    impairs_driving: 'este medicamento pode reduzir sua capacidade de dirigir ou usar máquinas',
+    care_until_familiar: 'tenha cuidado até saber como ele afeta você',
     care_driving: 'tenha cuidado ao dirigir ou usar máquinas',
     no_driving_until: 'não dirija nem use máquinas até saber como ele afeta você',
     no_driving: 'não dirija nem use máquinas enquanto usar este medicamento',

@@ -120,6 +120,8 @@ export const spanish: Language = {
     dizziness: 'este medicamento puede causar mareos',
     blurred_vision: 'este medicamento puede causar visión borrosa',
     alcohol_intensifies: 'el alcohol puede aumentar este efecto',
+    impairs_driving: 'este medicamento puede reducir su capacidad para conducir o usar máquinas',
+    care_until_familiar: 'tenga cuidado hasta saber cómo le afecta',
     care_driving: 'tenga cuidado al conducir o usar máquinas',
     no_driving_until: 'no conduzca ni use máquinas hasta saber cómo le afecta',
     no_driving: 'no conduzca ni use máquinas mientras use este medicamento',

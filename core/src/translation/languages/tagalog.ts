@@ -119,6 +119,8 @@ export const tagalog: Language = {
     dizziness: 'maaaring magdulot ng pagkahilo ang gamot na ito',
     blurred_vision: 'maaaring magpalabo ng paningin ang gamot na ito',
     alcohol_intensifies: 'maaaring palakasin ng alak ang epektong ito',
+    impairs_driving: 'maaaring pahinain ng gamot na ito ang kakayahang magmaneho o gumamit ng makina',
+    care_until_familiar: 'mag-ingat hangga’t hindi mo alam ang epekto nito sa iyo',
     care_driving: 'mag-ingat sa pagmamaneho o paggamit ng makina',
     no_driving_until: 'huwag magmaneho o gumamit ng makina hangga’t hindi mo alam ang epekto nito sa iyo',
     no_driving: 'huwag magmaneho o gumamit ng makina habang ginagamit ang gamot na ito',

@@ -112,6 +112,8 @@ export const vietnamese: Language = {
     dizziness: 'thuốc này có thể gây chóng mặt',
     blurred_vision: 'thuốc này có thể gây mờ mắt',
     alcohol_intensifies: 'rượu bia có thể làm tác dụng này mạnh hơn',
+    impairs_driving: 'thuốc này có thể làm giảm khả năng lái xe hoặc dùng máy móc',
+    care_until_familiar: 'hãy cẩn thận cho đến khi biết thuốc ảnh hưởng đến mình thế nào',
     care_driving: 'hãy cẩn thận khi lái xe hoặc dùng máy móc',
     no_driving_until: 'không lái xe hoặc dùng máy móc cho đến khi biết thuốc ảnh hưởng đến mình thế nào',
     no_driving: 'không lái xe hoặc dùng máy móc khi đang dùng thuốc này',
