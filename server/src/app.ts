@@ -12,6 +12,7 @@ import type { ServerContext } from './context';
 import { dosingRoutes } from './dosing/routes';
 import { eventRoutes } from './events/routes';
 import { guardRoutes } from './http/access';
+import { drainOnClose } from './http/drain';
 import { ApiError, sendError } from './http/errors';
 import { healthRoutes } from './http/health';
 import { loggerOptions } from './http/logging';
@@ -63,6 +64,7 @@ export function createApp(config: Config): FastifyInstance {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
+  drainOnClose(app);
   app.setValidatorCompiler(validatorCompiler);
   // Answers are checked against their contracts by the compiler and the tests, not on every request.
   app.setSerializerCompiler(() => JSON.stringify);

@@ -1,5 +1,5 @@
 /** Under the ten seconds after which Docker kills a process. */
-const DRAIN_LIMIT_MS = 8000;
+const DRAIN_LIMIT_MS = 9000;
 
 /** Drains once, however many signals come: a terminal and npm both pass on Ctrl-C. */
 export function stopOnSignal(close: () => Promise<void>): void {
@@ -8,7 +8,7 @@ export function stopOnSignal(close: () => Promise<void>): void {
     if (stopping) return;
     stopping = true;
     setTimeout(() => {
-      console.error('Stopped with connections still open.');
+      console.error('Stopped before all the work in hand was finished.');
       process.exit(1);
     }, DRAIN_LIMIT_MS);
     await close();

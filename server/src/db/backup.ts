@@ -6,29 +6,7 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { withDatabase, type DatabaseLocation } from './open';
 import { createPrivateFile, sqliteFile } from './sqlite';
-import type { Database, Tables } from './tables';
-
-/** Each after those that it refers to. As a record, so that a table left out does not compile. */
-const TABLES = Object.keys({
-  users: 0,
-  credentials: 0,
-  sessions: 0,
-  profiles: 0,
-  entries: 0,
-  questions: 0,
-  messages: 0,
-  reply_audit: 0,
-  access_log: 0,
-  schedules: 0,
-  scans: 0,
-  collab_entries: 0,
-  collab_requests: 0,
-  label_sets: 0,
-  label_texts: 0,
-  label_evidence: 0,
-  label_files: 0,
-  label_state: 0,
-} satisfies Record<keyof Tables, 0>) as (keyof Tables)[];
+import { TABLE_NAMES, type Database, type Tables } from './tables';
 
 const ROWS_AT_ONCE = 200;
 
@@ -47,7 +25,7 @@ const postgresReader = (trx: Database): TableReader =>
   };
 
 async function copyTables(read: TableReader, trx: Database): Promise<void> {
-  for (const table of TABLES) {
+  for (const table of TABLE_NAMES) {
     await trx.deleteFrom(table).execute();
     const batch: Row[] = [];
     const flush = () => trx.insertInto(table).values(batch.splice(0)).execute();

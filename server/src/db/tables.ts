@@ -142,5 +142,27 @@ export interface Tables extends LabelTables {
   collab_requests: CollabRequestRow;
 }
 
+/** Each after those that it refers to. As a record, so that a table left out does not compile. */
+export const TABLE_NAMES = Object.keys({
+  users: 0,
+  credentials: 0,
+  sessions: 0,
+  profiles: 0,
+  entries: 0,
+  questions: 0,
+  messages: 0,
+  reply_audit: 0,
+  access_log: 0,
+  schedules: 0,
+  scans: 0,
+  collab_entries: 0,
+  collab_requests: 0,
+  label_sets: 0,
+  label_texts: 0,
+  label_evidence: 0,
+  label_files: 0,
+  label_state: 0,
+} satisfies Record<keyof Tables, 0>) as (keyof Tables)[];
+
 /** SQLite has one connection: inside a transaction, a query on the outer `Database` would wait for ever. */
 export type Database = Kysely<Tables>;

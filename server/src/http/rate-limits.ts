@@ -5,7 +5,7 @@ import { limitsAreOn, type Config } from '../config';
 import { ApiError } from './errors';
 
 /** Requests a minute. Each is lowered to the general limit where that is smaller. */
-export const STRICT_LIMITS = { signIn: 120, costly: 30, wrongPasswords: 10 };
+export const STRICT_LIMITS = { signIn: 120, costly: 60, wrongPasswords: 10 };
 
 const TRACKED_CLIENTS = 50_000;
 

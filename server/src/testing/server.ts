@@ -1,5 +1,4 @@
-import type { Duration } from 'date-fns';
-import { add } from 'date-fns';
+import { add, type Duration } from 'date-fns';
 import { readConfig } from '../config';
 import { startServer } from '../server';
 import { Client, TEST_CREDENTIAL, TEST_PASSWORD } from './client';
