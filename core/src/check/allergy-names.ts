@@ -89,13 +89,11 @@ export function resolveAllergy(knowledge: Knowledge, text: string): AllergyReadi
 
 /** Classes, foods and drugs for an allergy being typed, best first. */
 export function searchAllergens(knowledge: Knowledge, query: string, limit = 8): NamedAllergen[] {
-  const drugs = knowledge.resolver
-    .search(query, limit)
-    .map(({ displayName, product }): NamedAllergen => ({
-      name: displayName,
-      kind: 'drug',
-      ids: product.ingredients,
-    }));
+  const drugs = knowledge.resolver.search(query, limit).map(({ displayName, product }): NamedAllergen => ({
+    name: displayName,
+    kind: 'drug',
+    ids: product.ingredients,
+  }));
   const hits = [...indexOf(knowledge.pack).search(query, limit / 2), ...drugs];
   return hits
     .filter((hit, index) => hits.findIndex(({ name }) => name === hit.name) === index)

@@ -1,6 +1,4 @@
 import type { Pack } from '@medq/knowledge';
-import type { Product } from '../contracts/product';
-import { traitsOf } from '../pack/traits';
 import { bestFirst, supportIn } from './cite';
 import { claimAbout } from './claims';
 import { fill, type Concern } from './concern';
@@ -64,26 +62,4 @@ export function interactionConcerns(pack: Pack, first: Medicine, second: Medicin
     labelConcerns(pack, first, second, ruleSpoke),
     labelConcerns(pack, second, first, ruleSpoke),
   );
-}
-
-export interface Spacing {
-  hours: number;
-  reason: string;
-}
-
-/** The longest gap that any rule wants between doses of two products. */
-export function spacingBetween(pack: Pack, first: Product, second: Product): Spacing | undefined {
-  const spacings = first.ingredients.flatMap((x) =>
-    second.ingredients
-      .filter((y) => y !== x)
-      .flatMap((y) =>
-        rulesBetween(pack, traitsOf(pack, x, first), traitsOf(pack, y, second)).map(
-          ({ mechanism, rule, reversed }) => ({
-            hours: rule.hoursApart ?? 0,
-            reason: fill(rule.why ?? mechanism.why, reversed ? y : x, reversed ? x : y),
-          }),
-        ),
-      ),
-  );
-  return spacings.filter(({ hours }) => hours > 0).sort((x, y) => y.hours - x.hours)[0];
 }

@@ -291,7 +291,7 @@ narrow-angles:
   advice: "Eye pain with blurred vision or halos is an emergency."
   rules:
     - {drugs: ["anticholinergic:moderate", stimulants, decongestants, topiramate], severity: major}
-    - {drugs: [antidepressants, benzodiazepines, anticholinergic, levodopa, pressors, sedating-antihistamines], severity: moderate}
+    - {drugs: [antidepressants, benzodiazepines, anticholinergic, levodopa, carbidopa, pressors, sedating-antihistamines], severity: moderate}
 
 damaged-retina:
   conditions: [retinal-disease]

@@ -12,7 +12,7 @@ high-blood-pressure:
       severity: moderate
       why: "{a} can raise blood pressure, and must not be taken unless it is under control."
     - {drugs: ["raises-pressure:moderate", nsaids, maois, estrogens & hormonal-contraceptives], severity: moderate}
-    - {drugs: [corticosteroids], severity: minor}
+    - {drugs: [corticosteroids, hormonal-contraceptives], severity: minor}
 
 low-blood-pressure:
   conditions: [hypotension, fainting]
@@ -83,7 +83,7 @@ fluid-in-the-lungs:
   conditions: [pulmonary-edema]
   why: "{a} can worsen fluid in the lungs."
   rules:
-    - {drugs: [mannitol, "weakens-heart:moderate"], severity: major}
+    - {drugs: [mannitol, sodium chloride, "weakens-heart:moderate"], severity: major}
     - drugs: [beta-blockers]
       severity: moderate
       why: "{a} is not started, and may be lowered, while there is fluid in the lungs."
@@ -112,6 +112,7 @@ fast-heart:
   why: "{a} can speed the heart or upset its rhythm."
   rules:
     - {drugs: ["stimulating:moderate", tricyclics, cyclobenzaprine], severity: moderate}
+    - {drugs: [pressors], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
 
 racing-heart:
   conditions: [tachycardia]
@@ -183,7 +184,7 @@ bleeds-easily:
   why: "{a} makes serious bleeding more likely."
   rules:
     - {drugs: ["bleeding:moderate", salicylates], severity: major}
-    - {drugs: [bleeding & !topical-nsaids, valproate], severity: moderate}
+    - {drugs: [bleeding & !topical-nsaids, valproate, methotrexate, "suppresses-marrow:strong"], severity: moderate}
 
 after-brain-bleed:
   conditions: [brain-bleed]
@@ -191,6 +192,7 @@ after-brain-bleed:
   rules:
     - {drugs: [triptans, ergots, "raises-pressure:strong", estrogens], severity: major}
     - {drugs: [progestins], severity: moderate}
+    - {drugs: [nitrates], severity: moderate, why: "{a} can raise the pressure in the skull after a recent bleed."}
 
 heparin-reaction:
   conditions: [heparin-thrombocytopenia]
@@ -210,6 +212,7 @@ low-red-cells:
   why: "{a} can worsen anemia."
   rules:
     - {drugs: [ribavirin, zidovudine, "suppresses-marrow:strong", dapsone], severity: moderate}
+    - {drugs: [nitrates], severity: minor, why: "{a} is not meant for people with severe anemia."}
 
 low-folate:
   conditions: [folate-deficiency]

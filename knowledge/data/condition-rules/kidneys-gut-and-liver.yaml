@@ -18,6 +18,7 @@ weak-kidneys:
       severity: moderate
       why: "{a} can damage the kidneys further."
     - {drugs: [needs-kidneys], severity: moderate}
+    - {drugs: [vitamin-d-drugs], severity: minor, why: "With weak kidneys, {a} calls for blood tests of calcium and phosphate."}
     - drugs: [ras-blockers]
       severity: minor
       why: "{a} often protects the kidneys, but potassium and kidney function need regular blood tests."
@@ -110,6 +111,7 @@ sodium-too-low:
   conditions: [low-sodium]
   why: "{a} can lower sodium further."
   rules:
+    - {drugs: [lithium], severity: major, why: "With low sodium, {a} builds up to a toxic level."}
     - {drugs: ["lowers-sodium:moderate"], severity: major}
     - {drugs: [lowers-sodium], severity: moderate}
 
@@ -150,7 +152,7 @@ weak-liver:
     - drugs: ["harms-liver:moderate"]
       severity: moderate
       why: "{a} can damage the liver further."
-    - {drugs: [needs-liver, nsaids, opioids, benzodiazepines, metformin, anticoagulants], severity: moderate}
+    - {drugs: [needs-liver, harms-liver & !statins, hormonal-contraceptives, macrolides, nsaids, opioids, benzodiazepines, metformin, anticoagulants], severity: moderate}
 
 scarred-liver:
   conditions: [cirrhosis]
@@ -196,6 +198,8 @@ ulcers:
   rules:
     - {drugs: [nsaids, salicylates, "bleeding:moderate", niacin], severity: major}
     - {drugs: [stomach-irritant, ssris, snris, cholinergic, methylxanthines, iron-salts], severity: moderate}
+    - {drugs: [metoclopramide], severity: moderate, why: "{a} speeds up the gut, and must not be taken while it is bleeding."}
+    - {drugs: ["anticholinergic:strong"], severity: minor, why: "{a} slows the stomach, which matters if an ulcer has narrowed its outlet."}
 
 sore-stomach:
   conditions: [reflux, gastritis]

@@ -21,6 +21,14 @@ in-pregnancy:
     - drugs: [harms-fetus]
       severity: moderate
       why: "{a} may harm the baby, and is used in pregnancy only when clearly needed."
+    - drugs: [beta-blockers, diuretics, antidepressants, antiseizure-drugs, antipsychotics, vitamin-d-drugs & raises-calcium:strong]
+      severity: moderate
+      why: "{a} is sometimes needed in pregnancy, but the dose and the baby need watching."
+    # Silence would read as "safe in pregnancy".
+    - drugs: ["!vitamins & !iron-salts & !calcium-salts"]
+      severity: minor
+      why: "No particular harm in pregnancy is recorded here for {a}, which does not mean that it is safe."
+      advice: Make sure that the obstetrician or midwife knows of it.
 
 before-pregnancy:
   conditions: [planning-pregnancy]
@@ -42,6 +50,9 @@ while-breastfeeding:
       severity: major
       why: "The label for {a} says not to breastfeed while taking it."
     - {drugs: [harms-nursing, "sedating:strong"], severity: moderate}
+    - drugs: ["!vitamins & !iron-salts & !calcium-salts & !acetaminophen & !ibuprofen & !insulins & !thyroid-hormones"]
+      severity: minor
+      why: "No particular harm to a nursing baby is recorded here for {a}, which does not mean that it is safe."
 
 hormone-fed-cancer:
   conditions: [breast-cancer, uterine-cancer]
@@ -113,7 +124,7 @@ overactive-thyroid:
   conditions: [hyperthyroidism]
   why: "With an overactive thyroid, {a} can overstimulate the heart or worsen the thyroid."
   rules:
-    - {drugs: [thyroid-hormones, stimulants, amiodarone, midodrine], severity: major}
+    - {drugs: [thyroid-hormones, stimulants, amiodarone, midodrine, cyclobenzaprine], severity: major}
     - {drugs: [decongestants, pressors, "stimulating:moderate", iodinated-contrast, potassium iodide, kelp], severity: moderate}
 
 underactive-thyroid:
@@ -134,7 +145,7 @@ adrenal-tumor:
   conditions: [pheochromocytoma]
   why: "With this tumor, {a} can set off a blood pressure crisis."
   rules:
-    - {drugs: [metoclopramide, maois, glucagon, "boosts-norepinephrine:strong", pressors], severity: major}
+    - {drugs: [metoclopramide, maois, minoxidil, glucagon, "boosts-norepinephrine:strong", pressors], severity: major}
     - drugs: [beta-blockers]
       severity: major
       why: "With this tumor, {a} can cause a blood pressure crisis unless an alpha blocker is started first."
@@ -145,6 +156,7 @@ too-much-aldosterone:
   why: "{a} adds to the loss of potassium."
   rules:
     - {drugs: ["lowers-potassium:moderate"], severity: moderate}
+    - {drugs: [ras-blockers], severity: minor, why: "With too much aldosterone, {a} often lowers blood pressure poorly."}
 
 thyroid-tumor:
   conditions: [medullary-thyroid-cancer]

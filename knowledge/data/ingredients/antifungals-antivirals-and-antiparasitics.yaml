@@ -62,7 +62,7 @@ oteseconazole:
 terbinafine:
   brands: [Lamisil]
   classes: [antifungals]
-  properties: {cyp2d6-inhibitor: strong, harms-liver: moderate, needs-liver: strong, harms-nursing: moderate}
+  properties: {cyp2d6-inhibitor: strong, harms-liver: moderate, needs-liver: strong, harms-nursing: moderate, needs-kidneys: moderate}
   use: fungal nail and skin infections
   maxDaily: 250 mg
   washoutDays: 28
@@ -150,7 +150,7 @@ miconazole:
   form: cream
   type: otc
   classes: [antifungals]
-  properties: {}
+  properties: {raises-inr: moderate}
   use: fungal skin infections
   variants:
     - {brands: [Monistat, Monistat 3, Monistat 7], route: vaginal, form: cream, type: otc, properties: {raises-inr: moderate}, use: vaginal yeast infections}

@@ -12,7 +12,7 @@ allopurinol:
 
 colchicine:
   brands: [Colcrys, Mitigare, Gloperba, Lodoco]
-  properties: {cyp3a-substrate: moderate, pgp-substrate: strong, narrow-margin: strong, avoid-cyp3a-inhibitors: moderate, harms-muscles: moderate, suppresses-marrow: weak, needs-kidneys: strong, needs-liver: strong}
+  properties: {cyp3a-substrate: moderate, pgp-substrate: strong, narrow-margin: strong, avoid-cyp3a-inhibitors: moderate, harms-muscles: moderate, suppresses-marrow: weak, needs-kidneys: strong, needs-liver: strong, harms-fetus: moderate}
   use: gout, familial Mediterranean fever and heart inflammation
   maxDaily: 2.4 mg
 

@@ -342,7 +342,7 @@ labetalol:
 amiodarone:
   brands: [Pacerone, Cordarone]
   classes: [class-3-antiarrhythmics]
-  properties: {avoid-qt-drugs: strong, cyp2c9-inhibitor: moderate, cyp2d6-inhibitor: weak, cyp3a-inhibitor: weak, pgp-inhibitor: moderate, cyp3a-substrate: moderate, slows-pulse: moderate, harms-liver: strong, raises-inr: strong, harms-nerves: moderate, harms-fetus: strong, harms-nursing: strong}
+  properties: {avoid-qt-drugs: strong, cyp2c9-inhibitor: moderate, cyp2d6-inhibitor: weak, cyp3a-inhibitor: weak, pgp-inhibitor: moderate, cyp3a-substrate: moderate, slows-pulse: moderate, harms-liver: strong, raises-inr: strong, harms-nerves: moderate, harms-fetus: strong, harms-nursing: strong, cyp1a2-inhibitor: weak}
   use: a dangerous or irregular heart rhythm
   maxDaily: 1600 mg
   washoutDays: 90

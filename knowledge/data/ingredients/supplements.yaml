@@ -32,7 +32,7 @@ flaxseed:
   aliases: [flax seed, linseed, linum usitatissimum]
   form: powder
   type: supplement
-  properties: {binds-drugs: weak}
+  properties: {binds-drugs: weak, bleeding: weak}
   use: fiber and cholesterol
 flaxseed oil:
   aliases: [flax oil, alpha-linolenic acid]

@@ -5,9 +5,9 @@ metals:
   source: FDA labeling of the drug that is bound
   cues: [absor, hours, chelat, bioavailab]
   rules:
-    - {a: [metal-ion], b: [moxifloxacin & bound-by-metals], severity: moderate, hoursApart: 8, advice: "Take {b} at least 4 hours before, or 8 hours after, {a}."}
+    - {a: [metal-ion], b: [moxifloxacin & bound-by-metals], severity: moderate, hoursApart: 8, hoursBefore: 4, advice: "Take {b} at least 4 hours before, or 8 hours after, {a}."}
     - {a: [metal-ion], b: [levofloxacin & bound-by-metals, ofloxacin & bound-by-metals], severity: moderate, hoursApart: 2}
-    - {a: [metal-ion], b: [quinolones & bound-by-metals, integrase-inhibitors & bound-by-metals], severity: moderate, hoursApart: 6, advice: "Take {b} at least 2 hours before, or 6 hours after, {a}."}
+    - {a: [metal-ion], b: [quinolones & bound-by-metals, integrase-inhibitors & bound-by-metals], severity: moderate, hoursApart: 6, hoursBefore: 2, advice: "Take {b} at least 2 hours before, or 6 hours after, {a}."}
     - {a: [metal-ion], b: [bisphosphonates & bound-by-metals], severity: moderate, hoursApart: 2, advice: "Take {b} first, with plain water, and leave {a} for at least {hours} hours later."}
     - {a: [metal-ion], b: [thyroid-hormones & bound-by-metals, eltrombopag], severity: moderate, hoursApart: 4}
     - {a: [metal-ion], b: [tetracyclines & bound-by-metals], severity: moderate, hoursApart: 3}
@@ -23,6 +23,7 @@ binders:
   rules:
     - {a: [bile-acid-resins], b: [mycophenolate, leflunomide, teriflunomide], severity: major, why: "{a} pulls {b} out of the body, however far apart they are taken.", advice: These are not usually taken together.}
     - {a: [orlistat], b: [cyclosporine], severity: major, hoursApart: 3, advice: "Take {b} {hours} hours after {a}, and have its level checked."}
+    - {a: [antacids, calcium-salts, magnesium-salts], b: [potassium-binders], severity: moderate, hoursApart: 3, why: "{a} can keep {b} from binding potassium, and can upset the blood's acid balance.", advice: "Keep them at least {hours} hours apart."}
     - {a: ["binds-drugs:moderate"], b: [easily-bound, bound-by-metals], severity: moderate, hoursApart: 4}
     - {a: [binds-drugs], b: ["easily-bound:strong"], severity: minor, hoursApart: 2}
 

@@ -19,7 +19,8 @@ bleeding:
       severity: major
       why: "{a} must not be taken with {b}: together they can cause serious stomach bleeding and kidney harm."
       source: FDA labeling of ketorolac
-    - {a: ["cancer-drugs & bleeding:moderate"], b: ["bleeding:moderate"], severity: major}
+    - {a: [ibrutinib, acalabrutinib, zanubrutinib, dasatinib, ponatinib], b: ["bleeding:moderate"], severity: major}
+    - {a: [ibrutinib, acalabrutinib, zanubrutinib, tipranavir], b: ["bleeding & !topical-nsaids"], severity: moderate, advice: "Tell the prescriber about both, and report any unusual bleeding or bruising."}
     - a: [aspirin]
       b: [antiplatelets]
       severity: moderate

@@ -9,7 +9,7 @@ sedation:
   rules:
     - &breathing
       a: [opioids]
-      b: ["sedating:moderate & !central-alpha-agonists & !sedating-antihistamines & !tricyclics & !antiseizure-drugs & !dopamine-agonists", gabapentinoids, barbiturates, benzodiazepines, promethazine, tizanidine]
+      b: ["sedating:moderate & !central-alpha-agonists & !sedating-antihistamines & !tricyclics & !antiseizure-drugs & !dopamine-agonists & !metoclopramide", antipsychotics, benzodiazepines, gabapentinoids, barbiturates, hydroxyzine, promethazine, tizanidine]
       severity: major
       title: Slowed or stopped breathing
       why: "{a} and {b} both slow the brain. Together they can cause deep sleepiness, slowed breathing, coma and death."
@@ -32,7 +32,7 @@ sedation:
       advice: If both are needed, ask for the lowest doses. Avoid alcohol and driving.
       source: FDA labeling of benzodiazepines
     - a: [opioids]
-      b: ["sedating:moderate"]
+      b: ["sedating:moderate", antiseizure-drugs]
       severity: moderate
       watchFor: Being hard to wake, or slow or shallow breathing. Call 911 for these.
     - {a: ["sedating:moderate"], b: ["sedating:moderate"], severity: moderate}
@@ -57,7 +57,7 @@ maoi-crisis:
       b: ["serotonergic:moderate", opioids, "boosts-norepinephrine:moderate", antidepressants, stimulants, carbamazepine, oxcarbazepine, vmat2-inhibitors, reserpine, methyldopa, guanethidine, comt-inhibitors, apraclonidine]
       severity: major
     - a: [maois]
-      b: [serotonergic, boosts-norepinephrine, stimulating, brimonidine]
+      b: [serotonergic, boosts-norepinephrine, stimulating, brimonidine, sedating-antihistamines, ozanimod]
       severity: moderate
       title: A rise in blood pressure or serotonin
       why: "{a} can strengthen the effect of {b} on the heart, blood pressure and brain."
@@ -79,6 +79,7 @@ serotonin:
     - {a: [tricyclics], b: ["serotonergic:moderate"], severity: moderate}
     - {a: ["serotonergic:moderate"], b: ["serotonergic:moderate"], severity: moderate}
     - {a: ["serotonergic:strong"], b: [serotonergic], severity: moderate}
+    - {a: [opioids, serotonin-antiemetics], b: ["serotonergic:moderate & !triptans & !ergots"], severity: moderate}
     - {a: ["serotonergic:moderate"], b: [serotonergic], severity: minor, why: "{a} and {b} both raise serotonin a little. Serotonin syndrome is rare with these two."}
 
 seizures:
@@ -91,7 +92,8 @@ seizures:
   mutual: true
   rules:
     - {a: ["lowers-seizure-threshold:strong"], b: ["lowers-seizure-threshold:moderate"], severity: major}
-    - {a: [bupropion], b: [lowers-seizure-threshold, corticosteroids, alcohol], severity: moderate}
+    - {a: [bupropion], b: [lowers-seizure-threshold, antidepressants, opioids, corticosteroids, alcohol], severity: moderate}
+    - {a: [flumazenil], b: [benzodiazepines, tricyclics], severity: major, why: "{a} can set off seizures in someone who takes {b}.", advice: Tell the anesthetist or emergency team about it.}
     - {a: [quinolones], b: [nsaids], severity: minor, why: "{b} may add to the small risk of seizures from {a}."}
 
 anticholinergic:
@@ -126,7 +128,7 @@ overheating:
   source: FDA labeling of topiramate and zonisamide
   cues: [oligohidrosis, heat, hyperthermia]
   rules:
-    - {a: [topiramate, zonisamide], b: ["anticholinergic:strong"], severity: moderate}
+    - {a: [topiramate, zonisamide], b: ["anticholinergic:moderate", antipsychotics], severity: moderate}
 
 dopamine-blockade:
   title: Movement disorders

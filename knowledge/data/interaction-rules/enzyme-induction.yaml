@@ -21,8 +21,9 @@ cyp3a-induction:
       b: [avoid-cyp3a-inducers, "cyp3a-substrate & must-not-fail:strong", "cyp3a-substrate:moderate & must-not-fail", "cyp3a-substrate & opioids", "cyp3a-substrate:strong & dihydropyridines"]
       severity: major
     - {a: ["cyp3a-inducer:strong"], b: [cyp3a-substrate, thyroid-hormones, doxycycline], severity: moderate}
-    - {a: ["cyp3a-inducer:moderate"], b: ["cyp3a-substrate:moderate", avoid-cyp3a-inducers, "cyp3a-substrate & must-not-fail", "cyp3a-substrate & opioids", estrogens, progestins], severity: moderate}
-    - {a: [cyp3a-inducer], b: ["cyp3a-substrate:moderate & must-not-fail:strong", "avoid-cyp3a-inducers:strong"], severity: moderate}
+    - {a: ["cyp3a-inducer:moderate"], b: ["cyp3a-substrate:strong", avoid-cyp3a-inducers, "cyp3a-substrate & must-not-fail", "cyp3a-substrate & opioids", estrogens, progestins], severity: moderate}
+    - {a: [cyp3a-inducer], b: ["cyp3a-substrate:moderate & must-not-fail:strong", "avoid-cyp3a-inducers:strong", "cyp3a-substrate:moderate & opioids"], severity: moderate}
+    - {a: ["cyp3a-inducer:moderate"], b: ["cyp3a-substrate:moderate"], severity: minor, advice: "Tell the prescriber if {b} seems to work less well."}
 
 pgp-induction:
   <<: *falls
@@ -30,6 +31,7 @@ pgp-induction:
   rules:
     - {a: ["pgp-inducer:moderate"], b: ["pgp-substrate & must-not-fail:strong"], severity: major}
     - {a: [st. john's wort], b: [cardiac-glycosides], severity: major}
+    - {a: [garlic], b: [hiv-protease-inhibitors], severity: moderate, why: "Supplements of {a} have halved the level of a medicine like {b}.", source: NIH NCCIH fact sheet on garlic}
     - {a: ["pgp-inducer:moderate"], b: ["pgp-substrate:moderate"], severity: moderate}
 
 cyp2c19-induction:
@@ -75,3 +77,6 @@ other-induction:
     - {a: ["ugt-inducer:moderate"], b: ["ugt-substrate:moderate & must-not-fail:strong"], severity: major}
     - {a: ["ugt-inducer:moderate"], b: ["ugt-substrate:moderate"], severity: moderate}
     - {a: [sugammadex], b: [hormonal-contraceptives], severity: major, title: Birth control may fail, why: "{a} binds the hormones of {b}.", advice: Use condoms as well for 7 days.}
+    - {a: [mycophenolate, mycophenolate mofetil], b: [hormonal-contraceptives], severity: major, title: Birth control may fail, why: "{a} may weaken {b}, and it causes miscarriage and birth defects.", advice: "Use a barrier method as well, or an IUD."}
+    - {a: [tirzepatide], b: [hormonal-contraceptives & easily-bound], severity: moderate, title: Birth control may fail, why: "{a} slows the stomach, so less {b} may be absorbed.", advice: Use condoms as well for 4 weeks after starting it and after each dose increase.}
+    - {a: [rifamycins], b: [atovaquone], severity: major}

@@ -29,8 +29,8 @@ cyp3a-inhibition:
       b: [avoid-cyp3a-inhibitors, "cyp3a-substrate:strong", "cyp3a-substrate:moderate & narrow-margin", "cyp3a-substrate & narrow-margin:strong", "cyp3a-substrate & opioids", "cyp3a-substrate:moderate & prolongs-qt:moderate", "cyp3a-substrate:moderate & statins"]
       severity: major
     - {a: ["cyp3a-inhibitor:strong"], b: [cyp3a-substrate], severity: moderate}
-    - {a: ["cyp3a-inhibitor:moderate"], b: ["cyp3a-substrate:moderate", avoid-cyp3a-inhibitors, "cyp3a-substrate & narrow-margin"], severity: moderate}
-    - {a: [cyp3a-inhibitor], b: ["cyp3a-substrate:strong & narrow-margin:strong"], severity: moderate}
+    - {a: ["cyp3a-inhibitor:moderate"], b: ["cyp3a-substrate:strong", "cyp3a-substrate & narrow-margin", "cyp3a-substrate:moderate & sedating:moderate", "cyp3a-substrate:moderate & lowers-pressure:moderate", "cyp3a-substrate:moderate & statins", "cyp3a-substrate:moderate & corticosteroids", "cyp3a-substrate:moderate & pde5-inhibitors"], severity: moderate}
+    - {a: [cyp3a-inhibitor], b: ["cyp3a-substrate:moderate & narrow-margin:strong", "cyp3a-substrate:moderate & opioids"], severity: moderate}
     - {a: ["cyp3a-inhibitor:moderate"], b: [cyp3a-substrate], severity: minor, advice: A change of dose is seldom needed.}
 
 cyp2d6-inhibition:
@@ -41,10 +41,12 @@ cyp2d6-inhibition:
     - {a: ["cyp2d6-inhibitor:moderate"], b: [cyp2d6-prodrug], severity: moderate, title: Less pain relief, why: "{a} blocks CYP2D6, the enzyme that turns {b} into its active form.", advice: "Do not take extra {b} if it seems weak. Ask about another medicine."}
     - {a: [cyp2d6-inhibitor], b: [thioridazine], severity: major}
     - {a: ["cyp2d6-inhibitor:moderate"], b: ["cyp2d6-substrate:moderate & narrow-margin:strong"], severity: major}
-    - {a: ["cyp2d6-inhibitor:strong"], b: ["cyp2d6-substrate:moderate & narrow-margin", "cyp2d6-substrate:moderate & prolongs-qt:moderate"], severity: major}
-    - {a: ["cyp2d6-inhibitor:moderate"], b: ["cyp2d6-substrate:moderate"], severity: moderate}
+    - {a: ["cyp2d6-inhibitor:strong"], b: [tricyclics, "cyp2d6-substrate:moderate & avoid-qt-drugs", "cyp2d6-substrate:moderate & prolongs-qt:strong"], severity: major}
+    - {a: ["cyp2d6-inhibitor:strong"], b: ["cyp2d6-substrate:moderate"], severity: moderate}
+    - {a: ["cyp2d6-inhibitor:moderate"], b: ["cyp2d6-substrate:moderate & narrow-margin", "cyp2d6-substrate:strong & beta-blockers"], severity: moderate}
     - {a: ["cyp2d6-inhibitor:strong"], b: ["cyp2d6-substrate & narrow-margin"], severity: moderate}
     - {a: ["cyp2d6-inhibitor:strong"], b: [cyp2d6-substrate], severity: minor, advice: A change of dose is seldom needed.}
+    - {a: ["cyp2d6-inhibitor:moderate"], b: ["cyp2d6-substrate:moderate"], severity: minor, advice: A change of dose is seldom needed.}
 
 cyp2c9-inhibition:
   <<: *rises
@@ -86,11 +88,13 @@ cyp1a2-inhibition:
   why: "{a} blocks CYP1A2, the enzyme that clears {b}, so the level of {b} can rise and its side effects with it."
   rules:
     - {a: [cyp1a2-inhibitor], b: [tizanidine], severity: major, title: Very low blood pressure and deep drowsiness, advice: These are not usually taken together., watchFor: "Fainting, a slow pulse, being hard to wake."}
+    - {a: [cyp1a2-inhibitor], b: [fezolinetant], severity: major}
+    - {a: [hormonal-contraceptives], b: [tizanidine], severity: moderate}
     - {a: ["cyp1a2-inhibitor:moderate"], b: [caffeine, melatonin], severity: moderate, advice: "Cut down on {b} while {a} is taken."}
     - {a: ["cyp1a2-inhibitor:moderate", cimetidine], b: ["cyp1a2-substrate:moderate & narrow-margin:strong"], severity: major}
     - {a: ["cyp1a2-inhibitor:strong", ciprofloxacin], b: ["cyp1a2-substrate:strong", "cyp1a2-substrate:moderate & narrow-margin"], severity: major}
     - {a: ["cyp1a2-inhibitor:moderate"], b: ["cyp1a2-substrate:moderate"], severity: moderate}
-    - {a: [cyp1a2-inhibitor], b: ["cyp1a2-substrate:moderate & narrow-margin:strong"], severity: moderate}
+    - {a: [cyp1a2-inhibitor], b: ["cyp1a2-substrate:moderate & narrow-margin:strong", ramelteon], severity: moderate}
 
 cyp2b6-inhibition:
   <<: *rises
@@ -116,6 +120,7 @@ liver-uptake-inhibition:
   rules:
     - {a: ["oatp1b-inhibitor:moderate", "bcrp-inhibitor:strong"], b: ["statins & oatp1b-substrate:moderate"], severity: major, title: Muscle breakdown, watchFor: "Muscle pain or weakness, dark urine."}
     - {a: ["oatp1b-inhibitor:strong"], b: ["oatp1b-substrate:moderate"], severity: major}
+    - {a: [hiv-protease-inhibitors, ritonavir, cobicistat, cyclosporine], b: [bosentan], severity: major}
     - {a: [oatp1b-inhibitor], b: ["oatp1b-substrate:moderate"], severity: moderate}
     - {a: ["bcrp-inhibitor:moderate"], b: ["bcrp-substrate:moderate"], severity: moderate}
 
@@ -146,6 +151,8 @@ other-enzyme-inhibition:
   source: FDA labeling of the two drugs
   rules:
     - {a: [valproate], b: [lamotrigine], severity: major, title: A life-threatening rash, why: "{a} doubles the level of {b}, which makes a life-threatening rash more likely.", advice: "They are combined only with a lower, slower lamotrigine schedule.", watchFor: "Any rash, mouth sores or fever. Get care at once."}
+    - {a: [brivudine], b: [fluoropyrimidines, flucytosine], severity: major, advice: These must not be taken within 4 weeks of each other.}
+    - {a: [metronidazole], b: [busulfan], severity: major}
     - {a: [valproate], b: [phenobarbital, primidone, phenytoin, carbamazepine, rufinamide, lorazepam, zidovudine, amitriptyline, nortriptyline], severity: moderate}
     - {a: [topiramate], b: [valproate], severity: moderate, title: High ammonia, why: "{a} with {b} can raise the ammonia in the blood.", advice: Ask about an ammonia test if there is new drowsiness., watchFor: "Vomiting, drowsiness, confusion."}
     - {a: [salicylates, felbamate], b: [valproate], severity: moderate}

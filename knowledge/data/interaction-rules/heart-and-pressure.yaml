@@ -8,10 +8,14 @@ qt:
   mutual: true
   lingers: true
   rules:
-    - {a: ["prolongs-qt:strong", avoid-qt-drugs], b: ["prolongs-qt:moderate"], severity: major}
+    - {a: ["prolongs-qt:strong"], b: ["prolongs-qt:strong"], severity: major}
+    - {a: [avoid-qt-drugs, "prolongs-qt:strong & narrow-margin"], b: ["prolongs-qt:moderate"], severity: major}
+    - {a: [ivabradine], b: ["prolongs-qt:strong", avoid-qt-drugs], severity: major, why: "{a} slows the heart, which makes a dangerous rhythm from {b} more likely."}
+    - {a: [ivabradine], b: ["prolongs-qt:moderate"], severity: moderate, why: "{a} slows the heart, which makes a dangerous rhythm from {b} more likely."}
     - {a: ["prolongs-qt:moderate"], b: ["prolongs-qt:moderate"], severity: moderate}
     - {a: [avoid-qt-drugs], b: [prolongs-qt], severity: moderate}
-    - {a: ["prolongs-qt:strong"], b: ["prolongs-qt & !beta-agonists"], severity: moderate}
+    - {a: ["prolongs-qt:strong & narrow-margin"], b: [prolongs-qt, amphetamines], severity: moderate}
+    - {a: ["prolongs-qt:strong"], b: [prolongs-qt & antidepressants, prolongs-qt & antipsychotics, prolongs-qt & opioids, tizanidine], severity: moderate}
     - {a: ["prolongs-qt:strong"], b: [prolongs-qt], severity: minor, why: "{a} lengthens the heart's QT interval, and large doses of {b} can add a little to that.", advice: Keep to the prescribed doses.}
 
 low-potassium-and-rhythm:
@@ -24,8 +28,9 @@ low-potassium-and-rhythm:
   rules:
     - {a: [dofetilide, droperidol, pimozide, arsenic trioxide, cisapride, ziprasidone, dronedarone, levomethadyl], b: ["lowers-potassium:strong"], severity: major}
     - {a: [cardiac-glycosides], b: [licorice], severity: major, source: NIH NCCIH fact sheet on licorice root}
-    - {a: ["prolongs-qt:strong", avoid-qt-drugs], b: ["lowers-potassium:strong"], severity: moderate}
+    - {a: [avoid-qt-drugs, "prolongs-qt:strong & narrow-margin"], b: ["lowers-potassium:strong"], severity: moderate}
     - {a: [cardiac-glycosides, "antiarrhythmics & prolongs-qt:strong"], b: ["lowers-potassium:moderate", stimulant-laxatives], severity: moderate}
+    - {a: ["prolongs-qt:strong"], b: ["lowers-potassium:strong"], severity: minor}
 
 calcium-and-digoxin:
   title: A dangerous heart rhythm
@@ -92,7 +97,9 @@ low-pressure:
       source: FDA labeling of nitrates, PDE5 inhibitors and riociguat
     - {a: [pde5-inhibitors], b: [alpha-blockers], severity: moderate, hoursApart: 4, advice: "Start {a} at the lowest dose, and keep it {hours} hours apart from {b}."}
     - {a: [tizanidine], b: [central-alpha-agonists], severity: major}
-    - {a: [tizanidine, amifostine], b: ["lowers-pressure:moderate"], severity: moderate}
+    - {a: [tizanidine, amifostine], b: ["lowers-pressure:moderate", alpha-blockers], severity: moderate}
+    - {a: [apomorphine], b: [serotonin-antiemetics], severity: major, title: A dangerous drop in blood pressure, why: "{a} with {b} has caused collapse from very low blood pressure.", advice: These must not be taken together.}
+    - {a: [dantrolene], b: [rate-slowing-calcium-blockers], severity: major, why: "{a} with {b} has caused collapse with high potassium.", advice: These are not meant to be taken together.}
     - {a: [alcohol], b: ["lowers-pressure:strong", flibanserin], severity: moderate}
     - {a: ["lowers-pressure:strong"], b: ["lowers-pressure:strong"], severity: moderate}
     - {a: ["lowers-pressure:strong", pde5-inhibitors], b: ["lowers-pressure:moderate"], severity: minor}
@@ -108,7 +115,7 @@ high-pressure:
   cues: [hypertensi, blood pressure, pressor, sympathomimetic, cardiovascular]
   mutual: true
   rules:
-    - {a: [tricyclics], b: [pressors, amphetamines, decongestants & boosts-norepinephrine:strong & !pseudoephedrine], severity: major, why: "{a} makes the body far more sensitive to {b}, which can cause a surge in blood pressure or a rhythm problem."}
+    - {a: [tricyclics], b: [pressors, phenylephrine], severity: major, why: "{a} makes the body far more sensitive to {b}, which can cause a surge in blood pressure or a rhythm problem."}
     - a: [nonselective-beta-blockers]
       b: [epinephrine]
       severity: major
@@ -116,7 +123,8 @@ high-pressure:
       advice: In a severe allergic reaction, still use the epinephrine and call 911.
     - {a: [ephedra, cocaine], b: ["stimulating:moderate", "raises-pressure:strong", caffeine], severity: major}
     - {a: [inhaled-anesthetics], b: [pressors], severity: moderate, title: A heart rhythm problem, why: "{a} makes the heart more sensitive to {b}."}
-    - {a: ["raises-pressure:strong"], b: ["raises-pressure:moderate", "boosts-norepinephrine:moderate", "stimulating:moderate"], severity: moderate}
+    - {a: ["raises-pressure:strong"], b: ["raises-pressure:strong", "boosts-norepinephrine:moderate", "stimulating:moderate"], severity: moderate}
+    - {a: ["raises-pressure:strong"], b: ["raises-pressure:moderate"], severity: minor}
     - {a: ["stimulating:moderate"], b: [stimulating], severity: minor, title: Jitters and poor sleep, why: "{a} and {b} are both stimulants."}
 
 narrowed-arteries:

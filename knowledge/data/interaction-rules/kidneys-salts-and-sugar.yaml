@@ -78,7 +78,9 @@ kidney-harm:
   cues: [renal, nephrotox, kidney]
   mutual: true
   rules:
-    - {a: ["harms-kidneys:strong"], b: ["harms-kidneys:moderate"], severity: major}
+    - {a: ["harms-kidneys:strong"], b: ["harms-kidneys:strong"], severity: major}
+    - {a: [cidofovir, foscarnet, tacrolimus, iodinated-contrast], b: ["harms-kidneys:moderate"], severity: major}
+    - {a: [sodium phosphate], b: [ras-blockers, diuretics, nsaids], severity: major, source: FDA's boxed warning for sodium phosphate bowel preparations}
     - {a: [tenofovir disoproxil, adefovir, deferasirox], b: ["harms-kidneys:moderate"], severity: moderate}
     - a: [nsaids]
       b: [ras-blockers, diuretics]
@@ -101,6 +103,7 @@ hearing:
   mutual: true
   rules:
     - {a: ["harms-hearing:strong"], b: ["harms-hearing:moderate"], severity: major}
+    - {a: [aminoglycosides], b: [loop-diuretics], severity: moderate}
 
 lithium-buildup:
   title: Lithium poisoning
@@ -143,3 +146,12 @@ low-sugar:
     - {a: ["lowers-sugar:strong"], b: [beta-blockers], severity: moderate, title: Hidden low blood sugar, why: "{b} can hide the shaking and fast pulse that warn of low blood sugar from {a}. Sweating still shows."}
     - {a: [diabetes-drugs], b: [quinolones], severity: moderate, why: "{b} can make blood sugar swing in people who take {a}."}
     - {a: ["lowers-sugar:strong"], b: [lowers-sugar, ace-inhibitors, salicylates], severity: minor, why: "{b} may add a little to the effect of {a} on blood sugar."}
+
+phosphate:
+  title: The wrong phosphate level
+  why: "{b} changes the phosphate in the blood, by which the dose of {a} is set."
+  advice: Ask the specialist before taking both.
+  source: FDA labeling of erdafitinib and burosumab
+  cues: [phosphate]
+  rules:
+    - {a: [erdafitinib, burosumab], b: [vitamin-d-drugs, phosphate-salts, phosphate-binders, antacids, calcium-salts, magnesium-salts], severity: moderate}

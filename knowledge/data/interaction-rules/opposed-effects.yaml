@@ -54,7 +54,8 @@ pressure-opposed:
   rules:
     - {a: [tricyclics], b: [clonidine], severity: major, why: "{a} blocks the effect of {b}, and blood pressure can surge if {b} is stopped or missed."}
     - {a: [tricyclics, mirtazapine], b: [central-alpha-agonists, guanethidine], severity: moderate, why: "{a} can block the effect of {b} on blood pressure."}
-    - {a: [decongestants & raises-pressure:strong, licorice, ephedra, yohimbe], b: [antihypertensives], severity: moderate}
+    - {a: [licorice, ephedra, yohimbe], b: [antihypertensives], severity: moderate}
+    - {a: [decongestants], b: [nonselective-beta-blockers, methyldopa, nerve-blocking-antihypertensives], severity: moderate}
     - {a: ["raises-pressure:strong", nsaids], b: [antihypertensives], severity: minor, why: "Regular use of {a} can raise blood pressure, which works against {b}."}
 
 sugar-opposed:
@@ -107,3 +108,21 @@ caffeine-opposed:
   cues: [methylxanthine, caffeine, theophylline]
   rules:
     - {a: [methylxanthines, caffeine], b: [adenosine, regadenoson], severity: moderate}
+
+vaccine-opposed:
+  title: The vaccine may not take
+  why: "{a} can knock out the live germs in {b}, so it may give no protection."
+  advice: Ask how long to leave between them.
+  source: CDC's General Best Practice Guidelines for Immunization
+  cues: [vaccin]
+  rules:
+    - {a: [immune-globulins], b: [live-vaccines], severity: moderate}
+
+scan-opposed:
+  title: The scan or treatment may fail
+  why: "{a} keeps {b} from being taken up by the tumor."
+  advice: Tell the nuclear medicine team about every medicine and supplement.
+  source: FDA labeling of iobenguane
+  cues: [uptake, norepinephrine, catecholamine]
+  rules:
+    - {a: ["boosts-norepinephrine:moderate", antidepressants, st. john's wort, labetalol], b: [iobenguane], severity: moderate}

@@ -67,7 +67,7 @@ infections:
     - {a: [natalizumab, s1p-modulators, cladribine], b: ["suppresses-immunity:strong", methotrexate], severity: major}
     - {a: [tnf-blockers, jak-inhibitors], b: [cytotoxics & !methotrexate], severity: major}
     - {a: [corticosteroids], b: [corticosteroids], severity: none}
-    - {a: [corticosteroids], b: [calcineurin-inhibitors, mtor-inhibitors, methotrexate, cytotoxics], severity: minor, why: "{a} and {b} are often prescribed together. Both weaken the immune system."}
+    - {a: [corticosteroids], b: [calcineurin-inhibitors, mtor-inhibitors, thiopurines, methotrexate, cancer-drugs], severity: minor, why: "{a} and {b} are often prescribed together. Both weaken the immune system."}
     - {a: ["suppresses-immunity:strong"], b: ["suppresses-immunity:moderate"], severity: moderate}
 
 live-vaccines:
@@ -78,6 +78,7 @@ live-vaccines:
   cues: [vaccin]
   rules:
     - {a: [live-vaccines], b: ["suppresses-immunity:moderate"], severity: major}
+    - {a: [live-vaccines], b: [suppresses-immunity], severity: moderate}
     - {a: [vaccines], b: ["suppresses-immunity:strong"], severity: minor, title: The vaccine may work less well, why: "{b} can weaken the response to {a}.", advice: "It is still worth having. Ask about the best time for it."}
 
 marrow:
@@ -118,3 +119,20 @@ reaction-to-alcohol:
   rules:
     - {a: [alcohol-reaction], b: [alcohol], severity: major}
     - {a: [disulfiram], b: [nitroimidazoles], severity: major, title: Confusion or psychosis, why: "{a} with {b} has caused sudden confusion and psychosis.", advice: These are not meant to be taken within 2 weeks of each other.}
+
+rare-toxicities:
+  title: A serious side effect
+  advice: These are not meant to be taken together.
+  why: "{a} with {b} has caused serious harm."
+  source: FDA labeling of the two drugs
+  cues: [toxic, fatal, hypersensitivity, rash, alt elevation, fracture]
+  mutual: true
+  rules:
+    - {a: [fludarabine], b: [pentostatin], severity: major, title: Lung damage, why: "{a} with {b} has caused fatal lung damage."}
+    - {a: [bleomycin], b: [brentuximab vedotin], severity: major, title: Lung damage, why: "{a} with {b} often inflames the lungs."}
+    - {a: [hepatitis-c-protease-inhibitors], b: [ethinyl estradiol], severity: major, title: Liver harm, why: "{a} with {b} can injure the liver."}
+    - {a: [bosentan], b: [glyburide], severity: major, title: Liver harm, why: "{a} with {b} can injure the liver."}
+    - {a: [dimercaprol], b: [iron-salts, selenium], severity: major, title: Kidney harm, why: "{a} and {b} form a compound that is toxic to the kidneys."}
+    - {a: [allopurinol], b: [ace-inhibitors], severity: moderate, title: A severe rash, why: "A severe allergic reaction to {a} is more likely with {b}, above all with weak kidneys.", advice: Report any rash or fever at once.}
+    - {a: [allopurinol], b: [aminopenicillins, thiazides], severity: minor, title: A rash, why: "A rash from {a} is more likely with {b}.", advice: Report any rash at once.}
+    - {a: [aminolevulinic acid], b: [st. john's wort, tetracyclines, quinolones, thiazides, phenothiazines], severity: moderate, title: Severe sunburn, why: "{a} and {b} both make the skin sensitive to light.", advice: Ask whether to pause one around the treatment.}

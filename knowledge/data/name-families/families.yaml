@@ -7,7 +7,6 @@ Novolin: { members: [Novolin N, Novolin R, Novolin 70/30] }
 birth control:
   aliases: [birth control pill, birth control pills, oral contraceptive, oral contraceptives, contraceptive pill, the pill, OCP]
   members: [Sprintec, Junel Fe, Yaz, Aviane, Lo Loestrin Fe, norethindrone, NuvaRing, Xulane]
-isosorbide: { members: [isosorbide mononitrate, isosorbide dinitrate] }
 Robitussin:
   aliases: [Tussin]
   members: [Robitussin DM, Robitussin CF, Robitussin Nighttime Cough DM, Robitussin Long-Acting CoughGels, Robitussin Severe Multi-Symptom Cough Cold + Flu, Robitussin AC]

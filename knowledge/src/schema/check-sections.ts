@@ -23,6 +23,8 @@ const interactionRuleSchema = ownWording.extend({
   severity: z.union([severitySchema, z.literal('none')]),
   /** Hours to keep between the two. */
   hoursApart: z.number().positive().optional(),
+  /** A shorter gap that is enough when {b} is taken first. */
+  hoursBefore: z.number().positive().optional(),
 });
 
 /** One way in which two medicines interact. Its first rule that fits speaks, so specific rules stand first. */
