@@ -6,6 +6,7 @@ import { useUser } from '@/data/hooks';
 import { useColors, useThemeName } from '@/style/theme';
 import type { Routes, TabName, Tabs } from '@/types/navigation';
 import { TabBar } from './components/layout/TabBar';
+import { WhileFocused } from './components/layout/WhileFocused';
 import type { StackParams } from './hooks/navigation';
 import { AREAS, gathered } from './views/areas';
 import { Home } from './views/home/Home';
@@ -30,7 +31,11 @@ const TABS_BY_ROLE: Record<Role, TabName[]> = {
 function RoleTabs() {
   const role = useUser()?.role ?? 'patient';
   return (
-    <BottomTabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <BottomTabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+    >
       {TABS_BY_ROLE[role].map((name) => {
         const component = TAB_SCREENS[name];
         return component && <BottomTabs.Screen key={name} name={name} component={component} />;

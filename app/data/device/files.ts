@@ -10,15 +10,15 @@ export async function shareFile({ name, mimeType, text }: TextFile): Promise<voi
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
-/** The bytes of a file that the user picks, or nothing if they cancel. */
-export async function pickFile(): Promise<Uint8Array | undefined> {
+/** The text of a file that the user picks, or nothing if they cancel. */
+export async function pickFile(): Promise<string | undefined> {
   // Apps label CSV and FHIR files too unevenly to filter by type.
   const [picked] = (await getDocumentAsync()).assets ?? [];
   if (!picked) return undefined;
   const copy = new File(picked.uri);
   try {
     refuseIfTooLarge(copy.size);
-    return await copy.bytes();
+    return await copy.text();
   } finally {
     copy.delete();
   }

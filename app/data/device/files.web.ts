@@ -10,9 +10,9 @@ export async function shareFile({ name, mimeType, text }: TextFile): Promise<voi
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
 
-export async function pickFile(): Promise<Uint8Array | undefined> {
+export async function pickFile(): Promise<string | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   if (!file) return undefined;
   refuseIfTooLarge(file.size);
-  return new Uint8Array(await file.arrayBuffer());
+  return file.text();
 }

@@ -66,9 +66,8 @@ function expectedEntry(record: ProfileRecord, change: EntryChange, now: Date): E
     }
     case 'conditions': {
       const entry = find(record.conditions);
-      if (change.action === 'add')
-        return entry ?? createCondition(knowledge.pack, { ...change.fields, ...place }, now);
-      return entry && changeCondition(knowledge.pack, entry, change.fields);
+      if (change.action === 'add') return entry ?? createCondition({ ...change.fields, ...place }, now);
+      return entry && changeCondition(entry, change.fields);
     }
   }
 }

@@ -70,7 +70,7 @@ export function Home() {
         {record ? (
           <Fragment key={record.id}>
             <AskBox />
-            <ToolCarousel badges={{}} />
+            <ToolCarousel record={record} />
             {AREAS.map(
               ({ HomeSection }, index) => HomeSection && <HomeSection key={index} record={record} />,
             )}

@@ -1,3 +1,4 @@
+import type { ProfileRecord } from '@medq/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/app/components/buttons/Touchable';
@@ -6,19 +7,31 @@ import { Swipe } from '@/app/components/layout/Swipe';
 import { Pill, type PillProps } from '@/app/components/text/Pill';
 import { Text } from '@/app/components/text/Text';
 import { useAppNavigation } from '@/app/hooks/navigation';
+import { countOf } from '@/app/wording';
 import { ToolPicture } from '@/assets/ToolPicture';
-import type { ToolId } from '@/types/navigation';
+import { useCheck } from '@/data/check/use-check';
+import { worstPill } from '../record/entry-pills';
 import { ToolArrows } from '../tools/ToolArrows';
 import { TOOLS, turned } from '../tools/tools';
 
-/** `badges` say what a tool already has to show for this person. */
-export function ToolCarousel({ badges }: { badges: Partial<Record<ToolId, PillProps>> }) {
+/** What the interaction check already has to say, for its card. It never shows an all-clear. */
+function useCheckBadge(record: ProfileRecord): PillProps | undefined {
+  const { result } = useCheck(record);
+  const worst = worstPill(result.findings);
+  if (worst) return worst;
+  return result.items.length > 0
+    ? { label: countOf(result.items.length, 'medicine'), tone: 'tint' }
+    : undefined;
+}
+
+export function ToolCarousel({ record }: { record: ProfileRecord }) {
+  const checkBadge = useCheckBadge(record);
   const navigation = useAppNavigation();
   const [index, setIndex] = useState(0);
   const turn = (step: number) => setIndex(turned(index, step));
   const tool = TOOLS[index];
   if (!tool) return null;
-  const badge = badges[tool.id];
+  const badge = tool.id === 'interactions' ? checkBadge : undefined;
 
   return (
     <Section

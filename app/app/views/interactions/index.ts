@@ -1,3 +1,8 @@
 import type { Area } from '@/types/area';
+import { InteractionCheck } from './InteractionCheck';
+import { LabelSectionScreen } from './LabelSectionScreen';
 
-export const interactionsArea: Area = {};
+export const interactionsArea: Area = {
+  tools: { interactions: InteractionCheck },
+  screens: { LabelSection: LabelSectionScreen },
+};

@@ -1,3 +1,13 @@
 import type { Area } from '@/types/area';
+import { Import } from './import/Import';
+import { AllergyEditor } from './lists/AllergyEditor';
+import { ConditionEditor } from './lists/ConditionEditor';
+import { MedicationEditor } from './medication/MedicationEditor';
+import { Medicine } from './medication/Medicine';
+import { ProfileEditor } from './ProfileEditor';
+import { RecordScreen } from './RecordScreen';
 
-export const recordArea: Area = {};
+export const recordArea: Area = {
+  tabs: { Record: RecordScreen },
+  screens: { ProfileEditor, MedicationEditor, Medicine, AllergyEditor, ConditionEditor, Import },
+};

@@ -1,0 +1,29 @@
+import type { CheckResult } from '@medq/core';
+import { WifiOff } from 'react-native-feather';
+import type { LabelSearch } from '@/data/check/use-check';
+import { Notice } from '../feedback/Notice';
+import { ErrorState } from '../feedback/States';
+import { Text } from '../text/Text';
+
+/** Says whether the official labels were searched as well as our own rules. */
+export function LabelSearchNotice({ labels, result }: { labels: LabelSearch; result: CheckResult }) {
+  if (labels.status === 'failed')
+    return <ErrorState title="Labels were not searched" error={labels.error} onRetry={labels.retry} />;
+  if (labels.status === 'offline') {
+    return (
+      <Notice
+        icon={WifiOff}
+        title="You're offline, so labels were not searched"
+        message="This check ran on your device. What labels showed earlier is kept."
+      />
+    );
+  }
+  const done = result.labelsSearched
+    ? 'Checked by our rules, and against the official labels that this server holds.'
+    : 'Checked by our rules. Labels were not searched: this server holds none for these medicines.';
+  return (
+    <Text variant="caption" tone="muted" role="status">
+      {labels.status === 'searching' ? 'Checked by our rules. Searching the labels…' : done}
+    </Text>
+  );
+}

@@ -1,0 +1,124 @@
+import { type CheckResult, type Finding, SEVERITY_RANK } from '@medq/core';
+import type { Severity } from '@medq/knowledge';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { Wrap } from '@/app/components/buttons/Chip';
+import { Card } from '@/app/components/cards/Card';
+import { SEVERITIES } from '@/app/components/findings/severity';
+import { Text } from '@/app/components/text/Text';
+import { useColors } from '@/style/theme';
+
+/** Weight and dashes tell the severities apart without color. */
+const STROKES: Record<Severity, { strokeWidth: number; strokeDasharray?: string }> = {
+  major: { strokeWidth: 4 },
+  moderate: { strokeWidth: 2, strokeDasharray: '6 5' },
+  minor: { strokeWidth: 1.5, strokeDasharray: '1 5' },
+};
+const MOST_MEDICINES = 20;
+const DOT = 6;
+
+interface Link {
+  from: string;
+  to: string;
+  severity: Severity;
+}
+
+/** One line for each pair at its worst severity, mildest first so that the worst is drawn on top. */
+export function linksOf(findings: readonly Finding[]): Link[] {
+  const links = findings
+    .flatMap(({ involves, severity }) =>
+      involves.flatMap((from) => involves.filter((to) => from < to).map((to) => ({ from, to, severity }))),
+    )
+    .sort((first, second) => SEVERITY_RANK[first.severity] - SEVERITY_RANK[second.severity]);
+  const worst = new Set(new Map(links.map((link) => [JSON.stringify([link.from, link.to]), link])).values());
+  return links.filter((link) => worst.has(link));
+}
+
+/** The medicines in a column with arcs between them, which stays readable with long names on a narrow phone. */
+export function InteractionMap({ result }: { result: CheckResult }) {
+  const colors = useColors();
+  const rowHeight = 30 * useWindowDimensions().fontScale;
+  const [width, setWidth] = useState(0);
+  const links = linksOf(result.findings);
+  const names = [...new Set(result.items.map(({ name }) => name))];
+  if (links.length === 0 || names.length > MOST_MEDICINES) return null;
+
+  const heightOf = (name: string) => (names.indexOf(name) + 0.5) * rowHeight;
+  const arcOf = ({ from, to }: Link) => {
+    const span = Math.abs(heightOf(to) - heightOf(from));
+    // A cubic curve reaches three quarters of the way to its control points.
+    const reach = ((width - 3 * DOT) * Math.sqrt(span / (rowHeight * Math.max(names.length - 1, 4)))) / 0.75;
+    return `M${DOT + 2} ${heightOf(from)}C${reach} ${heightOf(from)} ${reach} ${heightOf(to)} ${DOT + 2} ${heightOf(to)}`;
+  };
+  const isLinked = (name: string) => links.some(({ from, to }) => from === name || to === name);
+  const spoken = [...links].reverse().map(({ from, to, severity }) => `${from} with ${to}, ${severity}`);
+
+  return (
+    <Card>
+      <View
+        accessible
+        role="img"
+        aria-label={`Map of the findings: ${spoken.join('; ')}`}
+        className="flex-row gap-item"
+      >
+        <View className="flex-1">
+          {names.map((name) => (
+            <View key={name} className="justify-center" style={{ height: rowHeight }}>
+              <Text
+                variant={isLinked(name) ? 'label' : 'caption'}
+                tone={isLinked(name) ? 'ink' : 'muted'}
+                numberOfLines={1}
+                className="text-right"
+              >
+                {name}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          <Svg width="100%" height={names.length * rowHeight}>
+            {width > 0 &&
+              links.map((link) => (
+                <Path
+                  key={arcOf(link)}
+                  d={arcOf(link)}
+                  fill="none"
+                  stroke={colors[link.severity]}
+                  strokeLinecap="round"
+                  {...STROKES[link.severity]}
+                />
+              ))}
+            {names.map((name) => (
+              <Circle
+                key={name}
+                cx={DOT + 2}
+                cy={heightOf(name)}
+                r={DOT}
+                fill={isLinked(name) ? colors.ink : colors.card}
+                stroke={isLinked(name) ? colors.card : colors.outline}
+                strokeWidth={2}
+              />
+            ))}
+          </Svg>
+        </View>
+      </View>
+      <View aria-hidden className="items-center">
+        <Wrap>
+          {(Object.keys(STROKES) as Severity[])
+            .filter((severity) => links.some((link) => link.severity === severity))
+            .map((severity) => (
+              <View key={severity} className="flex-row items-center gap-1.5 pr-1">
+                <Svg width={22} height={6}>
+                  <Path d="M2 3h18" stroke={colors[severity]} strokeLinecap="round" {...STROKES[severity]} />
+                </Svg>
+                <Text variant="caption" tone="muted">
+                  {SEVERITIES[severity].word}
+                </Text>
+              </View>
+            ))}
+        </Wrap>
+      </View>
+    </Card>
+  );
+}

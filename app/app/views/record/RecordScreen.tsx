@@ -1,0 +1,122 @@
+import { formatWeight, type ProfileRecord } from '@medq/core';
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AlertOctagon, Edit2, Share } from 'react-native-feather';
+import { IconButton } from '@/app/components/buttons/IconButton';
+import { Frame, Screen } from '@/app/components/layout/Screen';
+import { WhileFocused } from '@/app/components/layout/WhileFocused';
+import { fillFor } from '@/app/components/profile/Avatar';
+import { NoProfile } from '@/app/components/profile/NoProfile';
+import { ProfileSwitcher } from '@/app/components/profile/ProfileSwitcher';
+import { Icon } from '@/app/components/text/Icon';
+import { Text } from '@/app/components/text/Text';
+import { useAppNavigation } from '@/app/hooks/navigation';
+import { shownAge, shownDate } from '@/app/wording';
+import { useActiveRecord } from '@/data/record/records';
+import { useColors } from '@/style/theme';
+import { ExportSheet } from './ExportSheet';
+import { AllergyList } from './lists/AllergyList';
+import { ConditionList } from './lists/ConditionList';
+import { MedicationList } from './medication/MedicationList';
+
+const TopTabs = createMaterialTopTabNavigator();
+
+function factsOf({ dob, weightKg, weightUnit, weightDate, pregnant, breastfeeding }: ProfileRecord): string {
+  const weight =
+    weightKg &&
+    [formatWeight(weightKg, weightUnit), weightDate && shownDate(weightDate)].filter(Boolean).join(' on ');
+  return [shownAge(dob), weight, pregnant && 'Pregnant', breastfeeding && 'Breastfeeding']
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function Band({ record }: { record: ProfileRecord }) {
+  const navigation = useAppNavigation();
+  const [isExporting, setExporting] = useState(false);
+  const allergies = record.allergies.map(({ substance }) => substance).join(', ');
+  return (
+    <View className={`mx-item mt-item gap-1.5 rounded-tile px-inset py-3 ${fillFor(record.name)}`}>
+      <View className="flex-row items-center">
+        <View className="flex-1 flex-row">
+          <ProfileSwitcher record={record} onBand>
+            <Text variant="heading" tone="coal" numberOfLines={2}>
+              {record.name}
+            </Text>
+          </ProfileSwitcher>
+        </View>
+        <IconButton
+          label="Edit profile"
+          icon={Edit2}
+          color="coal"
+          onPress={() => navigation.navigate('ProfileEditor', { profileId: record.id })}
+        />
+        <IconButton
+          label="Export this record"
+          icon={Share}
+          color="coal"
+          onPress={() => setExporting(true)}
+          className="-mr-2 rounded-full"
+        />
+      </View>
+      <Text variant="caption" tone="coal">
+        {factsOf(record)}
+      </Text>
+      {allergies !== '' && (
+        <View className="flex-row items-center gap-2 rounded-list bg-major-fill px-item py-1.5">
+          <Icon glyph={AlertOctagon} color="major" size={16} />
+          <Text variant="label" tone="major" numberOfLines={2} className="flex-1">
+            Allergic to {allergies}
+          </Text>
+        </View>
+      )}
+      {isExporting && <ExportSheet record={record} onClose={() => setExporting(false)} />}
+    </View>
+  );
+}
+
+export function RecordScreen() {
+  const record = useActiveRecord();
+  const { page, lime, hairline } = useColors();
+  if (!record) {
+    return (
+      <Screen title="Record" back={false}>
+        <NoProfile />
+      </Screen>
+    );
+  }
+  return (
+    <Frame>
+      <Band record={record} />
+      <TopTabs.Navigator
+        screenLayout={({ children }) => <WhileFocused key={record.id}>{children}</WhileFocused>}
+        screenOptions={{
+          tabBarStyle: {
+            backgroundColor: page,
+            borderBottomColor: hairline,
+            borderBottomWidth: 1,
+            elevation: 0,
+            boxShadow: 'none',
+            shadowOpacity: 0,
+          },
+          tabBarItemStyle: { paddingHorizontal: 0 },
+          tabBarIndicatorStyle: { backgroundColor: lime, height: 4, borderRadius: 2 },
+          tabBarLabel: ({ focused, children }) => (
+            <Text
+              variant={focused ? 'strong' : 'body'}
+              tone={focused ? 'ink' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {children}
+            </Text>
+          ),
+        }}
+      >
+        <TopTabs.Screen name="Medications">{() => <MedicationList record={record} />}</TopTabs.Screen>
+        <TopTabs.Screen name="Allergies">{() => <AllergyList record={record} />}</TopTabs.Screen>
+        <TopTabs.Screen name="Conditions">{() => <ConditionList record={record} />}</TopTabs.Screen>
+      </TopTabs.Navigator>
+    </Frame>
+  );
+}

@@ -1,0 +1,65 @@
+import type { CheckResult, ConditionEntry, ProfileRecord } from '@medq/core';
+import { View } from 'react-native';
+import { Plus } from 'react-native-feather';
+import { Button } from '@/app/components/buttons/Button';
+import { Row, RowGroup } from '@/app/components/cards/Row';
+import { OutboxNotice } from '@/app/components/feedback/OutboxNotice';
+import { EmptyState } from '@/app/components/feedback/States';
+import { Body } from '@/app/components/layout/Body';
+import { useAppNavigation } from '@/app/hooks/navigation';
+import { ToolPicture } from '@/assets/ToolPicture';
+import { useCheck } from '@/data/check/use-check';
+import { useIsPending } from '@/data/record/records';
+import { NOT_CHECKED, PENDING, pillsFrom, worstPill } from '../entry-pills';
+
+function ConditionRow({ condition, check }: { condition: ConditionEntry; check: CheckResult }) {
+  const navigation = useAppNavigation();
+  const { id, profileId, name, code } = condition;
+  return (
+    <Row
+      title={name}
+      detail={code ? `ICD-10 ${code}` : undefined}
+      pills={pillsFrom(
+        worstPill(
+          check.findings.filter(({ kind, concerns }) => kind === 'condition' && concerns?.includes(name)),
+        ),
+        check.unchecked.conditions.includes(name) && NOT_CHECKED,
+        useIsPending(id) && PENDING,
+      )}
+      onPress={() => navigation.navigate('ConditionEditor', { profileId, entryId: id })}
+    />
+  );
+}
+
+export function ConditionList({ record }: { record: ProfileRecord }) {
+  const navigation = useAppNavigation();
+  const { result } = useCheck(record);
+  return (
+    <Body
+      footer={
+        <Button
+          label="Add condition"
+          icon={Plus}
+          onPress={() => navigation.navigate('ConditionEditor', { profileId: record.id })}
+        />
+      }
+    >
+      <OutboxNotice profileId={record.id} />
+      {record.conditions.length > 0 ? (
+        <View className="pt-1">
+          <RowGroup>
+            {record.conditions.map((condition) => (
+              <ConditionRow key={condition.id} condition={condition} check={result} />
+            ))}
+          </RowGroup>
+        </View>
+      ) : (
+        <EmptyState
+          picture={<ToolPicture tool="audit" size={96} />}
+          title="None recorded"
+          message="Conditions such as kidney disease or asthma change which medicines are safe."
+        />
+      )}
+    </Body>
+  );
+}

@@ -1,0 +1,173 @@
+import {
+  describeDirections,
+  describeProduct,
+  findingsAbout,
+  type Medication,
+  type ProfileRecord,
+  summaryCitation,
+  summaryFor,
+} from '@medq/core';
+import { View } from 'react-native';
+import { Edit2 } from 'react-native-feather';
+import { Button } from '@/app/components/buttons/Button';
+import { Wrap } from '@/app/components/buttons/Chip';
+import { Card, Rail } from '@/app/components/cards/Card';
+import { CitationCard } from '@/app/components/findings/CitationCard';
+import { FindingList } from '@/app/components/findings/FindingCard';
+import { LabelSearchNotice } from '@/app/components/findings/LabelSearchNotice';
+import { gapsOf, NotCheckedNotice } from '@/app/components/findings/NotCheckedNotice';
+import { Screen } from '@/app/components/layout/Screen';
+import { Section } from '@/app/components/layout/Section';
+import { DoseWarnings, UnreadDirections } from '@/app/components/medicines/DoseNotes';
+import { FOOD_RULE_NAMES, ROUTE_NAMES, TYPE_NAMES } from '@/app/components/medicines/vocabulary';
+import { Fact } from '@/app/components/text/Fact';
+import { Pill } from '@/app/components/text/Pill';
+import { Text } from '@/app/components/text/Text';
+import { useAppNavigation, useParams } from '@/app/hooks/navigation';
+import { useAskPharmacist } from '@/app/hooks/useAskPharmacist';
+import { shownDate } from '@/app/wording';
+import { DoseFormIcon } from '@/assets/DoseFormIcon';
+import { useCheck } from '@/data/check/use-check';
+import { useKnowledge } from '@/data/knowledge';
+import { useIsPending, useRecord } from '@/data/record/records';
+import { DeleteButton } from '../DeleteButton';
+import { PENDING, pillsFrom } from '../entry-pills';
+import { Gone } from '../Gone';
+import { findingsOf, medicationPills } from './medication-pills';
+import { MedicineLabel } from './MedicineLabel';
+import { Spacing } from './Spacing';
+import { StatusActions } from './StatusActions';
+
+interface MedicineProps {
+  record: ProfileRecord;
+  medication: Medication;
+}
+
+/** The longest word that fits a narrow phone in the largest type. */
+const LONGEST_LARGE_WORD = 12;
+
+function Heading({ record, medication }: MedicineProps) {
+  const knowledge = useKnowledge();
+  const { name, strength, form, type, product } = medication;
+  const generic = product && describeProduct(knowledge.pack, product).genericName;
+  const isLong = name.length > 24 || name.split(/\s/).some((word) => word.length > LONGEST_LARGE_WORD);
+  const pills = pillsFrom(
+    type ? { label: TYPE_NAMES[type], tone: 'tint' } : undefined,
+    ...medicationPills(knowledge, medication, useCheck(record).result),
+    useIsPending(medication.id) && PENDING,
+  );
+  return (
+    <View className="gap-item">
+      <DoseFormIcon form={form} size={96} />
+      <Text variant={isLong ? 'subtitle' : 'drug'} heading={2}>
+        {name}
+      </Text>
+      <Text tone="muted">
+        {[
+          generic && !name.toLowerCase().includes(generic) && generic,
+          `${strength} ${form}`.trim(),
+          product && ROUTE_NAMES[product.route],
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      <Wrap>
+        {pills.map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
+      </Wrap>
+    </View>
+  );
+}
+
+function Uses({ medication }: Pick<MedicineProps, 'medication'>) {
+  const { pack } = useKnowledge();
+  const { product, type, doseText, timing, foodRule, startDate } = medication;
+  const use = product && describeProduct(pack, product).use;
+  const match = product && summaryFor(pack, product, type ?? undefined);
+  const howToTake = match?.exact && match.summary.topics.howToTake;
+  const plain = describeDirections(timing);
+  return (
+    <>
+      <Section title="What it is for">
+        <Text tone={use ? 'ink' : 'muted'}>
+          {use
+            ? `It is used for ${use}.`
+            : 'We have no description of it. The label or a pharmacist can say.'}
+        </Text>
+      </Section>
+      <Section title="How to take it">
+        <Card>
+          <Rail>
+            <Fact label="Directions">{plain || doseText || 'None entered. Follow the pharmacy label.'}</Fact>
+            {plain && doseText ? <Fact label="As entered">{doseText}</Fact> : null}
+            {foodRule !== 'none' && <Fact label="Food">{FOOD_RULE_NAMES[foodRule]}</Fact>}
+            <Spacing rules={medication.spacingRules} />
+            {startDate ? <Fact label="Start date">{shownDate(startDate)}</Fact> : null}
+          </Rail>
+        </Card>
+        <UnreadDirections directions={timing} />
+        {match && howToTake ? <CitationCard citation={summaryCitation(match.summary, howToTake)} /> : null}
+      </Section>
+    </>
+  );
+}
+
+function Findings({ record, medication }: MedicineProps) {
+  const knowledge = useKnowledge();
+  const askPharmacist = useAskPharmacist();
+  const check = useCheck(record);
+  const restarted = { ...medication, active: true };
+  const medications = record.medications.map((entry) => (entry.id === medication.id ? restarted : entry));
+  const result = medication.active
+    ? check.result
+    : findingsAbout(knowledge, { ...record, medications }, restarted, new Date());
+  const findings = findingsOf(result, medication);
+  return (
+    <Section title={medication.active ? `For ${record.name}` : 'If it is taken again'}>
+      <NotCheckedNotice result={result} />
+      <FindingList findings={findings} brief onAskPharmacist={askPharmacist} />
+      {findings.length === 0 && gapsOf(result).length === 0 && (
+        <Text tone="muted">No findings against the rest of this record.</Text>
+      )}
+      {medication.active && <LabelSearchNotice {...check} />}
+    </Section>
+  );
+}
+
+export function Medicine() {
+  const navigation = useAppNavigation();
+  const place = useParams<'Medicine'>();
+  const record = useRecord(place.profileId);
+  const medication = record?.medications.find(({ id }) => id === place.entryId);
+  if (!record || !medication) return <Gone />;
+
+  return (
+    <Screen
+      title="Medicine"
+      subtitle={`For ${record.name}`}
+      footer={
+        <Button label="Edit" icon={Edit2} onPress={() => navigation.navigate('MedicationEditor', place)} />
+      }
+    >
+      <Heading record={record} medication={medication} />
+      <DoseWarnings entry={medication} />
+      <Uses medication={medication} />
+      <Findings record={record} medication={medication} />
+      <Section title="Its label">
+        <MedicineLabel medication={medication} />
+      </Section>
+      <Section title="In the record">
+        <StatusActions medication={medication} />
+        <DeleteButton
+          label="Delete this entry"
+          list="medications"
+          profileId={record.id}
+          id={medication.id}
+          name={medication.name}
+          consequence="Deleting is for a mistake, and leaves no trace. If it was taken, stop it instead: it then stays in the history and is checked while it still acts."
+        />
+      </Section>
+    </Screen>
+  );
+}

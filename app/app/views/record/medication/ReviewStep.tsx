@@ -1,0 +1,105 @@
+import {
+  capitalise,
+  describeDirections,
+  findingKey,
+  findingsAddedBy,
+  inReadingOrder,
+  notFullyChecked,
+  type ProfileRecord,
+} from '@medq/core';
+import { doseFormSchema } from '@medq/knowledge';
+import { useMemo } from 'react';
+import { Row, RowGroup } from '@/app/components/cards/Row';
+import { AddedFindings } from '@/app/components/findings/AddedFindings';
+import { NotCheckedNotice } from '@/app/components/findings/NotCheckedNotice';
+import { Choices, optionsOf } from '@/app/components/inputs/Choices';
+import { DateTimeInput } from '@/app/components/inputs/DateTimeInput';
+import { Select } from '@/app/components/inputs/Select';
+import { Section } from '@/app/components/layout/Section';
+import { DoseWarnings } from '@/app/components/medicines/DoseNotes';
+import { FOOD_RULE_NAMES, medicineTitle, TYPE_NAMES } from '@/app/components/medicines/vocabulary';
+import { DoseFormIcon } from '@/assets/DoseFormIcon';
+import { useCheck } from '@/data/check/use-check';
+import { useKnowledge } from '@/data/knowledge';
+import { Spacing } from './Spacing';
+import type { MedicationDraft } from './useMedicationDraft';
+
+/** The phone's own findings at once, replaced by the server's once it has searched the labels. */
+function useAdded(record: ProfileRecord, { draft }: MedicationDraft) {
+  const { id, name, strength, doseText } = draft;
+  const others = record.medications.filter((entry) => entry.id !== id);
+  const own = findingsAddedBy(
+    useKnowledge(),
+    { ...record, medications: others },
+    { medications: [draft] },
+    new Date(),
+  );
+
+  const isNew = others.length === record.medications.length;
+  const items = useMemo(
+    () => (isNew ? [{ name, strength, doseText }] : []),
+    [isNew, name, strength, doseText],
+  );
+  const fromLabels = useCheck(record, items).result.findings.filter(
+    (finding) => finding.fromLabel && finding.involves.includes(name),
+  );
+  const subjectOf = (finding: (typeof fromLabels)[number]) => findingKey({ ...finding, severity: 'major' });
+  const replaced = new Set(fromLabels.map(subjectOf));
+  return {
+    ...own,
+    findings: inReadingOrder([
+      ...own.findings.filter((finding) => !replaced.has(subjectOf(finding))),
+      ...fromLabels,
+    ]),
+  };
+}
+
+export function ReviewStep({ editor, record }: { editor: MedicationDraft; record: ProfileRecord }) {
+  const { draft, enter } = editor;
+  const added = useAdded(record, editor);
+  const forms = [...new Set([...doseFormSchema.options, draft.form])].filter(Boolean);
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          leading={<DoseFormIcon form={draft.form} />}
+          title={medicineTitle(draft)}
+          detail={describeDirections(draft.timing) || draft.doseText || 'No directions entered'}
+        />
+      </RowGroup>
+      <DoseWarnings entry={draft} />
+      <NotCheckedNotice result={added} />
+      <AddedFindings findings={added.findings} hasGaps={notFullyChecked(added).length > 0} />
+      <Section title="Details">
+        <Choices
+          label="Type"
+          options={optionsOf(TYPE_NAMES)}
+          value={draft.type}
+          onChange={(type) => enter({ type })}
+        />
+      </Section>
+      <Select
+        label="Form"
+        options={forms.map((value) => ({ value, label: capitalise(value) }))}
+        value={draft.form}
+        onChange={(form) => enter({ form })}
+      />
+      <Select
+        label="Food"
+        options={optionsOf(FOOD_RULE_NAMES)}
+        value={draft.foodRule}
+        onChange={(foodRule) => enter({ foodRule })}
+      />
+      <DateTimeInput
+        mode="date"
+        label="Start date"
+        hint="Optional."
+        value={draft.startDate}
+        onChange={(date) => enter({ startDate: date || null })}
+        error={editor.form.formState.errors.startDate?.message}
+      />
+      <Spacing rules={draft.spacingRules} />
+    </>
+  );
+}
