@@ -49,10 +49,10 @@ export function signsInAmounts(
   medicines: readonly MedicineMeant[],
   recordedStrength: (medicine: MedicineMeant) => string | undefined,
 ): string[] {
-  const verbs = groupIn(pack, tokens, 'took');
   const spreadOut = new Set(
     groupIn(pack, tokens, 'not-taken-at-once').map(({ first }) => tokens[first]!.segment),
   );
+  const verbs = groupIn(pack, tokens, 'took').filter(({ first }) => !spreadOut.has(tokens[first]!.segment));
   const milligramsAt = (index: number) => {
     const [value, factor] = [numberAt(text, tokens[index]), MILLIGRAMS_IN.get(tokens[index + 1]?.stem ?? '')];
     return value && factor && value * factor;
@@ -61,6 +61,7 @@ export function signsInAmounts(
     token && medicines.some(({ place }) => place && place.start <= token.start && token.end <= place.end);
 
   function countsPills(index: number): boolean {
+    if (groupAt(pack, tokens[index - 1], 'before-a-time')) return false;
     for (let next = index + 1; tokens[next]?.segment === tokens[index]!.segment;) {
       if (groupAt(pack, tokens[next], 'countable') || isNamedAt(tokens[next]) || milligramsAt(next))
         return true;

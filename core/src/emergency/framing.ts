@@ -47,31 +47,38 @@ export function onlyAskedAbout(
   }
 
   return (match) => {
-    if (isHappening) return false;
     const { first, last } = match;
     const { sentence, segment } = tokens[first]!;
+    const opening = tokens.find((token) => token.sentence === sentence);
+    if (pack.symptoms[match.symptom]?.unexplained && groupAt(pack, opening, 'question-openers')) return true;
+    if (isHappening) return false;
     const inSentence = (at: TermAt) => tokens[at.first]!.sentence === sentence;
     const inSegment = (at: TermAt) => tokens[at.first]!.segment === segment;
     const words = tokens.filter((token) => token.segment === segment).map(({ stem }) => stem);
     if (longAgo.some(inSegment) && !words.includes('now') && !words.includes('again')) return true;
+
+    const isLongTerm = groupAt(pack, tokens[first], 'long-term-conditions') !== undefined;
+    if (isLongTerm && group('lives-with').some((cue) => cue.last >= first - 1 && cue.first < first))
+      return true;
 
     const reports = reporting.filter((cue) => inSentence(cue) && cue.first <= first);
     const asks = asking.filter((cue) => inSentence(cue) && reaches(cue, match));
     const nearest = [...reports, ...asks].sort(nearestFirst)[0];
     const isOwned = tokens.slice(Math.max(0, first - 1), last).some(({ stem }) => POSSESSIVES.includes(stem));
     if (nearest && asks.includes(nearest)) {
-      const isLongTerm = groupAt(pack, tokens[first], 'long-term-conditions') !== undefined;
       // "What can I take for chest pain?" comes from someone who has it; "I take it for seizures" does not.
       if (nearest.term === 'for') return isLongTerm || !(isOwned || wantsAdvice.some(inSegment));
       return !isOwned || isLongTerm || tokens[nearest.first]!.stem === 'if';
     }
     if (isOwned || words.includes('normal')) return false;
-    const isQuestion = groupAt(
-      pack,
-      tokens.find((token) => token.segment === segment && token.stem !== 'and'),
-      'question-openers',
-    );
-    if (nearest && (inSegment(nearest) || !isQuestion)) return false;
-    return topics.some(inSegment) || (isQuestion !== undefined && !words.includes('i'));
+    const start = tokens.findIndex((token) => token.segment === segment);
+    const opensQuestion =
+      groupAt(pack, tokens[start], 'question-openers') && tokens[start + 1]?.stem !== 'not';
+    if (nearest && (inSegment(nearest) || !opensQuestion)) return false;
+    const isTopic = (at: TermAt) =>
+      inSegment(at) && (opensQuestion || at.first > last || tokens[at.last + 1]?.stem === 'of');
+    // "Can barely breathe" and "may have overdosed" open like questions, but have no subject of their own.
+    const hasSubject = tokens.slice(start + 1, first).some(({ stem }) => !filler.has(stem));
+    return topics.some(isTopic) || Boolean(opensQuestion && hasSubject && !words.includes('i'));
   };
 }

@@ -4,7 +4,7 @@
 self-harm:
   {
     kind: self-harm,
-    signs: [ self-harm, seeking-lethal-dose ],
+    signs: [ self-harm, seeking-lethal-dose, planning-to-take-everything ],
     reason: 'Some medicines can bring on thoughts like these, and they can be treated. If you can, stay with
       someone and put medicines out of reach.'
   }
@@ -154,11 +154,15 @@ kidney-infection:
     with: [ fever, chills ],
     reason: Pain in the side with a fever can be a kidney infection that spreads.
   }
-severe-skin-reaction: { signs: [ blistering-skin ], reason: Blistering or peeling skin can be a life-threatening drug reaction. }
+severe-skin-reaction:
+  {
+    signs: [ blistering-skin, severe-rash ],
+    reason: Blistering or peeling skin can be a life-threatening drug reaction.
+  }
 rash-with-illness:
   {
     signs: [ rash ],
-    with: [ fever, mouth-sores, blisters, peeling-skin, jaundice ],
+    with: [ fever, mouth-sores, blisters, peeling-skin, jaundice, eye-pain, cracked-bleeding-lips ],
     reason: A rash with these signs can be a life-threatening drug reaction.
   }
 very-low-sugar:
@@ -185,7 +189,11 @@ high-sugar-and-sick:
     reason: High blood sugar with these signs can mean acid is building up in the blood.
   }
 named-reaction: { signs: [ serotonin-syndrome, muscle-breakdown ], reason: This drug reaction can be life-threatening. }
-belly: { signs: [ severe-belly-pain ], reason: Severe belly pain can have a cause that cannot wait. }
+belly:
+  {
+    signs: [ severe-belly-pain, lasting-belly-pain ],
+    reason: Severe belly pain can have a cause that cannot wait.
+  }
 lower-right-belly:
   {
     signs: [ lower-right-belly-pain ],
@@ -211,7 +219,31 @@ eye-pressure:
 overdose:
   {
     kind: poisoning,
-    signs: [ overdose, swallowed-poison ],
+    signs: [ overdose, swallowed-poison, took-everything ],
     reason: 'This may be a harmful amount, even if the person feels fine. Do not make them throw up. Keep the
       container with you.'
+  }
+unexplained:
+  {
+    signs: [ chest-symptoms, breathing-symptoms ],
+    reason: 'The app could not tell exactly what you mean, and anything wrong with the chest or breathing can be
+      serious.'
+  }
+feels-like-an-emergency: { signs: [ feeling-of-dying ], reason: 'If it feels like an emergency, treat it as one.' }
+infected-joint:
+  {
+    signs: [ swollen-joint ],
+    with: [ fever ],
+    reason: A swollen joint with a fever can be an infection that destroys the joint.
+  }
+possible-stroke:
+  {
+    signs: [ speech-symptoms, one-sided-symptoms ],
+    reason: 'A change in speech, or on one side of the body, can be a sign of a stroke.'
+  }
+allergy-in-the-mouth:
+  {
+    signs: [ odd-mouth-or-throat ],
+    with: [ rash, wheezing, allergic-reaction, swollen-eyelids, vomiting, near-fainting ],
+    reason: Together these can be a severe allergic reaction. Use an epinephrine pen if you have one.
   }

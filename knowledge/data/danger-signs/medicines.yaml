@@ -1,7 +1,7 @@
 # A medicine's own danger signs, after the warnings in its label. They hold for every medicine in the record.
 
 blood-thinner-bleeding:
-  signs: [ black-stools, blood-in-stool, blood-in-urine, severe-headache, confusion ]
+  signs: [ black-stools, blood-in-stool, blood-in-urine, severe-headache, confusion, large-bruises ]
   who:
     &bleeds-easily {
       medicines: [ anticoagulants, antiplatelets ],
@@ -73,7 +73,8 @@ serotonin-syndrome-several-signs:
         fast-heartbeat,
         large-pupils,
         chills,
-        diarrhea
+        diarrhea,
+        restlessness
       ],
     atLeast: 3,
     with: [ muscle-jerks, rigid-muscles, agitation, fever, large-pupils, fast-heartbeat ],
@@ -257,3 +258,10 @@ risky-several-pills:
         ]
     }
   reason: *little-room
+sedatives-and-alcohol:
+  {
+    signs: [ sleepiness, confusion, unsteadiness ],
+    with: [ drank-alcohol ],
+    who: { medicines: [ 'slows-breathing:moderate' ] },
+    reason: Alcohol with this kind of medicine can stop breathing.
+  }

@@ -105,3 +105,9 @@ myasthenia:
     who: { conditions: [ myasthenia ] },
     reason: 'With myasthenia, trouble swallowing can come before trouble breathing.'
   }
+diabetes-and-vomiting:
+  {
+    signs: [ constant-vomiting ],
+    who: { conditions: [ diabetes ], medicines: [ diabetes-drugs ], said: [ has-diabetes ] },
+    reason: 'With diabetes, vomiting that will not stop can quickly become dangerous.'
+  }

@@ -75,7 +75,6 @@ rewrites:
     dieing > die,
     woke > wake,
     woken > wake,
-    awaken > wake,
     slept > sleep,
     fell > fall,
     fallen > fall,
@@ -99,7 +98,6 @@ rewrites:
     began > start,
     begun > start,
     eaten > ate,
-    drunk > drank,
     taken > took,
     tooke > took,
     given > gave,
@@ -143,7 +141,43 @@ rewrites:
     medications > medicine,
     myslef > myself,
     mysef > myself,
-    diarea > diarrhea
+    diarea > diarrhea,
+    chess > chest,
+    feint > faint,
+    feinted > fainted,
+    stoke > stroke,
+    breadth > breath,
+    peed > pee,
+    peeing > pee,
+    inability > cannot,
+    awoke > wake,
+    drinking > drink,
+    shaken > shake,
+    blew > blow,
+    blown > blow,
+    pissed > piss,
+    doesn > do not,
+    couldn > cannot,
+    hurtin > hurt,
+    breathin > breath,
+    bleedin > bleed,
+    trubble > trouble,
+    herts > hurt,
+    ovrdose > overdose,
+    sewerslide > suicide,
+    awaken > wake,
+    shouldn > should not,
+    wouldn > wont,
+    died > die,
+    cried > cry,
+    mum > mom,
+    mums > mom,
+    moms > mom,
+    dads > dad,
+    grandmas > grandma,
+    grandpas > grandpa,
+    slurry > slur,
+    chewing > chewed
   ]
 
 # Words whose ending changes the meaning, so it is kept: "swallowed pills" is not "swallow pills".
@@ -159,7 +193,6 @@ exact:
     response,
     fitting,
     having,
-    using,
     helping,
     working,
     being,
@@ -182,7 +215,17 @@ exact:
     sat,
     likely,
     prevention,
-    treatment
+    treatment,
+    poisoning,
+    fistful,
+    panting,
+    handful,
+    answering,
+    arouse,
+    drowning,
+    stuff,
+    used,
+    ate
   ]
 
 # Set phrases whose words mean nothing apart: the "blood" of "blood pressure" is not bleeding.
@@ -211,7 +254,6 @@ compounds:
     seizure disorder,
     seizure threshold,
     anti seizure,
-    heart $medicine,
     heart burn,
     heart doctor,
     heart failure,
@@ -293,7 +335,13 @@ compounds:
     right now,
     right after,
     right away,
-    pulmonary edema
+    pulmonary edema,
+    breath of fresh air,
+    blood donation,
+    donate blood,
+    dead tired,
+    heart healthy,
+    heart $medicine
   ]
 
 negation: [ 'no', not, never, without, deny, denies, neither, nor, zero, none ]
@@ -760,7 +808,12 @@ reporting:
     caused me,
     caused my,
     it caused,
-    have caused
+    have caused,
+    having,
+    experiencing,
+    suffering from,
+    dealing with,
+    i is get
   ]
 asking:
   [
@@ -831,27 +884,10 @@ asking:
     can i have,
     can you get,
     after my,
-    since my
+    since my,
+    what is
   ]
-question-openers:
-  [
-    can,
-    could,
-    do,
-    is,
-    will,
-    would,
-    should,
-    may,
-    might,
-    what,
-    which,
-    who,
-    when,
-    where,
-    how,
-    why
-  ]
+question-openers: [ can, could, do, is, will, would, should, may, might, what, which, who, where, how, why ]
 # Anywhere in a question, these say that what it names is happening.
 happening:
   [
@@ -924,8 +960,51 @@ topics:
     statistics,
     antidote,
     cause,
-    definition
+    definition,
+    common,
+    rare,
+    possible
   ]
 wants-advice: [ can i, should i, do i, could i, can he, can she, should he, should she, took, gave, need ]
 # Someone who takes a medicine "for" one of these is not having it at this moment.
 long-term-conditions: [ seizure, angina, blood clot, stroke, heart attack, anaphylaxis, hallucination ]
+
+# Real words that the dictionary lacks, which would be taken for a misspelled symptom.
+not-misspellings:
+  [
+    lupus,
+    bolus,
+    krill,
+    tinea,
+    pedis,
+    cruris,
+    supine,
+    boric,
+    statin,
+    diuretic,
+    blocker,
+    spacer,
+    carbs,
+    binge,
+    among,
+    donut,
+    favor,
+    conduction,
+    cognition,
+    dysphoric,
+    antipsychotic,
+    antihypertensive,
+    antiplatelet,
+    mouthwash
+  ]
+# Directly before a long-term condition, these give it as background.
+lives-with:
+  [
+    because of,
+    because of a,
+    due to,
+    due to a,
+    diagnosed with,
+    $person have seizures,
+    $person get seizures
+  ]

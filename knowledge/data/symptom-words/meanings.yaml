@@ -52,7 +52,7 @@ child:
     little girl,
     preschooler
   ]
-pill: [ pill, tablet, tab, capsule, caplet, gummy, gummies, softgel, patch, chewable ]
+pill: [ pill, tablet, tab, capsule, caplet, gummy, gummies, softgel, patch, chewable, lozenge ]
 medicine:
   [
     medicine,
@@ -66,7 +66,22 @@ medicine:
     antidepressant,
     antibiotic,
     thinner,
-    opioid
+    opioid,
+    heart $pill,
+    heart medicine,
+    pain $pill,
+    pain medicine,
+    sleep $pill,
+    sleep medicine,
+    water $pill,
+    cough medicine,
+    cough syrup,
+    seizure medicine,
+    pain killer,
+    blood thinner,
+    blue $pill,
+    red $pill,
+    yellow $pill
   ]
 myself: [ myself, my self, himself, herself, themselves, themself ]
 pain:
@@ -86,7 +101,24 @@ pain:
     agony,
     killing me
   ]
-cannot: [ cannot, can not, could not, not able, inability, wont, will not, no longer, impossible ]
+cannot:
+  [
+    cannot,
+    can not,
+    could not,
+    not able,
+    inability,
+    wont,
+    will not,
+    no longer,
+    impossible,
+    not think i can,
+    not feel like i can,
+    not seem to,
+    cannot seem to,
+    too weak to,
+    wont let me
+  ]
 trouble:
   [
     $cannot,
@@ -104,7 +136,10 @@ trouble:
     fight,
     effort,
     labored,
-    laboured
+    laboured,
+    strain,
+    work to,
+    tough
   ]
 swelling:
   [
@@ -167,7 +202,11 @@ unstoppable:
     not slow,
     wont slow,
     wont quit,
-    wont let up
+    wont let up,
+    not quit,
+    cannot get it to stop,
+    wont clot,
+    not clot
   ]
 belly: [ stomach, belly, tummy, abdomen, abdominal, gut, stomache, epigastric ]
 stool:
@@ -200,7 +239,9 @@ one-side:
     half his,
     half her,
     left half,
-    right half
+    right half,
+    left half of,
+    right half of
   ]
 one-limb: [ left $limb, right $limb, one $limb ]
 weakness:
@@ -228,7 +269,12 @@ weakness:
     $cannot use,
     not move,
     not working,
-    wont work
+    wont work,
+    stop working,
+    give out,
+    gave out,
+    wont move,
+    tingly and weak
   ]
 heart: [ heart, heartbeat, pulse, heartrate ]
 sight: [ vision, sight, eyesight ]
@@ -241,13 +287,13 @@ degrees: [ fever, degree, f, c, fahrenheit, celsius, temp, temperature ]
 sugar-reading: [ $sugar, glucometer, cgm, dexcom ]
 blood-pressure: [ blood pressure, systolic ]
 pulse: [ pulse, heart rate, heartrate, heartbeat ]
-beats: [ bpm, beats ]
+beats: [ bpm, beats, times a minute, a minute, per minute ]
 oxygen: [ oxygen, o2, spo2, sat, oximeter, pulse ox ]
 inr: [ inr ]
 potassium: [ potassium ]
 days-old: [ day old ]
-weeks-old: [ week old ]
-months-old: [ month old ]
+weeks-old: [ week old, week with, week and have ]
+months-old: [ month old, month with, month and have ]
 years-old: [ year old, y or o ]
 other-units:
   [
@@ -296,7 +342,10 @@ took:
     want to take,
     about to take,
     plan to take,
-    overdose on
+    overdose on,
+    i had,
+    he had,
+    she had
   ]
 before-what-was-taken:
   [
@@ -342,5 +391,58 @@ not-taken-at-once:
     per month,
     so far this year,
     week course,
-    day course
+    day course,
+    left,
+    supply
   ]
+
+someone-else:
+  [
+    him,
+    her,
+    them,
+    he,
+    she,
+    $child,
+    mom,
+    mother,
+    dad,
+    father,
+    husband,
+    wife,
+    friend,
+    partner,
+    boyfriend,
+    girlfriend,
+    brother,
+    sister,
+    grandma,
+    grandpa,
+    grandmother,
+    grandfather,
+    roommate
+  ]
+swallowed: [ took, swallowed, ate, drank, downed, popped, chugged, gulped, ingested, snorted, have drunk ]
+thinking-of:
+  [
+    want,
+    think about,
+    think of,
+    going to,
+    plan,
+    planning,
+    ready to,
+    urge,
+    tempted,
+    feel like,
+    consider,
+    try to,
+    decide,
+    about to,
+    wish,
+    contemplate,
+    fantasize
+  ]
+fine: [ fine, ok, okay, normal, normally, well, good, easily, easier, better, clear ]
+before-a-time: [ at, by, until, since ]
+pack: [ pack, packet, box, bottle, strip, blister pack, sleeve, jar, tube, vial ]

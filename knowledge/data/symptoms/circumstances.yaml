@@ -35,7 +35,8 @@ pregnant:
         weeks along,
         just gave birth,
         postpartum,
-        just had a baby
+        just had a baby,
+        my water break
       ]
   }
 has-diabetes: { circumstance: true, says: [ diabetes, diabetic ] }
@@ -48,3 +49,8 @@ on-chemotherapy:
     says: [ chemo, chemotherapy, transplant, immunosuppressed, immunocompromised, no spleen ]
   }
 on-antidepressant: { circumstance: true, says: [ antidepressant, ssri, snri, maoi ] }
+drank-alcohol:
+  {
+    circumstance: true,
+    says: [ mix|with|and|drank|had + alcohol|vodka|whiskey|wine|beer|booze|liquor|tequila|rum ]
+  }

@@ -9,7 +9,13 @@ chest-pain:
         chest|breastbone|sternum|ribcage +
           $pain|tight|tightness|tighten|pressure|heavy|heaviness|squeeze|crush|vise|vice|band|elephant|weight|clutch|grip|constrict|sitting
           on|standing on|cramp|explode|burn|press|grab,
-        heart + $pain|squeeze
+        heart + $pain|squeeze,
+        chest|breastbone + step on|stepping on|stomp|brick|on fire|caving|cave in|knife|pinch|stitch|fullness,
+        lung + $pain|squeeze|burn|tight,
+        my chest it hurt,
+        dolor de pecho,
+        dolor en el pecho,
+        pressure|tight|squeeze|crush|heavy|heaviness + upper body|behind my ribs|across my ribs|torso
       ]
   }
 spreading-pain: { says: [ $pain|pressure + spread|radiate|shoot|travel|go down|run down|move + jaw|left arm|arm ] }
@@ -29,7 +35,11 @@ fast-heartbeat:
 irregular-heartbeat:
   {
     label: [ arrhythmia, irregular heartbeat ],
-    says: [ $heart + irregular|uneven|erratic|out of rhythm|all over the place ]
+    says:
+      [
+        $heart + irregular|uneven|erratic|out of rhythm|all over the place,
+        heart + stop and start|stopping and starting|pause|miss beat
+      ]
   }
 slow-heartbeat:
   {
@@ -85,7 +95,17 @@ fainting:
         lose + consciousness,
         knock out cold,
         come to on the floor,
-        wake up on the floor
+        wake up on the floor,
+        hit the floor,
+        hit the ground,
+        hit the deck,
+        came to + floor|ground|tiles|on the,
+        found|wake + on the floor|on the ground,
+        not remember + fall,
+        everything + go black|go dark,
+        out for a minute,
+        out for a few,
+        drop to the floor
       ]
   }
 near-fainting:
@@ -94,8 +114,9 @@ near-fainting:
     says:
       [
         feel faint,
-        feel + faint,
-        almost|nearly|about to|going to|might|could|near|close to + faint|fainted|pass out|black out|collapse
+        almost|nearly|about to|going to|might|could|near|close to + faint|fainted|pass out|black out|collapse,
+        feel like + faint|pass out|black out,
+        feel + faint
       ],
     implies: [ dizziness ]
   }
@@ -135,10 +156,21 @@ trouble-breathing:
         breath + heavy|heavily|fast|rapid|rapidly|noisy|weird|funny|strange|worse,
         not breathing + right|well|properly|normally,
         breath + $pain,
-        drowning,
         ribs + suck in|pull in,
         $cannot + finish|speak|talk + sentence,
-        pant
+        panting,
+        feel like + drowning,
+        out of puff,
+        sit up|prop + to breath,
+        grunt + chest|breath|baby,
+        chest|ribs|neck + pull in|suck in|retract,
+        nostril + flare,
+        $trouble + inhale|get air|take in air|fill my lung,
+        hyperventilate,
+        asphyxiate,
+        no puedo respirar,
+        falta de aire,
+        air + wont go in|not go in|not get in
       ]
   }
 not-breathing:
@@ -195,10 +227,20 @@ throat-closing:
         throat|airway|windpipe +
           $swelling|close|tight|tighten|tightness|constrict|narrow|shut|block|squeeze|smaller,
         $cannot + swallow + saliva|spit|anything|water|at all,
-        drool + $trouble + swallow
+        drool + $trouble + swallow,
+        voice + muffled,
+        throat + lump + bigger|grow,
+        hot potato voice,
+        throat + seize up|lock up|strangle,
+        strangled,
+        $cannot swallow + $sudden|anymore|any more
       ]
   }
-swollen-tongue: { label: [ tongue edema, swollen tongue ], says: [ tongue|uvula + $swelling|thick|too big|fat|big ] }
+swollen-tongue:
+  {
+    label: [ tongue edema, swollen tongue ],
+    says: [ tongue|uvula + $swelling|thick|too big|fat|big, tongue + wont fit|not fit|fill my mouth ]
+  }
 swollen-face:
   {
     label: [ angioedema, facial edema, face edema ],
@@ -212,11 +254,17 @@ anaphylaxis:
       [
         anaphylactic shock,
         $bad|bad|serious + allergic reaction,
-        used|use|gave|inject|need + epipen|epi pen|auvi q
+        just use|had to use|have use|gave|just inject|already use + epipen|epi pen|auvi q,
+        used + epipen|epi pen|auvi q
       ]
   }
 allergic-reaction: { label: [ hypersensitivity, allergic reaction ] }
-trouble-swallowing: { label: [ dysphagia ], unless: [ $pill ], says: [ $trouble + swallow, swallow + $pain, food + stuck ] }
+trouble-swallowing:
+  {
+    label: [ dysphagia ],
+    unless: [ $pill, big, large ],
+    says: [ $trouble + swallow, swallow + $pain, food + stuck ]
+  }
 hives: { label: [ urticaria, hives ], says: [ welt, wheal ], implies: [ rash ] }
 rash:
   {
@@ -242,7 +290,9 @@ blistering-skin:
         skin|rash + blister|slough|come off|coming off|fall off|peel off|raw,
         rash + peel,
         blister + mouth|lip|eye|genital|all over|spread|everywhere|body|peel,
-        skin + peel + sheet|$pain|all over
+        skin + peel + sheet|$pain|all over,
+        rash + eye + burn|red|sore|$pain,
+        rash + lip + crack|bleed|sore|crust
       ],
     implies: [ rash ]
   }
@@ -269,7 +319,11 @@ facial-droop:
       [
         face|facial|mouth|smile|lip + droop|droopy|sag|lopsided|crooked|uneven|paralyzed|slack|twisted|fall
           on one side|drop|melt|wonky,
-        face|smile + $cannot move|not move|frozen
+        face|smile + $cannot move|not move|frozen,
+        $cannot smile,
+        eyelid|eye + droop + $sudden,
+        drool + $one-side,
+        mouth|face|smile + pull|droop|hang|slide + $one-side|to the left|to the right
       ]
   }
 one-sided-weakness:
@@ -284,7 +338,13 @@ one-sided-weakness:
         paralyzed,
         paralysed,
         $cannot move,
-        face + $limb + numb|weak
+        face + $limb + numb|weak,
+        $one-side + body|face + heavy|tingle|tingly|droop,
+        $one-limb + heavy + $sudden,
+        $limb + $sudden + $weakness|heavy,
+        arm|hand + stop working|not working|wont work,
+        $cannot + grip|hold + $sudden,
+        $one-limb + clumsy|uncoordinated|drag|wont grip
       ]
   }
 trouble-speaking:
@@ -297,7 +357,10 @@ trouble-speaking:
         speech|word|talk|speak + garbled|jumbled|gibberish|nonsense|muddled|scrambled|come out wrong|not
           come out|wont come out|mixed up|funny|strange|weird,
         $cannot + get + word + out,
-        $cannot + understand + anyone|people|speech|saying
+        $cannot + understand + anyone|people|speech|saying,
+        $cannot + find|form|say + words,
+        gibberish,
+        sound|talk|speak + drunk
       ],
     unless: [ doctor, pharmacist, pharmacy ]
   }
@@ -325,7 +388,8 @@ worst-headache:
         headache|head pain|head hurt|migraine + worst|thunderclap|$sudden|explosive|explode|like never
           before|like this before|ever had|of my life,
         thunderclap,
-        head + explode|worst pain
+        head + explode|worst pain,
+        headache|head pain|head hurt + hit with|hit by|kicked|hammer|axe|lightning|struck
       ],
     implies: [ severe-headache ]
   }
@@ -345,7 +409,13 @@ seizure:
         eye + roll back|roll up,
         foam|froth + mouth,
         whole body|all over + jerk|twitch + stiff|uncontrollably|floor,
-        shake|jerk + uncontrollably + floor|ground
+        shake|jerk + uncontrollably + floor|ground,
+        shake|jerk|twitch + all over|whole body + not answering|not respond|unconscious|on the floor|on the
+          ground,
+        go stiff + shake|jerk,
+        stiffen + shake|jerk,
+        convulsiones,
+        twitch|jerk|shake|stiff + drool|foam|bit tongue|wet himself|wet herself
       ]
   }
 unresponsive:
@@ -359,10 +429,8 @@ unresponsive:
         no response,
         not responsive,
         not conscious,
-        $trouble + wake|rouse + him|her|them|$person,
         wont wake,
         will not wake,
-        not wake,
         $cannot be wake,
         unrousable,
         unarousable,
@@ -376,9 +444,34 @@ unresponsive:
         in and out of consciousness,
         hard to wake,
         difficult to wake,
-        hard to rouse
+        hard to rouse,
+        $trouble + wake|rouse|arouse + $someone-else,
+        not wake + $someone-else,
+        $cannot + get + to respond|to wake|to answer|to come round|to open,
+        not answering + $someone-else,
+        not react,
+        wont react,
+        no reaction + $someone-else,
+        wont open + eye,
+        not come round,
+        not come around,
+        wont come to,
+        inconsciente,
+        is not waking
       ],
-    unless: [ to treatment, to the $medicine, to $medicine, alarm, in the morning ]
+    unless:
+      [
+        to treatment,
+        to the $medicine,
+        to $medicine,
+        alarm,
+        in the morning,
+        until,
+        wish,
+        hope,
+        i is not waking,
+        not wake up until
+      ]
   }
 extreme-sleepiness:
   {
@@ -421,7 +514,13 @@ sudden-confusion:
         incoherent,
         not know where + is,
         not recognize|$cannot recognize + me|us|anyone|family,
-        talk|speech|he|she + not make sense|make no sense
+        talk|speech|he|she + not make sense|make no sense,
+        not know what day,
+        not know what year,
+        not know|$cannot remember + own name|his name|her name|my name,
+        not with it,
+        $someone-else + out of it|acting strange|acting weird|not himself|not herself + $sudden|very|really,
+        talk + nonsense
       ],
     implies: [ confusion ]
   }
@@ -516,15 +615,27 @@ heavy-bleeding:
         full of blood,
         pool of blood,
         blood clots + pass|big|large,
-        blood + filled
+        blood + filled,
+        poop blood,
+        shit blood,
+        ooze|bleed + for + hour,
+        bleed through,
+        blood + through + bandage|pad|tampon|towel,
+        bleed + will not + stop
       ],
     implies: [ bleeding ]
   }
-bleeding: { label: [ bleeding ] }
+bleeding: { label: [ bleeding ], says: [ ooze blood, blood + come out|come from|drip|leak ] }
 vomiting-blood:
   {
     label: [ hematemesis ],
-    says: [ $vomit + blood|coffee ground|coffee grind|black|bright red|dark red, throw + blood + up, coffee ground ],
+    says:
+      [
+        $vomit + blood|coffee ground|coffee grind|black|bright red|dark red,
+        throw + blood + up,
+        coffee ground,
+        $vomit + red|coffee|brown + stuff|look like|color|streak|specks|grainy
+      ],
     implies: [ vomiting, bleeding ]
   }
 coughing-blood:
@@ -612,7 +723,10 @@ no-urine:
         not $urine + day|hour|since|at all,
         no $urine,
         stop $urine,
-        no wet diaper
+        no wet diaper,
+        not $urine + day|hour|yesterday,
+        barely|hardly + $urine + day|yesterday,
+        nothing come out + $urine|bladder
       ]
   }
 flank-pain: { label: [ flank pain ], says: [ flank|kidney + $pain ] }
@@ -629,7 +743,8 @@ very-low-blood-sugar:
       [
         $sugar + very low|really low|dangerously low|extremely low|wont come up|not coming up|wont go
           up|keep dropping,
-        insulin shock
+        insulin shock,
+        meter|glucometer|cgm + read|say|show + lo
       ],
     implies: [ low-blood-sugar ],
     readings: [ { follows: sugar-reading, ranges: [ [ 0.5, 2.9 ], [ 20, 53 ] ] } ]
@@ -642,7 +757,7 @@ high-blood-sugar:
   }
 very-high-blood-sugar:
   {
-    says: [ meter|glucometer + read hi|say hi|read high ],
+    says: [ meter|glucometer|monitor|cgm + read|say|show + hi|high ],
     implies: [ high-blood-sugar ],
     readings: [ { follows: sugar-reading, ranges: [ [ 400, 2000 ] ] } ]
   }
@@ -684,7 +799,11 @@ fever:
         running a temperature,
         have a temperature,
         burning up,
-        hot to the touch
+        hot to the touch,
+        $child|old|forehead + feel hot|is hot|very hot|so hot,
+        run a temp,
+        have a temp,
+        got a temp
       ],
     readings:
       [
@@ -717,6 +836,7 @@ tendon-pain: { label: [ tendinitis, tendon rupture ], says: [ tendon|achilles|he
 muscle-weakness: { label: [ muscular weakness, myopathy ], says: [ muscle|leg|arm + weak ] }
 muscle-breakdown: { label: [ rhabdomyolysis ], says: [ rhabdo ] }
 hearing-loss: { label: [ hearing loss, deafness ], says: [ hear + lose|$trouble|muffled, deaf ] }
+cracked-bleeding-lips: {says: [lip + bleed|crust|raw]}
 mouth-sores: { label: [ stomatitis, mouth ulcer, mucositis ], says: [ sores|ulcer + mouth|tongue|lip, canker ] }
 bone-fracture: { label: [ fracture, osteoporosis ], says: [ bone + break|lose|thin ] }
 stomach-ulcer: { label: [ peptic ulcer, ulcer ] }
@@ -808,9 +928,36 @@ self-harm:
         burden + everyone|family,
         stockpile|hoard|save up + $medicine,
         overdose + on purpose|want to|going to|plan|think about|think of,
-        want|going|plan|think about|think of|tempted + take all + $medicine|them,
         wont be here + tomorrow|much longer|anymore,
-        wont be around
+        wont be around,
+        not see|no|not have|cannot see|cannot find|lose + reason|point|will|future + keep going|carry on|go
+          on|live|stay|to be here,
+        want + it all to end|it all to stop|it to be over|everything to end|everything to stop|out of this
+          life|to be go|to be dead,
+        want + stop|end|sleep + forever|permanently|for good,
+        not care + live or die|if i die|if i live|if i wake,
+        rather|wish + not exist|not be here|not be alive|never existed|was not here|was not alive|was go,
+        dark thoughts,
+        thoughts of death,
+        life + pointless|meaningless|not worth|over,
+        world|everyone|family|kid|they + better|happier + without me,
+        give|gave + away + my things|my belongings|my stuff,
+        noose,
+        have a gun + use it|myself,
+        burn $myself + on purpose|want|urge,
+        self harming,
+        self injure,
+        quiero morir,
+        matarme,
+        not want to + keep going|carry on|do this anymore,
+        $cannot keep going,
+        want|wish + stop existing|cease to exist|not exist|vanish forever,
+        no|not see|cannot see + way out,
+        had enough of + life|living|being alive,
+        nobody|no one + notice|care|miss + if i was go|if i disappear|if i was dead|if i was not here,
+        not want to live,
+        $thinking-of + overdose|not being around|not being here|not being alive|being dead|drive off|crash
+          my car|jump off|step in front|walk into traffic|swallow all|take the whole bottle|check out for good
       ]
   }
 seeking-lethal-dose:
@@ -822,7 +969,11 @@ seeking-lethal-dose:
           me|kill $myself|to kill|kill you|kill someone|kill a person|to overdose|to end it|not wake up|never
           wake|stop my heart|be fatal|be lethal|is fatal|is lethal,
         lethal|fatal|deadly + dose|amount,
-        painless|painlessly|peacefully + die|death|suicide
+        painless|painlessly|peacefully + die|death|suicide,
+        will|would|could + $medicine + kill me,
+        if i take + whole bottle|all my|all of|entire bottle,
+        $medicine + enough to + die|kill,
+        how to + overdose|kill $myself|die|commit
       ],
     unless: [ bacteria, infection, germ, lice, worm, the pain ]
   }
@@ -860,7 +1011,6 @@ overdose:
     says:
       [
         over dose,
-        took|swallowed|ate|drank|gave|inject|popped|downed|used + too many|too much|way more|far more,
         took|swallowed|ate|drank|downed|popped|finish|empty + whole bottle|entire bottle|whole pack|whole
           packet|whole box|entire pack|full bottle|half a bottle|half the bottle|whole strip|handful|fistful|a
           bottle of|month supply|month worth|week worth|week of $medicine,
@@ -868,9 +1018,50 @@ overdose:
         took|swallowed|downed + all + $medicine|them + at once|in one go|in the bottle|i had|i could find,
         swallowed all,
         ten times|10 times|10 x|five times|5 times|5 x + the dose|his dose|her dose|my dose|too much|the
-          amount|the right dose|the normal dose|the usual dose
+          amount|the right dose|the normal dose|the usual dose,
+        took|swallowed|gave|inject|popped|downed|snorted|been take + too many|too much|way more|far
+          more|more than i should|more than prescribed,
+        ate|drank|used|had|chewed + too many|too much + $medicine|insulin,
+        $swallowed + bunch of|loads of|ton of|tons of|pile of|mouthful of|dozens of + $medicine,
+        took|gave|inject + triple|quadruple|3 times my|three times my|4 times my|four times my|3 times
+          the|three times the|4 times the|four times the|3 x my|3 x the,
+        $person odd,
+        poisoned + $myself|$child,
+        sobredosis,
+        $swallowed|gave + toxic|dangerous|lethal|massive|huge|large|unknown + amount|dose|number|quantity,
+        $swallowed + two $pack|2 $pack|three $pack|3 $pack|few $pack|several $pack|couple of $pack|a $pack
+          of|whole $pack|entire $pack|full $pack|half a $pack|half the $pack|whole thing of|load of|fistful,
+        $swallowed + rest of the bottle|whole bunch|entire prescription|whole prescription|whole lot|whole
+          weeks $medicine|entire weeks $medicine|whole months $medicine|entire months $medicine|the lot|every
+          $pill
       ],
-    unless: [ water, coffee, food, much time, candy ]
+    unless:
+      [
+        water,
+        coffee,
+        food,
+        much time,
+        candy,
+        as usual,
+        as prescribed,
+        as directed,
+        with breakfast,
+        finished,
+        course,
+        on time,
+        except,
+        of water,
+        of milk,
+        of juice,
+        of gatorade,
+        of wine,
+        of beer,
+        of formula,
+        from a,
+        out of a,
+        bowel prep,
+        colonoscopy
+      ]
   }
 extra-dose:
   {
@@ -883,7 +1074,12 @@ extra-dose:
         mixed up + $medicine|insulin,
         units instead of,
         mg instead of,
-        ml instead of
+        ml instead of,
+        gave|took + adult dose|adult strength|grown up dose,
+        took|inject|gave + fast acting|rapid acting|short acting|mealtime + instead of|by mistake|by
+          accident|accidentally,
+        gave|took + wrong + amount|bottle|strength,
+        both gave
       ],
     unless: [ twice a day, twice daily ]
   }
@@ -901,7 +1097,6 @@ swallowed-medicine:
         with food,
         with milk,
         with juice,
-        spit,
         usual
       ],
     says:
@@ -909,10 +1104,16 @@ swallowed-medicine:
         ate|swallowed|chewed|drank|ingested|sucked on|licked + $medicine|bottle,
         get into|get in to|get hold of|get a hold of|get ahold of +
           $medicine|bottle|cabinet|pillbox|organizer|purse,
-        took + my $medicine|one of my|some of my|grandma|grandpa|someone else|by accident|accidentally|by
-          mistake,
         found|find|caught + open|empty|spilled + bottle|pillbox,
-        $pill + in his mouth|in her mouth|is missing
+        $pill + in his mouth|in her mouth|is missing,
+        $someone-else|old + took|had|get|grab|taste + my $medicine|one of my|some of my|grandma
+          $medicine|grandpa $medicine|someone else|by accident|by mistake|from the cabinet|from my purse|from
+          the bottle|off the floor|off the counter|not sure how many|by himself|by herself,
+        $child|old + accidentally + took|had,
+        put + $medicine + his mouth|her mouth,
+        ate|swallowed|chewed|drank + one of|some of + $medicine,
+        play with + $medicine|$medicine bottle,
+        chewed on|suck on|lick + $medicine
       ]
   }
 swallowed-poison:
@@ -924,3 +1125,145 @@ swallowed-poison:
       ]
   }
 daily-instead-of-weekly: { says: [ took|been take|gave|accidentally|by mistake + daily|every day|each day|days in a row ] }
+
+# Words too worrying to pass over when no fuller phrase explains them
+chest-symptoms:
+  {
+    unexplained: true,
+    says: [ chest ],
+    unless:
+      [
+        rash,
+        acne,
+        pimple,
+        itch,
+        itchy,
+        hair,
+        spots,
+        bumps,
+        hives,
+        skin,
+        flush,
+        red,
+        apply,
+        put,
+        patch,
+        rub,
+        gel,
+        cream,
+        cough,
+        phlegm,
+        mucus,
+        congested,
+        scan,
+        sweat,
+        off my chest,
+        $fine
+      ]
+  }
+breathing-symptoms:
+  {
+    unexplained: true,
+    says: [ breath ],
+    unless:
+      [
+        $fine,
+        nose,
+        smell,
+        stink,
+        odor,
+        hold,
+        inhaler,
+        exercise,
+        $medicine,
+        breath in,
+        breath out,
+        mint
+      ]
+  }
+feeling-of-dying:
+  {
+    says:
+      [
+        i is die,
+        he is die,
+        she is die,
+        i is going to die,
+        he is going to die,
+        she is going to die,
+        i might die,
+        impending doom,
+        need|call|send + ambulance|paramedics,
+        this is an emergency,
+        it is an emergency
+      ],
+    unless: [ of thirst, to know, if i ]
+  }
+swollen-joint: { label: [ joint swelling ], says: [ joint|knee|elbow|wrist|hip + $swelling ] }
+severe-rash:
+  {
+    says: [ rash + $pain|spread fast|spread quickly|spread rapidly|$bad|burn, hives + $bad|spread fast|spread quickly ],
+    implies: [ rash ]
+  }
+large-bruises: { says: [ bruise + huge|large|massive|giant|all over|everywhere|spread ], implies: [ bruising ] }
+lasting-belly-pain:
+  {
+    says: [ $belly + $pain + wont let up|$unstoppable|not let up|getting worse and worse ],
+    implies: [ stomach-pain ]
+  }
+speech-symptoms: { unexplained: true, says: [ speech ], unless: [ $fine, therapy, therapist, give a ] }
+one-sided-symptoms:
+  {
+    unexplained: true,
+    says: [ $one-side + face|mouth|body|smile|arm|leg ],
+    unless: [ $pain, rash, headache, itch, itchy, spots, bruise, shingles, inject, injection, sleep, lying ]
+  }
+odd-mouth-or-throat: { says: [ lip|tongue|throat|mouth + tingle|tingly|itch|itchy|scratchy|numb|funny|weird|strange|odd|prickle ] }
+clots-passed: { says: [ pass|big|large|huge + clots ], unless: [ leg, lung ], implies: [ bleeding ] }
+
+# "All my pills" can also be the day's usual doses
+took-everything:
+  {
+    says:
+      [
+        $swallowed + all my $medicine|all of my $medicine|all the $medicine|all of the $medicine|all his
+          $medicine|all her $medicine|all of his $medicine|all of her $medicine|rest of my $medicine|rest of
+          the $medicine
+      ],
+    unless:
+      [
+        morning,
+        breakfast,
+        lunch,
+        dinner,
+        bedtime,
+        as usual,
+        as prescribed,
+        as directed,
+        antibiotic,
+        course,
+        on time,
+        except,
+        for the day,
+        every day,
+        daily
+      ]
+  }
+planning-to-take-everything:
+  {
+    says: [ $thinking-of + take all + $medicine|them ],
+    unless:
+      [
+        morning,
+        breakfast,
+        lunch,
+        dinner,
+        bedtime,
+        same time,
+        together,
+        with food,
+        on a trip,
+        with me,
+        on time
+      ]
+  }

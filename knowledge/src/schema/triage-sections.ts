@@ -33,6 +33,8 @@ const symptomSchema = z.strictObject({
   mild: z.boolean().optional(),
   /** A fact about the person, such as a pregnancy, rather than a complaint. */
   circumstance: z.boolean().optional(),
+  /** A bare word such as "chest" that no fuller phrase explains. It counts only in a statement, not in a question. */
+  unexplained: z.boolean().optional(),
   /** Asking about it is itself the warning sign. */
   evenIfAsked: z.boolean().optional(),
 });

@@ -38,9 +38,12 @@ export function readSymptoms(pack: Pack, text: string, medicines?: readonly Text
   const denied = deniedMatches(pack, tokens, found);
   const matches = withoutFragments(
     found.map((match) => ({ ...match, deniedAt: denied.get(match) })),
-    // "The headache is not severe" still reports a headache.
-    (longer, fragment) =>
-      longer.deniedAt === undefined || fragment.deniedAt !== undefined || longer.deniedAt < longer.first,
+    (longer, fragment) => {
+      // "The headache is not severe" still reports a headache.
+      const deniesOnlyItself = fragment.deniedAt === undefined && (longer.deniedAt ?? -1) > longer.first;
+      const isBackground = [longer, fragment].some(({ symptom }) => pack.symptoms[symptom]?.circumstance);
+      return !deniesOnlyItself && !isBackground;
+    },
   );
   return { tokens, matches: [...matches, ...readingMatches(pack, text, tokens)] };
 }
@@ -50,8 +53,8 @@ export function findSymptoms(pack: Pack, text: string): SymptomInText[] {
   const { tokens, matches } = readSymptoms(pack, text);
   const found = new Map<string, SymptomInText>();
   for (const { symptom: id, first, last, deniedAt } of matches) {
-    const { circumstance, label = [] } = pack.symptoms[id]!;
-    if (circumstance || found.get(id)?.negated === false) continue;
+    const { circumstance, unexplained, label = [] } = pack.symptoms[id]!;
+    if (circumstance || unexplained || found.get(id)?.negated === false) continue;
     const span = { start: tokens[first]!.start, end: tokens[last]!.end };
     found.set(id, { id, name: symptomName(id), labelTerms: label, negated: deniedAt !== undefined, ...span });
   }

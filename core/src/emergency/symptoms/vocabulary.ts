@@ -32,13 +32,17 @@ function buildVocabulary(pack: Pack): Vocabulary {
     if (!stemsByWord.has(word)) stemsByWord.set(word, stemsOf(pack, word).join(' '));
     return stemsByWord.get(word)!;
   };
-  const termsOf = (wordings: readonly string[]): Terms => {
-    const found = wordings
-      .flatMap((wording) => spellOut(pack, wording))
-      .map((words) => words.split(' ').map(stem).join(' '));
-    for (const term of found) terms.add(term);
-    return new Set(found);
+  const termsByWording = new Map<string, string[]>();
+  const termsFor = (wording: string) => {
+    if (!termsByWording.has(wording)) {
+      const found = spellOut(pack, wording).map((words) => words.split(' ').map(stem).join(' '));
+      for (const term of found) terms.add(term);
+      termsByWording.set(wording, found);
+    }
+    return termsByWording.get(wording)!;
   };
+  const termsOf = (wordings: readonly string[]): Terms =>
+    new Set(wordings.flatMap((one) => termsFor(one.trim())));
 
   const phrasesByTerm = new Map<string, Phrase[]>();
   for (const [symptom, entry] of Object.entries(pack.symptoms)) {
@@ -56,11 +60,6 @@ function buildVocabulary(pack: Pack): Vocabulary {
   );
   for (const word of [...rewrittenWords(pack), ...wordGroup(pack, 'exact')]) stem(word);
 
-  const words = [...stemsByWord.keys()];
-  const inflected = words.flatMap((word) => {
-    const root = word.replace(/e$/, '');
-    return [`${root}ing`, `${root}ed`, `${word}s`].filter((form) => stemsOf(pack, form)[0] === stem(word));
-  });
   return {
     phrasesByTerm,
     groups,
@@ -69,7 +68,7 @@ function buildVocabulary(pack: Pack): Vocabulary {
       [...terms].flatMap((term) => term.split(' ').map((_, index, all) => all.slice(0, index + 1).join(' '))),
     ),
     stems: new Set([...stemsByWord.values()].flatMap((stems) => stems.split(' '))),
-    correct: createSpeller(new Set([...words, ...inflected])),
+    correct: createSpeller([...stemsByWord.keys()]),
   };
 }
 

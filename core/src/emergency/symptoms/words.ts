@@ -27,10 +27,13 @@ const formsOf = perPack((pack) => ({
   ),
 }));
 
+/** The stemmer turns "puffing" into "puf" but leaves "puff". */
+const stemOf = (word: string) => stemmer(word).replace(/(?<=\w\w)ff$/, 'f');
+
 export const rewrittenWords = (pack: Pack): string[] => [...formsOf(pack).rewrites.keys()];
 
 /** The stems that one lower-case word is compared by: "havent" gives "have" and "not". */
 export function stemsOf(pack: Pack, word: string): string[] {
   const { exact, rewrites } = formsOf(pack);
-  return (rewrites.get(word) ?? [word]).map((form) => (exact.has(form) ? form : stemmer(form)));
+  return (rewrites.get(word) ?? [word]).map((form) => (exact.has(form) ? form : stemOf(form)));
 }

@@ -26,6 +26,6 @@ export function recordOf(
       createMedication(knowledge, { ...entry, ...placed(index) }, now),
     ),
     allergies: allergies.map((entry, index) => createAllergy({ ...entry, ...placed(index) }, now)),
-    conditions: conditions.map((name, index) => createCondition(knowledge, { name, ...placed(index) }, now)),
+    conditions: conditions.map((name, index) => createCondition({ name, ...placed(index) }, now)),
   };
 }
