@@ -71,7 +71,7 @@ const AFTER: [Cue, RegExp][] = [
 
 /** "Stop it if a rash appears" and "hold for a pulse under 60" are not orders to stop now. */
 const CONDITIONAL = /\b(?:if|unless|in case)\b|\bhold for (?!\d|a |one|two|three|now|the next)/i;
-const COMBINED = /^ ?(?:with|together|within|at the same time|on an empty|more than)\b/i;
+const COMBINED = /^ ?(?:[a-z]+ )?(?:with|together|within|at the same time|on an empty|more than)\b/i;
 const FOR_A_TIME =
   /\b(?:until|till|temporarily|for now|for (?:the next )?\w+ (?:days?|weeks?|hours)|(?:resume|restart))\b/i;
 

@@ -4,18 +4,24 @@ import { dischargeResultSchema } from '../discharge/contract';
 import { labelTranslationSchema } from '../translation/contract';
 
 export const MAX_SCAN_CHARACTERS = 50_000;
+export const MAX_LABEL_CHARACTERS = 10_000;
 
 export const scanTypeSchema = z.enum(['label', 'discharge'], 'Choose label or discharge.');
 export type ScanType = z.infer<typeof scanTypeSchema>;
 
-export const newScanSchema = z.object({
-  id: idSchema.optional(),
-  profileId: idSchema,
-  type: scanTypeSchema,
-  ocrText: requiredText('Scanned text', MAX_SCAN_CHARACTERS, 'Take a photo, or type the text.'),
-  /** A language tag such as "es" or "pt-BR". Left out, it is the account's language if offered, and else English. */
-  targetLang: z.string().max(40).nullish(),
-});
+export const newScanSchema = z
+  .object({
+    id: idSchema.optional(),
+    profileId: idSchema,
+    type: scanTypeSchema,
+    ocrText: requiredText('Scanned text', MAX_SCAN_CHARACTERS, 'Take a photo, or type the text.'),
+    /** A language tag such as "es" or "pt-BR". Left out, it is the account's language if offered, and else English. */
+    targetLang: z.string().max(40).nullish(),
+  })
+  .refine(({ type, ocrText }) => type !== 'label' || ocrText.length <= MAX_LABEL_CHARACTERS, {
+    path: ['ocrText'],
+    error: 'A label can have at most 10,000 characters.',
+  });
 export type NewScan = z.infer<typeof newScanSchema>;
 
 const jobSchema = z.object({

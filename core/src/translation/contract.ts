@@ -18,6 +18,8 @@ export const labelTranslationSchema = z.object({
   untranslated: z.array(z.string()),
   /** In the target language, when something is untranslated or no directions were found. */
   warning: z.string().optional(),
+  /** "Ask a pharmacist" in the target language. */
+  askPharmacist: z.string(),
   /** In the target language: that the wording is model-written. */
   notice: z.string(),
   /** Pharmacy, patient, number, quantity and refill lines, as printed. */

@@ -49,6 +49,7 @@ const INSTRUCTION_WORD =
   /\b(?:not|no|never|except|unless|skip|hold|avoid|only|stop|alternate|must|should|do)\b/i;
 /** Call-out letters, bullets and stray marks before a line's words. */
 const LEADING_MARKS = /^(?:[^\w\s.½¼¾(]{1,3} ?|\([a-z]\) )+/i;
+const SENTENCE_CASE = /^[A-Z][a-z]+ [a-z].*[.!]$/;
 const PERSON = /^[A-Z][a-z]+,?(?: [A-Z]\.?)? [A-Z][a-z]+$/;
 const FIELD_NAME = /^(?:sig|directions|instructions|drug|medication|medicine|rx|meds) ?: ?/i;
 const PACKAGING = /^(?:[\s.,:()®™-]|usp|oral|tab(?:let)?s?|cap(?:sule)?s?|hcl|er|xr|dr)*$/i;
@@ -96,9 +97,12 @@ function medicineOpening(knowledge: Knowledge, line: string) {
 function continues(open: string, line: string): boolean {
   if (LEADS_ON.test(line)) return true;
   if (endsSentence(open, line)) return false;
-  if (PERSON.test(line) && /\b[a-z]+$/.test(open) && !DANGLING.test(open) && !couldInstruct(line))
-    return false;
-  return DANGLING.test(open) || CONDITION.test(sentencesOf(open).at(-1)!) || !OPENER.test(line);
+  if (DANGLING.test(open) || CONDITION.test(sentencesOf(open).at(-1)!)) return true;
+  // Where a label is not all in capitals, a capital starts a new sentence or a name.
+  const startsAnew = SENTENCE_CASE.test(line)
+    ? !CONDITION.test(line)
+    : PERSON.test(line) && !couldInstruct(line);
+  return !OPENER.test(line) && !(startsAnew && /\b[a-z]+$/.test(open));
 }
 
 function splitIntoSentences(text: string): LabelPart[] {

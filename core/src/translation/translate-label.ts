@@ -156,6 +156,7 @@ export function translateLabel(
     passages,
     untranslated,
     warning,
+    askPharmacist: wording.askPharmacist,
     notice: wording.modelWrittenNotice,
     details: parts.filter(({ kind }) => kind === 'detail').map((part) => part.text),
     medicines,

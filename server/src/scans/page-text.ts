@@ -19,6 +19,8 @@ export interface PageReading {
 }
 
 const isDoubtful = ({ text, confidence }: Word) => confidence < (/\d/.test(text) ? SURE_OF_NUMBER : SURE);
+/** Tesseract can read some sideways text, but the order of its lines is then not to be trusted. */
+const isLevel = ({ bbox }: Word) => bbox.x1 - bbox.x0 >= bbox.y1 - bbox.y0;
 const lengthOf = (words: Word[]) => words.reduce((sum, { text }) => sum + text.length, 0);
 
 /** Edges, bar codes and shadows come out as lines of stray marks. */
@@ -31,7 +33,7 @@ export function readingOf(page: Page): PageReading {
     .map(({ words }) => words.filter(({ text }) => !NO_TEXT.test(text)))
     .filter((line) => !isStrayMarks(line));
   const words = lines.flat().filter(({ text }) => text.length > 2);
-  const sureCharacters = lengthOf(words.filter(({ confidence }) => confidence >= SURE));
+  const sureCharacters = lengthOf(words.filter((word) => word.confidence >= SURE && isLevel(word)));
   return { lines, sureCharacters, sureShare: sureCharacters / (lengthOf(words) || 1) };
 }
 

@@ -77,7 +77,7 @@ export const scanRoutes: Routes = async (app, context) => {
   app.post(
     '/scans',
     {
-      config: { access: 'signedIn', rate: 'costly' },
+      config: { access: 'signedIn' },
       schema: {
         summary: 'Translate a label, or decode discharge papers',
         body: newScanSchema,

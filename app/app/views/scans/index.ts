@@ -1,3 +1,5 @@
 import type { Area } from '@/types/area';
+import { DischargeTool } from './DischargeTool';
+import { LabelTool } from './LabelTool';
 
-export const scansArea: Area = {};
+export const scansArea: Area = { tools: { translation: LabelTool, discharge: DischargeTool } };

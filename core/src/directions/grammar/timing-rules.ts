@@ -81,7 +81,7 @@ const DAY_PARTS: Partial<Record<DayPart, string>> = {
   afternoon: `${IN} afternoon`,
   evening: `${IN} (evening | pm) | qpm`,
   night: `${IN} night time? | (once)? nightly | qn`,
-  bedtime: `(once)? (qhs | (at | every | before | prior to)? (bedtime | bed time))
+  bedtime: `(qhs | (at | every | before | prior to)? (bedtime | bed time))
     | (at | before) (going to)? (bed | sleep) | before (sleeping | retiring) | last thing at night | at the hour of sleep`,
 };
 

@@ -1,0 +1,169 @@
+import pack from '@medq/knowledge/pack';
+import { describe, expect, it } from 'vitest';
+import { decodeDischarge, dischargeResultSchema } from '.';
+import { createResolver } from '../names';
+
+const knowledge = { pack, resolver: createResolver(pack) };
+
+/** Each of `taking` is "name" or "name|directions". */
+function decode(text: string, ...taking: string[]) {
+  const medications = taking.map((entry) => {
+    const [name = '', doseText] = entry.split('|');
+    return { id: name, name, doseText };
+  });
+  return decodeDischarge(
+    knowledge,
+    { medications, allergies: [], conditions: [] },
+    text,
+    new Date(2026, 0, 15),
+  );
+}
+const changes = (text: string, ...taking: string[]) =>
+  decode(text, ...taking).medications.map(({ name, change, action }) =>
+    [name.split(' ')[0]!.toLowerCase(), change, action].join(' ').trim(),
+  );
+
+const PAPER = `Discharge diagnosis: CHF exacerbation
+Allergies: Penicillin (rash)
+Hospital course
+Received IV furosemide and heparin.
+START taking these medications
+metoprolol succinate (TOPROL-XL) 50 mg tablet
+Take 1 tablet by mouth daily
+pantoprazole 40 mg tablet
+Take 1 tablet daily before breakfast
+Zorblatide 5 mg daily
+CHANGE how you take these medications
+lisinopril 20 mg tablet
+Take 1 tablet by mouth daily
+What changed: how much to take
+CONTINUE taking these medications
+atorvastatin 40 mg tablet
+STOP taking these medications
+ibuprofen 200 mg tablet
+Commonly known as: ADVIL
+Follow-up
+BMP in 1 week
+Call 911 if you have:
+- chest pain
+- trouble breathing`;
+const RECORD = ['lisinopril 10 mg|1 daily', 'omeprazole 20 mg', 'ibuprofen', 'atorvastatin 40 mg'];
+
+describe('an after-visit summary', () => {
+  const result = decode(PAPER, ...RECORD);
+
+  it('sorts its medicines against the record', () => {
+    expect(dischargeResultSchema.safeParse(result).error).toBeUndefined();
+    expect(changes(PAPER, ...RECORD)).toEqual([
+      'metoprolol new add',
+      'pantoprazole new add',
+      'zorblatide unclear',
+      'lisinopril changed replace',
+      'atorvastatin continued',
+      'ibuprofen stopped stop',
+    ]);
+    expect(result.medications[3]).toMatchObject({
+      strength: '20 mg',
+      doseText: 'Take 1 tablet by mouth daily',
+      line: 12,
+    });
+  });
+
+  it('offers neither an allergen nor what was given only in the hospital', () => {
+    expect(result.setAside.map(({ name, reason }) => `${name.split(' ').at(-1)} ${reason}`)).toEqual([
+      'Penicillin allergy',
+      'furosemide hospital',
+      'heparin hospital',
+    ]);
+  });
+
+  it('points out an unmentioned medicine and a swap within its class, and stops neither', () => {
+    expect(result.notMentioned).toEqual(['omeprazole 20 mg']);
+    expect(result.medications[1]?.notes.join()).toContain('same kind of medicine as omeprazole');
+  });
+
+  it('explains jargon, and gives each follow-up and warning sign its line', () => {
+    expect(result.summary).toMatch(/CHF \(heart failure.*exacerbation \(flare-up\)/);
+    expect(result.followUps).toEqual([
+      { text: expect.stringContaining('blood test'), source: 'BMP in 1 week', line: 21 },
+    ]);
+    expect(result.warningSigns.map(({ line }) => line)).toEqual([22, 23, 24]);
+  });
+});
+
+describe('the paper’s own words', () => {
+  const TAKING = ['warfarin 5 mg|1 tablet daily', 'aspirin 81 mg'];
+
+  // prettier-ignore
+  it.each([
+    ['Hold warfarin until Monday.', ['warfarin stopped pause']],
+    ['Do not take warfarin until your INR is checked.', ['warfarin stopped pause']],
+    ['Restart warfarin on Friday.', ['warfarin stopped pause']],
+    ['Do not stop aspirin.', ['aspirin continued']],
+    ['Stop warfarin and aspirin.', ['warfarin stopped stop', 'aspirin stopped stop']],
+    ['Stop aspirin because it interacts with warfarin.', ['aspirin stopped stop']],
+    ['Stop aspirin if you notice black stools.', []],
+    ['Avoid cranberry juice with warfarin.', []],
+    ['Do not take aspirin with warfarin.', []],
+    ['Stop smoking and take varenicline 1 mg twice daily.', ['varenicline new add']],
+    ['Switch from warfarin to apixaban 5 mg bid.', ['warfarin stopped stop', 'apixaban new add']],
+    ['Take Tylenol 650 mg q6h prn instead of aspirin.', ['tylenol new add', 'aspirin stopped stop']],
+    ['Discharge medications:\n1. Warfarin 2.5 mg daily', ['warfarin changed replace']],
+    ['Discharge medications:\n1. Warfarin 5 mg daily, hold if INR over 4', ['warfarin continued']],
+    ['Discharge medications:\n1. Aspirin 81 mg - DISCONTINUED', ['aspirin stopped stop']],
+    ['Discharge medications:\n1. Cefazolin 1 g IV q8h', ['cefazolin unclear']],
+    ['STOP taking:\n- aspirin - raises the risk of bleeding on warfarin', ['aspirin stopped stop']],
+    ['Continue warfarin 5 mg daily.\nStop warfarin.', ['warfarin unclear']],
+    ['Hospital course: Warfarin was held. Potassium was 3.1.', ['warfarin unclear']],
+    ['Home medications: sertraline 50 mg daily', ['sertraline unclear']],
+    ['Allergies: aspirin', ['aspirin unclear']],
+    ['Allergies: amoxicillin\nNew medications: amoxicillin 500 mg tid', ['amoxicillin unclear']],
+    ['Instructions: Your doctor may consider starting spironolactone.', ['spironolactone unclear']],
+    ['Hospital course: The germ was sensitive to Bactrim and she was discharged on p.o. Bactrim.', ['bactrim new add']],
+    ['Medication | Dose | Frequency | Status\nNaproxen | 500 mg | bid | Stop', ['naproxen stopped']],
+  ])('reads "%s"', (text, expected) => {
+    expect(changes(text, ...TAKING)).toEqual(expected);
+  });
+
+  it.each([
+    ['Increase lisinopril from 10 mg to 20 mg daily.', 'lisinopril', '20 mg', '20 mg daily.'],
+    ['Amlodipine 5 mg increased to 10 mg daily.', 'Amlodipine', '10 mg', '10 mg daily.'],
+    [
+      'Start prednisone 40 mg daily for 3 days, then 20 mg daily.',
+      'prednisone 40 mg',
+      '40 mg',
+      '40 mg daily for 3 days, then 20 mg daily.',
+    ],
+    [
+      'Start cefdinir 125 mg/5 mL 4 mL twice daily',
+      'cefdinir 125 mg/5 mL',
+      '125 mg/5 mL',
+      '4 mL twice daily',
+    ],
+  ])('takes the dose from "%s"', (text, name, strength, doseText) => {
+    expect(decode(text).medications).toMatchObject([{ name, strength, doseText }]);
+  });
+
+  it('checks new medicines against the record and each other, and their doses', () => {
+    const { medications } = decode(
+      'New medications: naproxen 500 mg bid, methotrexate 10 mg daily',
+      'warfarin',
+    );
+    const partners = medications[0]!.findings
+      .filter(({ kind }) => kind === 'interaction')
+      .flatMap(({ involves }) => involves);
+    expect(partners).toEqual(expect.arrayContaining(['warfarin', 'methotrexate 10 mg']));
+    expect(medications[1]?.doseWarnings[0]).toContain('once a week');
+  });
+
+  it('says what it did not find', () => {
+    expect(decode('Thank you for choosing our hospital.').summary).toMatch(
+      /found no medicines.*found no warning signs/,
+    );
+  });
+
+  it('gets through the longest text, however it repeats', () => {
+    for (const piece of ['stop aspirin ', 'Aspirin 81 mg\n', 'and ', 'a, \n', '1. ', 'Meds: x.'])
+      expect(decode(piece.repeat(50_000 / piece.length)).medications.length).toBeLessThan(2);
+  }, 30_000);
+});

@@ -1,0 +1,199 @@
+import pack from '@medq/knowledge/pack';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { LABEL_LANGUAGES, labelLanguageFor, translateLabel } from '.';
+import type { PersonRecord } from '../check';
+import { createResolver } from '../names';
+import { MAX_LABEL_CHARACTERS } from '../scans';
+
+const knowledge = { pack, resolver: createResolver(pack) };
+const NOBODY: PersonRecord = { medications: [], allergies: [], conditions: [] };
+const translate = (text: string, tag = 'es', person = NOBODY) =>
+  translateLabel(knowledge, person, text, labelLanguageFor(tag)!, new Date(2026, 0, 15));
+const directionsIn = (text: string, tag: string) =>
+  translate(text, tag).passages.find(({ kind }) => kind === 'directions')?.translated;
+
+const LABEL = `HILLTOP PHARMACY (555) 010-0100
+12 ELM ST RIVERTON OH 45000
+ROE, JANE
+LISINOPRIL 10MG TABLETS
+TAKE 1 TABLET BY
+MOUTH EVERY DAY
+RX 7654321
+QTY 30
+3 REFILLS BEFORE 01/02/27
+MAY CAUSE DIZZINESS
+DO NOT DRINK ALCOHOLIC BEVERAGES
+WHILE TAKING THIS MEDICINE`;
+
+describe('a pharmacy label', () => {
+  it('is unwrapped and translated, with the pharmacy’s own lines set apart', () => {
+    const { translation, untranslated, details, warning } = translate(LABEL);
+    expect(translation.split('\n')).toEqual([
+      'LISINOPRIL 10MG TABLETS',
+      'Tome 1 tableta por la boca 1 vez al día.',
+      'Este medicamento puede causar mareos.',
+      'No beba alcohol mientras use este medicamento.',
+    ]);
+    expect({ untranslated, warning }).toEqual({ untranslated: [], warning: undefined });
+    expect(details).toContain('QTY 30');
+  });
+
+  it.each([
+    'Take 1 tablet daily except on feast days',
+    'TAKE 1 TABLET DAILY\nEXCEPT SUNDAY',
+    'TAKE 1 TABLET DAILY\nQTY 30\nBUT NOT ON SUNDAY',
+    'IF THE RASH SPREADS\nTAKE 1 TABLET DAILY',
+    'DO NOT\nTAKE 1 TABLET DAILY',
+    'Take 1 tablet daily. Then taper as told.',
+    'Take 1 tablet once daily. Take 2 tablets twice daily.',
+    'Do not drink alcohol for 3 days after',
+  ])('leaves "%s" whole and in English, under a warning', (text) => {
+    const { passages, untranslated, translation } = translate(text);
+    expect(passages).toEqual([]);
+    expect(untranslated.join(' ')).toBe(text.replace('QTY 30\n', '').replace(/\n/g, ' '));
+    expect(translation).toMatch(/^Atención.*Pregunte a un farmacéutico\.$/);
+  });
+
+  it('translates the clear sentence and keeps the other apart', () => {
+    const { translation, untranslated } = translate('Take 1 tablet at bedtime. Twirl once before rising.');
+    expect(translation).toContain('Tome 1 tableta 1 vez al día al acostarse.');
+    expect(translation).not.toContain('once');
+    expect(untranslated).toEqual(['Twirl once before rising.']);
+  });
+
+  it('says so when it finds no directions', () => {
+    expect(translate('Lisinopril 10 mg tablets\nQty 30').warning).toContain(
+      'No se encontraron instrucciones',
+    );
+  });
+
+  it('keeps a concentration whole', () => {
+    expect(translate('Amoxicillin 400 mg/5 mL suspension\nGive 7.5 mL twice daily').medicines[0]?.name).toBe(
+      'Amoxicillin 400 mg/5 mL suspension',
+    );
+  });
+
+  it('never takes a near spelling for the medicine', () => {
+    const { medicines, translation } = translate('Metforman 500 mg\nTake 1 tablet twice daily');
+    expect(medicines).toMatchObject([{ name: 'Metforman 500 mg', status: 'uncertain', ingredients: [] }]);
+    expect(translation).not.toMatch(/metformin/i);
+  });
+
+  it('warns of a weekly drug labelled daily, and checks the medicine against the record', () => {
+    expect(translate('Methotrexate 2.5 mg\nTake 6 tablets daily').medicines[0]?.doseWarnings[0]).toContain(
+      'once a week',
+    );
+    const person = { ...NOBODY, allergies: [{ substance: 'penicillin' }] };
+    const [amoxicillin] = translate('Amoxicillin 500 mg\nTake 1 capsule tid', 'es', person).medicines;
+    expect(amoxicillin?.findings[0]?.kind).toBe('allergy');
+  });
+
+  it('gets through the longest text, however it repeats', () => {
+    for (const piece of ['take 1 ', 'a.', 'Aspirin 81 mg\n', 'do not ', '1 '])
+      expect(translate(piece.repeat(MAX_LABEL_CHARACTERS / piece.length)).warning).toBeDefined();
+  }, 30_000);
+});
+
+describe('the languages', () => {
+  it.each([
+    [1, '1 таблетку'],
+    [2, '2 таблетки'],
+    [5, '5 таблеток'],
+    [11, '11 таблеток'],
+    [21, '21 таблетку'],
+    [0.5, '0.5 таблетки'],
+  ])('give %d tablets its Russian plural', (count, words) => {
+    expect(directionsIn(`Take ${count} tablets daily`, 'ru')).toContain(words);
+  });
+
+  it('give Arabic its plurals and direction', () => {
+    expect(directionsIn('Take 3 tablets daily for 14 days', 'ar')).toMatch(/3 أقراص.*14 يوم/);
+    expect(translate(LABEL, 'ar').rightToLeft).toBe(true);
+  });
+
+  it('are found by a phone’s tag', () => {
+    expect(
+      ['es-MX', 'zh_Hans', 'fil-PH', 'Haitian Creole', 'de'].map((tag) => labelLanguageFor(tag)?.code),
+    ).toEqual(['es', 'zh', 'tl', 'ht', undefined]);
+  });
+
+  it('have every slot and every number of the English templates', () => {
+    const flatten = (value: unknown, path = ''): [string, string][] =>
+      typeof value === 'object'
+        ? Object.entries(value!).flatMap(([key, inner]) => flatten(inner, `${path}/${key}`))
+        : [[path, String(value)]];
+    const slotsOf = (text: string) =>
+      [...new Set(text.replace('{perDose}', '').match(/\{\w+\}|\d+/g))].sort();
+    const english = new Map(
+      flatten(LABEL_LANGUAGES[0]!.wording).filter(([path]) => !path.endsWith('pluralForm')),
+    );
+    for (const { code, wording } of LABEL_LANGUAGES)
+      for (const [path, text] of flatten(wording).filter(([each]) => english.has(each)))
+        expect(slotsOf(text), `${code}${path}`).toEqual(slotsOf(english.get(path)!));
+  });
+
+  it('carry over the name, the strength and every number', () => {
+    const dose = fc.constantFrom(
+      ['.5', 0.5],
+      ['1/2', 0.5],
+      ['0,125', 0.125],
+      ['1 1/2', 1.5],
+      ['two', 2],
+      ['7.5', 7.5],
+      ['1,000', 1000],
+    );
+    const unit = fc.constantFrom(
+      'tablets',
+      'capsules',
+      'mL',
+      'mg',
+      'mcg',
+      'puffs',
+      'drops',
+      'units',
+      'teaspoons',
+    );
+    const timing = fc.oneof(
+      fc.integer({ min: 1, max: 6 }).map((times) => [`${times} times a day`, times] as const),
+      fc
+        .integer({ min: 2, max: 12 })
+        .map((hours) => [`every ${hours}-${hours + 2} hours as needed for pain`, hours, hours + 2] as const),
+      fc.integer({ min: 2, max: 30 }).map((days) => [`every ${days} days`, days] as const),
+      fc
+        .integer({ min: 5, max: 55 })
+        .map((lead) => [`twice daily ${lead} minutes before meals`, 2, lead] as const),
+    );
+    const name = fc.constantFrom(
+      'Metformin 500 mg',
+      'LEVOTHYROXINE 88MCG',
+      'Augmentin 875/125 mg',
+      'Zorblatide 2.5 mg',
+    );
+    fc.assert(
+      fc.property(
+        name,
+        dose,
+        unit,
+        timing,
+        fc.integer({ min: 1, max: 120 }),
+        (medicine, [typed, value], units, [often, ...counts], days) => {
+          for (const { code } of LABEL_LANGUAGES) {
+            const { passages } = translate(
+              `${medicine}\nTake ${typed} ${units} ${often} for ${days} days`,
+              code,
+            );
+            const numbers = passages[1]?.translated
+              .match(/[\d.,]*\d/g)
+              ?.map((digits) => digits.replace(/^,/, ''));
+            expect(passages[0]?.translated).toBe(medicine);
+            expect(numbers?.sort(), code).toEqual([value, ...counts, days].map(String).sort());
+            if (['mL', 'mg', 'mcg'].includes(units))
+              expect(passages[1]?.translated).toContain(`${value} ${units}`);
+          }
+        },
+      ),
+      { seed: 5, numRuns: 100 },
+    );
+  }, 30_000);
+});
