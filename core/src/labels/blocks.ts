@@ -47,7 +47,7 @@ function subsectionsOf(text: string): (Span & { heading?: Span })[] {
   const parts: (Span & { heading?: Span })[] = [{ start: titleEnd, end: text.length }];
   let last = 0;
   for (const { 0: mark, 1: major, 2: minor, index } of number ? text.matchAll(NUMBERED) : []) {
-    const isNext = Number(minor) > last && (Number(minor) <= last + 4 || last === 0);
+    const isNext = Number(minor) > last && (Number(minor) <= last + 6 || last === 0);
     if (major !== number || !isNext || /[(,] ?$|[Ss]ection$/.test(text.slice(Math.max(0, index - 8), index)))
       continue;
     last = Number(minor);

@@ -125,7 +125,12 @@ export function excerptAround(
     }
     const helps = (added.advises && !hasAdvice) || (added.statesEffect && !hasEffect);
     if (!helps || (term.kind === 'condition' && !isTied)) break;
-    tone = strongerTone(tone, isTied && !hasAdvice && term.kind !== 'condition' ? added.tone : 'caution');
+    // "Avoid use with other anticoagulants" after a sentence on aspirin does not say to avoid aspirin.
+    const isAboutOthers = next.terms.some(
+      ({ id, kind }) => kind === 'class' && statement.terms.every((one) => one.id !== id),
+    );
+    const isForThis = isTied && !hasAdvice && !isAboutOthers && term.kind !== 'condition';
+    tone = strongerTone(tone, isForThis ? added.tone : 'caution');
     parts.push(added);
     ({ end } = next);
     if (next.highlights) break;

@@ -35,8 +35,11 @@ const FOR_CHILDREN = /\b(child(ren)?|infant|kid|toddler|junior|jr|pediatric|baby
 const setIdSchema = z.guid();
 const dateSchema = z.iso.date();
 
+const digitsOf = (value: unknown) =>
+  typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+
 function dateOf(record: LabelRecord): string | undefined {
-  const date = /^(\d{4})(\d\d)(\d\d)/.exec(String(record.effective_time))?.slice(1).join('-');
+  const date = /^(\d{4})(\d\d)(\d\d)/.exec(digitsOf(record.effective_time))?.slice(1).join('-');
   return dateSchema.safeParse(date).success ? date : undefined;
 }
 
@@ -56,7 +59,7 @@ function rankOf(record: LabelRecord, text: LabelText): string {
   return [
     record.x_partial === true ? 0 : 1,
     dateOf(record)?.replaceAll('-', '') ?? NO_DATE,
-    padded(Number(/^\d{1,9}/.exec(String(record.version))?.[0] ?? 0), 6),
+    padded(Number(/^\d{1,9}/.exec(digitsOf(record.version))?.[0] ?? 0), 6),
     record.x_from_spl === true ? 0 : 1,
     padded(length, 8),
   ].join('');
@@ -80,7 +83,7 @@ function factsOf(record: LabelRecord): LabelFacts {
   const [genericName] = names('generic_name', 1000);
   const substances = names('substance_name');
   const elements =
-    genericName || substances.length ? undefined : openingOf(record, 'spl_product_data_elements', 300);
+    genericName || substances.length ? undefined : openingOf(record, 'spl_product_data_elements', 600);
   const [type] = names('product_type');
   const overTheCounter = type
     ? /OTC/i.test(type)

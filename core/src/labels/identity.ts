@@ -3,6 +3,7 @@ import type { Product } from '../contracts/product';
 import { presentationsOf, USUAL_FORM } from '../names/presentations';
 import { ingredientIdOf } from '../names/salts';
 import { entryOf } from '../pack/traits';
+import { FILLER, isKnown, readElements, withoutMakersSuffix } from './elements';
 import type { LabelFacts } from './facts';
 
 /** The product that a label is for, in the pack's terms. */
@@ -17,18 +18,13 @@ export interface LabelIdentity {
 }
 
 const MAX_INGREDIENTS = 40;
+/** What comes in the box with a drug, and is listed as if it were a second one. */
+const KIT_EXTRAS = ['water', 'isopropyl alcohol'];
 const JOINERS = /\s*(?:,\s*and\s|,|;|\/|\sand\s|\swith\s|&)\s*/i;
-/** Known ingredients that, in the list of product data, are far likelier to be the first of the inactive ones. */
-const FILLER =
-  /^(magnesium|calcium|sodium|potassium|zinc|alcohol|glycerin|mannitol|polyethylene|mineral|citric|sorbitol)/;
 
-const isKnown = (pack: Pack, id: string) => entryOf(pack.ingredients, id) !== undefined;
-
-/** Drops what makes a maker's copy of a substance no other drug: "pegfilgrastim-jmdb", "USP", "(rDNA origin)". */
+/** Drops the words that make a substance no other drug: "USP", "(rDNA origin)". */
 const tidied = (name: string) =>
-  name
-    .toLowerCase()
-    .replace(/(mab|cept|stim|ase|alfa|beta|glargine|lispro|aspart)-[a-z]{4}\b/g, '$1')
+  withoutMakersSuffix(name.toLowerCase())
     .replace(
       /\([^()]*\)|\b(usp|unspecified( form)?|(extended|delayed).release|tablets?|capsules?|injection|oral|kit)\b/g,
       ' ',
@@ -54,67 +50,6 @@ const idsOf = (pack: Pack, names: readonly string[]) => [
   ),
 ];
 
-/** The longest run of words from `start` that names one known ingredient. */
-function ingredientAt(pack: Pack, words: readonly string[], start: number) {
-  for (let length = Math.min(3, words.length - start); length > 0; length--) {
-    const phrase = words.slice(start, start + length);
-    if (phrase.includes(',')) continue;
-    const id = ingredientIdOf(pack, phrase.join(' '));
-    if (isKnown(pack, id)) return { id, end: start + length };
-  }
-  return undefined;
-}
-
-/**
- * Product data run "brand, generic name, substances and fillers" with nothing between them. The generic name is the
- * longest list of ingredients near the start. A list that runs on into an unknown word names no product, since a
- * combination must never pass for one of its parts.
- */
-function readElements(pack: Pack, elements: string): { ids: string[]; name: string } | undefined {
-  const asWritten = elements
-    .replace(/\s*(,|\/|&|\sand(?=\s))\s*/gi, ' , ')
-    .replace(/( ,)+/g, ' ,')
-    .split(' ');
-  const words = asWritten.map((word) => word.toLowerCase());
-  let best: { ids: string[]; start: number; end: number; isOpen: boolean } | undefined;
-  for (let start = 0; start < Math.min(best ? best.start + 8 : 14, words.length); start++) {
-    // "Anti-Itch with Aloe" names an extra, not the drug.
-    if (!best && /^(with|plus)$/.test(words[start - 1] ?? '')) continue;
-    const ids: string[] = [];
-    let end = start;
-    let isOpen = words[start - 1] === ',' && !best;
-    for (;;) {
-      const isJoined = ids.length > 0 && words[end] === ',';
-      const next = ingredientAt(pack, words, isJoined ? end + 1 : end);
-      if (
-        !next ||
-        ids.includes(next.id) ||
-        (!isJoined && (ids.length > 0 || best) && FILLER.test(words[end]!))
-      ) {
-        isOpen ||= isJoined && !next;
-        break;
-      }
-      ids.push(next.id);
-      end = next.end;
-    }
-    const isFuller = !best || (ids.length > best.ids.length && ids.includes(best.ids[0]!));
-    if (ids.length > 0 && isFuller) best = { ids, start, end, isOpen };
-  }
-  if (best) {
-    const name = asWritten
-      .slice(0, best.start || best.end)
-      .join(' ')
-      .replaceAll(' ,', ',');
-    return best.isOpen ? undefined : { ids: best.ids, name };
-  }
-  // A drug that the pack lacks gives itself away by standing as generic name and then as substance.
-  const at = words
-    .slice(0, 8)
-    .findIndex((word, index) => word.length > 5 && words.slice(index + 1, index + 3).includes(word));
-  if (at < 0 || words.slice(0, at + 4).includes(',')) return undefined;
-  return { ids: [words[at]!], name: asWritten.slice(0, at || 1).join(' ') };
-}
-
 function ingredientsOf(pack: Pack, { genericName = '', substances }: LabelFacts): string[] {
   const bySubstance = idsOf(pack, substances);
   const whole = ingredientIdOf(pack, tidied(genericName));
@@ -124,7 +59,8 @@ function ingredientsOf(pack: Pack, { genericName = '', substances }: LabelFacts)
   // The generic name has the order in which strengths are written, and all the parts of a kit.
   const nameIsBetter =
     allKnown(byName) && byName.length >= bySubstance.length + Number(allKnown(bySubstance));
-  return bySubstance.length === 0 || isSameSet || nameIsBetter ? byName : bySubstance;
+  const ids = bySubstance.length === 0 || isSameSet || nameIsBetter ? byName : bySubstance;
+  return ids.length > 1 ? ids.filter((id) => !KIT_EXTRAS.includes(id)) : ids;
 }
 
 export function identifyLabel(pack: Pack, facts: LabelFacts): LabelIdentity | undefined {

@@ -38,6 +38,7 @@ const FORM_WORDS: [string, DoseForm, Route[]][] = [
   ['lozenges?|troches?', 'lozenge', ['mouth', 'oral', 'sublingual']],
   ['oral rinse|mouthwash', 'liquid', ['mouth']],
   ['ophthalmic ointment', 'ointment', ['ophthalmic']],
+  ['intravitreal(?: injection)?', 'injection', ['ophthalmic']],
   ['ophthalmic|eye drops', 'drops', ['ophthalmic']],
   ['otic|ear drops', 'drops', ['otic']],
   ['nasal (?:spray|solution|aerosol|mist)', 'spray', ['nasal']],
@@ -58,7 +59,7 @@ const FORM_WORDS: [string, DoseForm, Route[]][] = [
   ['gel', 'gel', ['topical', 'transdermal', 'vaginal', 'rectal', 'mouth']],
   ['topical powder', 'powder', ['topical']],
   ['topical (?:solution|suspension)', 'liquid', ['topical']],
-  ['external use|affected areas?', 'cream', ['topical']],
+  ['external use|affected areas?|apply', 'cream', ['topical']],
   [
     'oral (?:solution|suspension|liquid|concentrate)|syrup|elixir|teaspoon\\w*|each \\d+ ?ml',
     'liquid',
