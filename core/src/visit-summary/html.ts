@@ -25,9 +25,9 @@ li { padding: ${METRICS.rowPadding}em 0; border-bottom: 0.05em solid #E5E5E5; br
 .mark { font-style: italic; color: #733A00; }
 footer { margin-top: ${METRICS.headingSpace}em; font-size: 0.9em; }`;
 
-function lineHtml({ title, details, alert, mark }: VisitSummaryLine): string {
+function lineHtml({ title, strength, details, alert, mark }: VisitSummaryLine): string {
   const parts = [
-    typed(title, 'title'),
+    typed(title, 'title') + (strength ? ` ${typed(strength, 'title')}` : ''),
     ...details.map((detail) => typed(detail)),
     alert && typed(alert, 'alert'),
     mark && typed(mark, 'mark'),

@@ -1,8 +1,8 @@
 import type { VisitSummary, VisitSummaryLine, VisitSummarySection } from './summary';
 
-/** In points. The page is US Letter, but the text is fitted to A4's width too. */
+/** In points. The page is US Letter. */
 export const PAGE_MARGIN = 36;
-const TEXT_WIDTH = 595 - 2 * PAGE_MARGIN;
+const TEXT_WIDTH = 612 - 2 * PAGE_MARGIN;
 const TEXT_HEIGHT = 792 - 2 * PAGE_MARGIN;
 
 /** In ems, as the style sheet sets them. */
@@ -35,14 +35,15 @@ const LAYOUTS: PageLayout[] = [
 const RUNNING_ON: PageLayout = { fontSize: 9, columns: 1, questionLines: 1 };
 
 const FIRST_WIDE_CODE_POINT = 0x1100;
-const WRAPPING_WASTE = 4;
+const WRAPPING_WASTE = 2.5;
+const ELLIPSIS = '…';
 
 /** The printer's fonts are unknown, so widths are estimated on the wide side of Arial and Roboto, in ems. */
 function widthOfCharacter(character: string): number {
   if (character.codePointAt(0)! >= FIRST_WIDE_CODE_POINT) return 1.1;
-  if (/[ .,:;'()/fijlt]/.test(character)) return 0.32;
+  if (/[ .,:;'()/fijlrt]/.test(character)) return 0.3;
   if (/[MWmw@%]/.test(character)) return 0.95;
-  return /[a-z\d]/.test(character) ? 0.57 : 0.73;
+  return /[a-z\d]/.test(character) ? 0.565 : 0.73;
 }
 
 const widthOf = (text: string) => [...text].reduce((sum, character) => sum + widthOfCharacter(character), 0);
@@ -50,14 +51,14 @@ const widthOf = (text: string) => [...text].reduce((sum, character) => sum + wid
 const linesFor = (text: string, width: number) =>
   widthOf(text) <= width ? 1 : Math.ceil(widthOf(text) / (width - WRAPPING_WASTE));
 
-const textOf = ({ title, details, alert, mark }: VisitSummaryLine) =>
-  [title, ...details, alert, mark].filter(Boolean).join('  -  ');
+const textOf = ({ title, strength, details, alert, mark }: VisitSummaryLine) =>
+  [title, strength, ...details, alert, mark].filter(Boolean).join(' . ');
 
 function shortened(text: string, room: number): string {
   if (widthOf(text) <= room) return text;
-  let used = widthOfCharacter('…');
+  let used = widthOfCharacter(ELLIPSIS);
   const kept = [...text].filter((character) => (used += widthOfCharacter(character)) <= room);
-  return `${kept.join('').trimEnd()}…`;
+  return `${kept.join('').trimEnd()}${ELLIPSIS}`;
 }
 
 /** The section's lines as they are printed. Only questions are ever shortened. */
@@ -66,7 +67,9 @@ export function printedLines({ id, lines }: VisitSummarySection, layout: PageLay
   const room = (TEXT_WIDTH / layout.fontSize - WRAPPING_WASTE) * layout.questionLines;
   return lines.map((line) => ({
     ...line,
-    details: line.details.map((text) => shortened(text, room - widthOf(line.title))),
+    details: line.details.map((text) =>
+      shortened(text, room - widthOf(textOf({ ...line, details: [ELLIPSIS] }))),
+    ),
   }));
 }
 
@@ -91,7 +94,7 @@ function heightOf(summary: VisitSummary, layout: PageLayout): number {
   const inBand = width - 2 * band;
   const header =
     2 * band +
-    line * (1 + name * linesFor(summary.name, inBand / name) + linesFor(summary.facts.join('  -  '), inBand));
+    line * (1 + name * linesFor(summary.name, inBand / name) + linesFor(summary.facts.join(' . '), inBand));
   const footer = headingSpace + line * linesFor(summary.footnote, width);
   return layout.fontSize * sections.reduce((sum, height) => sum + height, header + footer);
 }

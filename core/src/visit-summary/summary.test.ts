@@ -33,7 +33,7 @@ describe('the visit summary', () => {
     });
     expect(summary.facts.join()).toMatch(/Born Mar 21, 1954 \(age 72\),Weight 70 kg/);
     expect(section(summary, 'medications')?.lines).toEqual([
-      { title: 'Zocor 20 mg', details: ['simvastatin', 'tablet, Rx', '1 at bedtime'] },
+      { title: 'Zocor', strength: '20 mg', details: ['simvastatin', 'tablet, Rx', '1 at bedtime'] },
     ]);
   });
 

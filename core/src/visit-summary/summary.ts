@@ -16,6 +16,7 @@ const TYPE_NAMES = { rx: 'Rx', otc: 'OTC', supplement: 'Supplement', herbal: 'He
 
 export interface VisitSummaryLine {
   title: string;
+  strength?: string;
   /** Each is printed as it stands, so that typed text in any script keeps its own direction. */
   details: string[];
   /** An allergy match, shown in red. */
@@ -81,10 +82,13 @@ function medicationLine(medication: Medication, { findings, items }: CheckResult
     .flatMap(({ concerns = [] }) => concerns);
   const coverage = active ? items.find((item) => item.name === name)?.coverage : 'rules';
   return {
-    title: stated([name, strength && isUnsaid(strength) && strength]).join(' '),
+    title: name,
+    strength: isUnsaid(strength) ? strength : undefined,
     details: stated([
-      product?.ingredients.some(isUnsaid) && genericNameOf(product),
-      stated([form && isUnsaid(form) && form, type && TYPE_NAMES[type]]).join(', '),
+      product?.ingredients.some(isUnsaid) && stated([genericNameOf(product), product.salt]).join(' '),
+      stated([form && isUnsaid(form) && form, type && isUnsaid(TYPE_NAMES[type]) && TYPE_NAMES[type]]).join(
+        ', ',
+      ),
       active ? directionsText(medication) : medication.doseText,
       !active && `${capitalise(status)}${stopDate ? ` ${printed(parseISO(stopDate))}` : ''}`,
     ]),

@@ -225,7 +225,30 @@ exact:
     drowning,
     stuff,
     used,
-    ate
+    ate,
+    several,
+    extremities,
+    contractions,
+    position,
+    emerge,
+    emerged,
+    topical,
+    organ,
+    international,
+    tearing,
+    tearful,
+    mouthful,
+    inhaler,
+    inhale,
+    depends,
+    depend,
+    depending,
+    exceptional,
+    forgetful,
+    forget,
+    harmful,
+    responses,
+    rigors
   ]
 
 # Set phrases whose words mean nothing apart: the "blood" of "blood pressure" is not bleeding.

@@ -4,13 +4,16 @@ import { AlertOctagon, AlertTriangle } from 'react-native-feather';
 import { Text } from '@/app/components/text/Text';
 import { Pill } from '@/app/components/text/Pill';
 
+/** Keeps right-to-left text from reordering the dose that stands beside it. */
+const isolated = (text: string) => (/[\u0590-\u08FF]/.test(text) ? `\u2068${text}\u2069` : text);
+
 function Line({ line, section }: { line: VisitSummaryLine; section: VisitSummarySection['id'] }) {
   const isQuestion = section === 'questions';
   const isRed = section === 'allergies' || line.alert !== undefined;
   return (
     <View role="listitem" className="gap-1 border-b border-hairline py-2">
       <Text variant={isQuestion ? 'caption' : 'strong'} tone={isRed ? 'major' : isQuestion ? 'muted' : 'ink'}>
-        {line.title}
+        {line.strength ? `${isolated(line.title)} ${line.strength}` : line.title}
       </Text>
       {line.details.length > 0 && (
         <Text
@@ -18,7 +21,7 @@ function Line({ line, section }: { line: VisitSummaryLine; section: VisitSummary
           tone={isQuestion ? 'ink' : 'muted'}
           numberOfLines={isQuestion ? 4 : undefined}
         >
-          {line.details.join(' · ')}
+          {line.details.map(isolated).join(' · ')}
         </Text>
       )}
       {line.alert ? <Pill label={line.alert} tone="major" icon={AlertOctagon} /> : null}
