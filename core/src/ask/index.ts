@@ -1,1 +1,3 @@
-export {};
+export { composeAnswer, CONFIDENT, isGrave, type ComposedAnswer } from './answer';
+export { readQuestion } from './reading/read-question';
+export type { LabelLibrary, ReadQuestion } from './types';

@@ -1,1 +1,77 @@
-export const askSections = {};
+import { z } from 'zod';
+import { referenceTo, text } from './common';
+import { summaryTopicSchema } from './summary';
+
+/**
+ * A regular expression over the question's lower-case words. `$name` is any entry of that group in `question-words`,
+ * and ` .. ` is up to six words. A medicine stands in the question as DRUG, a class of them as CLASS, and likewise
+ * SYMPTOM, CONDITION and FOOD.
+ */
+const questionPatternSchema = text;
+
+/** A regular expression over a label's sentence, in any case. It matches from the start of a word. */
+const labelPatternSchema = text;
+
+const placeSchema = z.strictObject({
+  /** By openFDA's field name, the likeliest first. */
+  sections: z.array(z.string().regex(/^[a-z_]+$/)).min(1),
+  /** What a sentence must say. Left out, the section's opening is taken. */
+  says: labelPatternSchema.optional(),
+  /** Each one that a sentence also says ranks it higher. */
+  prefer: z.array(labelPatternSchema).optional(),
+  unless: labelPatternSchema.optional(),
+  /** How many passages are quoted at most. */
+  quotes: z.int().positive().optional(),
+});
+export type LabelPlace = z.infer<typeof placeSchema>;
+
+/** One thing that people ask about a medicine. Of the topics that a sentence matches, the first in the file wins. */
+const questionTopicSchema = z.strictObject({
+  asks: z.array(questionPatternSchema).min(1),
+  /** Symptoms whose wording names this topic rather than a complaint. */
+  symptoms: z.array(referenceTo('symptoms')).optional(),
+  /** Further words that belong to such a question. */
+  words: text.optional(),
+  /** How it is answered, where that is not from `notes` and `places` alone. */
+  by: z.enum(['pharmacist', 'check', 'food', 'effect', 'use', 'suitability', 'sameness']).optional(),
+  /** Wherever it stands, even outside the sentence that asks, it is the whole question. */
+  overrides: z.boolean().optional(),
+  /** It is so loosely worded that one unexplained word may make it another question. */
+  loose: z.boolean().optional(),
+  /** It differs between release forms, salts and brands, so only the very product's label tells it. */
+  exact: z.boolean().optional(),
+  /** It asks how much or how often, which for a child is the calculator's to say. */
+  dosing: z.boolean().optional(),
+  /** The topics of a summary that answer it, the likeliest first, and what such a note must say to do so. */
+  notes: z.array(summaryTopicSchema).optional(),
+  noteSays: labelPatternSchema.optional(),
+  /** Where a label answers it. The first place that does is quoted. */
+  places: z.array(placeSchema).optional(),
+  /** The topic that answers it when neither a note nor a place does. */
+  otherwise: referenceTo('questionTopics').optional(),
+  /** Stands before a quote; {drug} is the label's product. */
+  lead: text.optional(),
+  /** Closes every reply. */
+  closing: text.optional(),
+  tool: z.enum(['interactions', 'side-effects', 'schedule']).optional(),
+});
+export type QuestionTopic = z.infer<typeof questionTopicSchema>;
+
+/** A food or drink that people ask about, keyed by its name in a sentence. */
+const questionFoodSchema = z.strictObject({
+  says: z.array(text).min(1),
+  /** How labels name it. */
+  named: labelPatternSchema,
+  /** The summary's topic that is all about it. */
+  note: summaryTopicSchema.optional(),
+  /** The safety check's food rule for it, and the ingredient that it is also checked as. */
+  rule: referenceTo('foodRules').optional(),
+  ingredient: referenceTo('ingredients').optional(),
+});
+export type QuestionFood = z.infer<typeof questionFoodSchema>;
+
+export const askSections = {
+  questionTopics: questionTopicSchema,
+  questionWords: z.array(text).min(1),
+  questionFoods: questionFoodSchema,
+};

@@ -1,7 +1,8 @@
-import { screenForEmergency } from '@medq/core';
+import { composeAnswer, isGrave, readQuestion, screenForEmergency } from '@medq/core';
 import type {
-  CheckResult,
   ComplexityReason,
+  ComposedAnswer,
+  Emergency,
   Finding,
   Message,
   Profile,
@@ -15,8 +16,6 @@ import type { LabelStore } from '../labels/store';
 export interface Asked {
   text: string;
   record: ProfileRecord;
-  /** The safety check of the record alone. */
-  check: CheckResult;
   requestPharmacist: boolean;
   now: Date;
   /** The account's profiles. It costs a query, so call it only when the wording is about someone else. */
@@ -35,31 +34,46 @@ export interface Answer {
   timeSensitive: boolean;
   /** Between the medicines that the question names and the record. The pharmacist sees them. */
   findings: Finding[];
-  /** The app's messages: the emergency message, the answer, both or neither. A follow-up keeps only the first. */
+  /** The allergies and major findings among them, when no answer is shown to carry them. */
+  warnings: Finding[];
+  /** The emergency message, the answer, or neither. */
   messages: MessageDraft[];
   suggestedTool?: SuggestedTool;
   suggestedProfile?: SuggestedProfile;
 }
 
+const alarmOf = (emergency: Emergency): MessageDraft => ({
+  body: emergency.message,
+  citations: [],
+  triage: 'urgent',
+  parts: { type: 'emergency', ...emergency },
+});
+
+const messageOf = ({ parts, citations }: NonNullable<ComposedAnswer['shown']>): MessageDraft => ({
+  body: [parts.reply, ...parts.notes, `For you: ${parts.forYou}`].join('\n\n'),
+  citations,
+  triage: null,
+  parts,
+});
+
 export async function answerQuestion(labels: LabelStore, asked: Asked): Promise<Answer> {
-  const { text, record, requestPharmacist, now } = asked;
-  const emergency = screenForEmergency(labels.knowledge(), text, record, now);
+  const { text, record, now } = asked;
+  const knowledge = labels.knowledge();
+  const emergency = screenForEmergency(knowledge, text, record, now);
+  let question = readQuestion(knowledge, text, record, now);
+  if (question.mayNameSomeone)
+    question = readQuestion(knowledge, text, record, now, await asked.loadProfiles());
+
+  // Beside an emergency a label's facts would distract, and a dose could do harm, so nothing is answered.
+  const answerable = emergency ? { ...question, asks: [] } : question;
+  const { shown, reasons, ...answer } = await composeAnswer(knowledge, labels, answerable, record, now);
   return {
-    kind: 'general',
-    reasons: requestPharmacist ? ['no_citation', 'requested'] : ['no_citation'],
-    confidence: 0,
+    ...answer,
+    reasons: asked.requestPharmacist ? [...reasons, 'requested'] : reasons,
     emergency: emergency !== undefined,
-    timeSensitive: false,
-    findings: [],
-    messages: emergency
-      ? [
-          {
-            body: emergency.message,
-            citations: [],
-            triage: 'urgent',
-            parts: { type: 'emergency', ...emergency },
-          },
-        ]
-      : [],
+    timeSensitive: question.timeSensitive,
+    warnings: shown ? [] : answer.findings.filter(isGrave),
+    messages: emergency ? [alarmOf(emergency)] : shown ? [messageOf(shown)] : [],
+    suggestedProfile: question.patient.someoneElse,
   };
 }

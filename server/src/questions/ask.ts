@@ -56,7 +56,6 @@ async function consider(
   const { findings, messages, ...assessment } = await answerQuestion(labels, {
     text,
     record,
-    check,
     requestPharmacist: requested,
     now,
     loadProfiles: () => loadProfiles(db, record.ownerId),

@@ -39,6 +39,7 @@ function toListedThread(row: ListedRow, replies: Message[], reviewable: boolean,
     ],
     emergency: assessment.emergency,
     notices: isWaiting(row) ? noticesFor(assessment, overdue, reviewable) : [],
+    warnings: assessment.warnings,
     suggestedTool: assessment.suggestedTool ?? null,
     suggestedProfile: assessment.suggestedProfile ?? null,
   };

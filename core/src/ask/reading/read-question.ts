@@ -1,0 +1,99 @@
+import type { Knowledge, PersonRecord } from '../../check/types';
+import type { Profile, ProfileRecord } from '../../contracts/profile';
+import { questionWords, states, wordsMatched } from '../patterns';
+import type { ReadQuestion } from '../types';
+import { markAilments, markAllergies, markDrinking, statedConditions } from './ailments';
+import { medicinesIn, readAsks } from './asks';
+import { markClasses, markNames, markTheirMedicine, sameIngredients, type Draft } from './medicines';
+import { readPatient } from './patient';
+import { mark, tokensOf, wordsIn, type Token } from './tokens';
+
+const NO_RECORD: PersonRecord = { medications: [], allergies: [], conditions: [] };
+
+/** "Zoloft (sertraline)" is one medicine. */
+function dropRestatedNames(tokens: Token[]): void {
+  for (let at = tokens.length - 1; at > 0; at--) {
+    const [first, second] = [tokens[at - 1]!.medicines?.[0], tokens[at]!.medicines?.[0]];
+    const isRestated = first && second && sameIngredients(first.product, second.product);
+    if (isRestated && !/[,+&]/.test(tokens[at]!.gap)) tokens.splice(at, 1);
+  }
+}
+
+/** Marks "my other medicines" and the like. */
+function markWholeRecord({ knowledge: { pack }, tokens }: Draft): boolean {
+  const words = wordsMatched(pack, questionWords(pack, 'states-whole-record'), wordsIn(tokens));
+  const at = tokens.findIndex(
+    (_, from) => words.length > 0 && words.every((word, offset) => tokens[from + offset]?.word === word),
+  );
+  if (at >= 0)
+    mark(tokens, { start: tokens[at]!.start, end: tokens[at + words.length - 1]!.end }, { word: 'MINE' });
+  return words.length > 0;
+}
+
+/** Reads what a question asks, about which medicines and for whom. `profiles` are the account's, if they are loaded. */
+export function readQuestion(
+  knowledge: Knowledge,
+  text: string,
+  record: ProfileRecord,
+  now: Date,
+  profiles: readonly Profile[] = [],
+): ReadQuestion {
+  const { pack } = knowledge;
+  const tokens = tokensOf(pack, text);
+  const plainWords = wordsIn(tokens);
+  const patient = readPatient(pack, plainWords, record, profiles, now);
+  const own = patient.someoneElse ? NO_RECORD : record;
+  const draft: Draft = {
+    knowledge,
+    text,
+    tokens,
+    notes: [],
+    taken: own.medications.filter(({ active }) => active !== false),
+  };
+
+  markNames(draft);
+  markClasses(draft);
+  markTheirMedicine(draft);
+  dropRestatedNames(tokens);
+  const allergies = markAllergies(draft);
+  const aboutWholeRecord = markWholeRecord(draft);
+  const topicSymptoms = markAilments(draft);
+  markDrinking(draft);
+
+  const asks = readAsks(pack, tokens, topicSymptoms);
+  const asksOfEffect = asks.some(({ topic }) => topic.by === 'effect');
+  const conditions = asksOfEffect ? [] : statedConditions(pack, tokens);
+  return {
+    asks,
+    medicines: medicinesIn(tokens),
+    classes: tokens.flatMap(({ drugClass }) => drugClass ?? []),
+    foods: tokens
+      .flatMap(({ food }) => food ?? [])
+      .filter((food, at, all) => all.findIndex(({ name }) => name === food.name) === at),
+    ailments: tokens.flatMap(({ ailment }) => ailment ?? []),
+    ambiguous: tokens.some(({ medicines }) => medicines?.length === 0),
+    aboutWholeRecord,
+    notes: draft.notes,
+    patient,
+    person: {
+      ...own,
+      pregnant: own.pregnant || states(pack, 'pregnancy', plainWords),
+      breastfeeding: own.breastfeeding || states(pack, 'lactation', plainWords),
+      allergies: [...own.allergies, ...allergies.map((substance) => ({ substance }))],
+      conditions: [
+        ...own.conditions,
+        ...conditions
+          .filter((name) => !own.conditions.some((one) => one.name === name))
+          .map((name) => ({ name })),
+      ],
+    },
+    timeSensitive: states(pack, 'hurry', plainWords),
+    mayNameSomeone:
+      patient.someoneElse !== undefined ||
+      tokens.some(
+        ({ word }, at) =>
+          /^(can|should|for|give|gave)$/.test(tokens[at - 1]?.word ?? '') &&
+          asks.some(({ specifics }) => specifics.includes(word)),
+      ),
+  };
+}

@@ -1,0 +1,37 @@
+import { summaryCitation } from '../../pack/summaries';
+import { findQuotes } from '../quotes';
+import { citeNote } from '../sources';
+import type { AskedMedicine, Reply, Setting } from '../types';
+import { CONFIDENCE, paragraphs, quoting, topicNamed } from './topic';
+
+const AMOUNT =
+  /(?:\d|\b(?:one|two|three|four|half)\b)[\s-]*(?:mg|mcg|g|grams?|ml|units?|meq|tablets?|capsules?|caplets?|softgels?|gelcaps?|pills?|teaspoons?\w*|tablespoons?\w*|tsp|puffs?|inhalations?|sprays?|drops?)\b/i;
+
+export const statesAmount = (text: string): boolean => AMOUNT.test(text);
+
+/** What the label says about children, in words that hold no amount, since any amount might be an adult's. */
+export function childrenReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
+  const { summary, imported } = setting.sourceOf(medicine);
+  const note = summary?.summary.topics.children;
+  const sentences = note?.text.split(/(?<=\.) (?=[A-Z])/).filter((sentence) => !statesAmount(sentence));
+  if (summary && note && sentences?.length) {
+    const text = sentences.join(' ');
+    const citation = citeNote(summary, note);
+    const citations = [
+      statesAmount(citation.excerpt) ? summaryCitation(summary.summary, { ...note, text }) : citation,
+    ];
+    return { text, citations, confidence: CONFIDENCE.summary };
+  }
+  if (!imported) return undefined;
+  const quotes = (topicNamed(setting.knowledge.pack, 'children').places ?? [])
+    .flatMap((place) => findQuotes(imported.label, { ...place, quotes: 3 }))
+    .filter(({ citation }) => !statesAmount(citation.excerpt));
+  return quoting(`On children, the label for ${imported.label.info.drug} says:`, quotes.slice(0, 1));
+}
+
+/** A child's dose is the calculator's to work out. No amount is given here. */
+export function childDoseReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
+  const reply = childrenReply(setting, medicine);
+  const opening = `A child’s dose of ${medicine.name} depends on weight and age, so do not go by an adult dose. Use the children’s dose calculator, or follow the prescriber’s directions.`;
+  return reply && { ...reply, text: paragraphs(opening, reply.text), tool: 'paediatric' };
+}

@@ -1,0 +1,144 @@
+import type { LabelPlace, Pack, SummaryNote } from '@medq/knowledge';
+import { findSymptoms } from '../../emergency/symptoms/find-symptoms';
+import { commonEffectsOf } from '../../side-effects/common-effects';
+import { capitalise } from '../../wording';
+import { anyTerm, labelPattern } from '../patterns';
+import { findQuotes, neverSays } from '../quotes';
+import { perLabel } from '../sources';
+import type { Ailment, AskedMedicine, Reply, Setting } from '../types';
+import { CONFIDENCE, fromNote, holdsAll, paragraphs, quoting, topicNamed, topicReply } from './topic';
+
+const EFFECTS: LabelPlace = {
+  // prettier-ignore
+  sections: [
+    'adverse_reactions', 'boxed_warning', 'warnings_and_cautions', 'warnings', 'when_using', 'spl_medguide',
+    'spl_patient_package_insert', 'precautions', 'information_for_patients',
+  ],
+  prefer: ['most common|(?:can|may) (?:cause|occur)|ha(?:s|ve) been reported'],
+  unless:
+    'patients with|history of|if you (?:have|are|had)|have or have had|ask a doctor|overdos|discontinuation|withdrawal|neonat|indicated|used to|treat(?:ment of|ing)|concomitant|\\b(?:rats?|mice)\\b',
+};
+
+const effectQuotes = perLabel((label, pattern: string) =>
+  findQuotes(label, { ...EFFECTS, says: pattern }, { focus: labelPattern(pattern) }),
+);
+
+const symptomsOfNote = new WeakMap<SummaryNote, Set<string>>();
+
+/** Whether a note of a summary speaks of the ailment, in whatever words. */
+export function noteNames(pack: Pack, note: SummaryNote, { symptomId, terms }: Ailment): boolean {
+  if (!symptomsOfNote.has(note))
+    symptomsOfNote.set(note, new Set(findSymptoms(pack, note.text).map(({ id }) => id)));
+  return symptomsOfNote.get(note)!.has(symptomId ?? '') || labelPattern(anyTerm(terms)).test(note.text);
+}
+
+function whatToDo(pack: Pack, { symptomId }: Ailment): string {
+  return pack.symptoms[symptomId ?? '']?.mild
+    ? 'If you have it and it is severe, lasts or worries you, tell the prescriber or a pharmacist.'
+    : 'If it is happening now, call the prescriber or a pharmacist today, or 911 if it is severe.';
+}
+
+function listedReply(setting: Setting, medicine: AskedMedicine, ailment: Ailment): Reply | undefined {
+  const { pack } = setting.knowledge;
+  const { summary, imported } = setting.sourceOf(medicine);
+  const { sideEffects, warnings } = summary?.summary.topics ?? {};
+
+  const common = commonEffectsOf(pack, medicine.product, imported?.label)?.get(ailment.symptomId ?? '');
+  if (common && (summary || imported)) {
+    const text = `Yes, it can. The label for ${medicine.name} lists ${ailment.name} among its common side effects.`;
+    return {
+      text: paragraphs(text, sideEffects && noteNames(pack, sideEffects, ailment) && sideEffects.text),
+      citations: [common],
+      confidence: CONFIDENCE.summary,
+    };
+  }
+  const lead = `The label for ${medicine.name} mentions ${ailment.name} among its side effects and warnings`;
+  const note = [sideEffects, warnings].find((one) => one && noteNames(pack, one, ailment));
+  const quotes = imported ? effectQuotes(imported.label, anyTerm(ailment.terms)) : [];
+  if (!summary || !note) return quoting(`${lead}:`, quotes);
+  const reply = fromNote(summary, note);
+  const citations = [...quotes.map(({ citation }) => citation), ...reply.citations];
+  return { ...reply, text: paragraphs(`${lead}.`, reply.text), citations };
+}
+
+/** Said only of a complete label that was searched whole, and cited by the effects that it does list. */
+function unlistedReply(setting: Setting, medicine: AskedMedicine, ailment: Ailment): Reply | undefined {
+  const { pack } = setting.knowledge;
+  const { imported } = setting.sourceOf(medicine);
+  // An over-the-counter label has no list of side effects to be missing from.
+  const hasList = imported?.label.sections.includes('adverse_reactions');
+  const hasLabelTerms = ailment.terms.length > 1;
+  if (!imported || !hasList || !hasLabelTerms || !neverSays(imported.label, anyTerm(ailment.terms)))
+    return undefined;
+  const listed = topicReply(
+    setting,
+    { ...topicNamed(pack, 'common side effects'), closing: undefined },
+    medicine,
+  );
+  const text = `The label for ${medicine.name} does not list ${ailment.name}. That does not rule it out: a label holds only what has been reported.`;
+  return listed && { ...listed, text: paragraphs(text, listed.text), confidence: CONFIDENCE.absence };
+}
+
+/** Whether a medicine can cause one thing in particular. */
+export function effectReply(
+  setting: Setting,
+  medicine: AskedMedicine,
+  specifics: readonly string[],
+): Reply | undefined {
+  const { pack } = setting.knowledge;
+  const { ailments } = setting.question;
+  const { imported } = setting.sourceOf(medicine);
+  if (ailments.length === 0) {
+    const quotes =
+      imported && specifics.length > 0
+        ? findQuotes(imported.label, EFFECTS, {
+            also: holdsAll(specifics),
+            focus: new RegExp(specifics[0]!, 'i'),
+          })
+        : [];
+    return quoting(`On “${specifics.join(' ')}”, the label for ${medicine.name} says:`, quotes);
+  }
+  // What the medicine is taken for is not what it is suspected of: "I take it for anxiety and now I feel sick".
+  const uses = setting.sourceOf(medicine).summary?.summary.topics.uses;
+  const complaints = ailments.filter((one) => one.symptomId && !(uses && noteNames(pack, uses, one)));
+  const asked = (complaints.length > 0 ? complaints : ailments).slice(0, 3);
+  const replies = asked.map(
+    (one) => listedReply(setting, medicine, one) ?? unlistedReply(setting, medicine, one),
+  );
+  if (!replies.every((reply) => reply !== undefined)) return undefined;
+  const gravest = asked.find(({ symptomId }) => !pack.symptoms[symptomId ?? '']?.mild) ?? asked[0]!;
+  const parts = new Set(replies.flatMap(({ text }) => text.split('\n\n')));
+  return {
+    text: paragraphs(...parts, whatToDo(pack, gravest)),
+    citations: replies.flatMap(({ citations }) => citations),
+    confidence: Math.min(...replies.map(({ confidence }) => confidence)),
+    tool: 'side-effects',
+  };
+}
+
+const USES: LabelPlace = { sections: ['indications_and_usage', 'purpose'], prefer: ['indicated|relie'] };
+
+const useQuotes = perLabel((label, pattern: string) => findQuotes(label, { ...USES, says: pattern }));
+
+/** What the label says of an ailment among the medicine's uses, if it names it there. */
+export function listedUseReply(
+  setting: Setting,
+  medicine: AskedMedicine,
+  ailment: Ailment,
+): Reply | undefined {
+  const { summary, imported } = setting.sourceOf(medicine);
+  const uses = summary?.summary.topics.uses;
+  if (summary && uses && noteNames(setting.knowledge.pack, uses, ailment)) return fromNote(summary, uses);
+  const quotes = imported ? useQuotes(imported.label, anyTerm(ailment.terms)) : [];
+  return quoting(`On ${ailment.name}, the label for ${medicine.name} says:`, quotes);
+}
+
+/** Whether a medicine is for one thing in particular. */
+export function useReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
+  const [ailment] = setting.question.ailments;
+  const listed = ailment && listedUseReply(setting, medicine, ailment);
+  if (!ailment || listed) return listed;
+  const uses = topicReply(setting, topicNamed(setting.knowledge.pack, 'uses'), medicine);
+  const doubt = `${capitalise(ailment.name)} is not named in that. A prescriber or pharmacist can say whether it suits.`;
+  return uses && { ...uses, text: paragraphs(uses.text, doubt), confidence: uses.confidence - 0.15 };
+}

@@ -1,0 +1,206 @@
+import type { LabelPlace, Pack, QuestionTopic } from '@medq/knowledge';
+import { checkSafety, inReadingOrder } from '../../check/check-safety';
+import { notFullyChecked } from '../../check/headline';
+import type { MedicineEntry } from '../../check/types';
+import type { Citation, Finding } from '../../contracts/check';
+import { perPack } from '../../pack/per-pack';
+import { productMatches } from '../../pack/traits';
+import { capitalise, listOf } from '../../wording';
+import { anyTerm } from '../patterns';
+import { findQuotes } from '../quotes';
+import { perLabel } from '../sources';
+import type { AskedClass, AskedMedicine, Reply, Setting } from '../types';
+import { CONFIDENCE, paragraphs, quoting, topicReply } from './topic';
+
+const FINDINGS_TOLD = 3;
+const CLASS_EXAMPLES = 6;
+
+export const isBetweenMedicines = ({ kind }: Finding): boolean =>
+  kind === 'interaction' || kind === 'duplicate' || kind === 'regimen';
+
+/** The check of these medicines with each other, whoever takes them. */
+export function checkTogether(
+  { knowledge, now }: Pick<Setting, 'knowledge' | 'now'>,
+  medications: readonly MedicineEntry[],
+) {
+  const result = checkSafety(knowledge, { medications, allergies: [], conditions: [] }, now);
+  return { findings: result.findings.filter(isBetweenMedicines), gaps: notFullyChecked(result) };
+}
+
+export function tell({ kind, severity, involves, mechanism, advice, watchFor }: Finding): string {
+  const names = capitalise(listOf(involves));
+  const verdict =
+    kind === 'interaction'
+      ? `${names} have a ${severity} interaction.`
+      : kind === 'duplicate' && `${names} overlap.`;
+  return [verdict, mechanism, advice, watchFor && `Watch for: ${watchFor}`].filter(Boolean).join(' ');
+}
+
+/** The worst finding must rest on a label, or there is no answer. The label of `first` is cited first. */
+export function findingsReply(
+  setting: Setting,
+  findings: readonly Finding[],
+  first: AskedMedicine,
+): Reply | undefined {
+  if (!findings[0]?.citations.length) return undefined;
+  const told = findings.slice(0, FINDINGS_TOLD);
+  const { summary, imported } = setting.sourceOf(first);
+  const isFirst = ({ setId }: Citation) =>
+    Number([imported?.label.info.setId, summary?.summary.label.setId].includes(setId));
+  return {
+    text: paragraphs(...told.map(tell)),
+    citations: told.flatMap(({ citations }) => [...citations].sort((a, b) => isFirst(b) - isFirst(a))),
+    confidence: CONFIDENCE.check,
+    told,
+    tool: 'interactions',
+  };
+}
+
+const STUDIED: LabelPlace = {
+  sections: ['drug_interactions', 'pharmacokinetics'],
+  unless: 'table \\d|figure \\d',
+};
+
+const quotesNaming = perLabel((label, pattern: string) => findQuotes(label, { ...STUDIED, says: pattern }));
+
+/** Never "it is safe": it says what was checked, and cites what the label does warn about. */
+function nothingFoundReply(
+  setting: Setting,
+  topic: QuestionTopic,
+  medicines: AskedMedicine[],
+  others: string,
+): Reply | undefined {
+  const opening = `The app’s check found no interaction between ${others}. No check finds everything, so tell the prescriber or pharmacist about all that you take.`;
+  for (const medicine of medicines) {
+    const label = setting.sourceOf(medicine).imported?.label;
+    const names = medicines
+      .filter((other) => other !== medicine)
+      .flatMap(({ product }) => product.ingredients);
+    const studied =
+      label &&
+      names.length > 0 &&
+      quoting(`The label for ${medicine.name} says:`, quotesNaming(label, anyTerm(names)));
+    if (studied) return { ...studied, text: paragraphs(opening, studied.text), tool: topic.tool };
+  }
+  const replies = medicines.flatMap((medicine) => {
+    const reply = topicReply(setting, topic, medicine);
+    const isPlain = reply?.confidence === CONFIDENCE.summary;
+    return reply
+      ? {
+          ...reply,
+          text: isPlain ? `What the label for ${medicine.name} does warn about: ${reply.text}` : reply.text,
+        }
+      : [];
+  });
+  const [warned] = replies.sort((a, b) => b.confidence - a.confidence);
+  return warned && { ...warned, text: paragraphs(opening, warned.text), confidence: CONFIDENCE.absence };
+}
+
+const commonestFirst = perPack((pack: Pack) =>
+  Object.values(pack.popularity)
+    .sort((a, b) => a.tier - b.tier)
+    .flatMap(({ ingredients }) => ingredients),
+);
+const examplesByClass = perPack(() => new Map<string, MedicineEntry[]>());
+
+function examplesOf(
+  { knowledge: { pack, resolver } }: Pick<Setting, 'knowledge'>,
+  { classIds }: AskedClass,
+): MedicineEntry[] {
+  const kept = examplesByClass(pack);
+  const key = classIds.join();
+  if (!kept.has(key)) {
+    const members = commonestFirst(pack).flatMap((name) => {
+      const read = resolver.resolve(name);
+      return read.status === 'recognised' && productMatches(pack, read.product, classIds)
+        ? { name, product: read.product }
+        : [];
+    });
+    kept.set(key, members.slice(0, CLASS_EXAMPLES));
+  }
+  return kept.get(key)!;
+}
+
+/** What the check finds between a medicine and the commonest members of a class, worst first. */
+export function findingsWithClass(
+  setting: Pick<Setting, 'knowledge' | 'now'>,
+  medicine: AskedMedicine,
+  drugClass: AskedClass,
+) {
+  const examples = examplesOf(setting, drugClass).filter(
+    ({ name }) => !medicine.product.ingredients.includes(name),
+  );
+  const findings = examples.flatMap((example) =>
+    checkTogether(setting, [medicine.entry, example]).findings.slice(0, 1),
+  );
+  return { examples, findings: inReadingOrder(findings) };
+}
+
+function classReply(setting: Setting, medicine: AskedMedicine, drugClass: AskedClass): Reply | undefined {
+  const { examples, findings } = findingsWithClass(setting, medicine, drugClass);
+  const { summary, imported } = setting.sourceOf(medicine);
+  const own = [imported?.label.info.setId, summary?.summary.label.setId];
+  const worst = findings.filter(({ severity }) => severity === findings[0]!.severity);
+  const cited = worst.map((one) => ({
+    ...one,
+    citations: one.citations.filter(({ setId }) => own.includes(setId)),
+  }));
+  const reply = findingsReply(
+    setting,
+    [...cited, ...worst].filter(({ citations }) => citations.length > 0).slice(0, 1),
+    medicine,
+  );
+  const affected = examples.filter(({ name }) => findings.some(({ involves }) => involves.includes(name)));
+  const opening = `It depends on which one you mean by “${drugClass.name}”. Among common ones, the check finds an interaction with ${listOf(affected.map(({ name }) => name))}. For example:`;
+  const closing = 'Ask again with its name, or add it to the record, for an exact answer.';
+  return (
+    reply && { ...reply, text: paragraphs(opening, reply.text, closing), confidence: CONFIDENCE.absence }
+  );
+}
+
+/** One medicine against all the others in the record. */
+function recordReply(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
+  const others = setting.question.person.medications.filter(
+    (entry) => entry.active !== false && entry !== medicine.entry,
+  );
+  if (others.length === 0) {
+    const general = topicReply(setting, topic, medicine);
+    return (
+      general && {
+        ...general,
+        text: paragraphs('The record has no other medicines to check it against.', general.text),
+      }
+    );
+  }
+  const findings = setting.findingsOf(medicine).filter(isBetweenMedicines);
+  if (findings.length > 0) return findingsReply(setting, findings, medicine);
+  if (checkTogether(setting, [medicine.entry, ...others]).gaps.length > 0) return undefined;
+  return nothingFoundReply(
+    setting,
+    topic,
+    [medicine],
+    `${medicine.name} and ${listOf(
+      others.map(({ name }) => name),
+      'or',
+    )}`,
+  );
+}
+
+/** Whether medicines can be taken together, by the one safety check. */
+export function interactionReply(setting: Setting, topic: QuestionTopic): Reply | undefined {
+  const { medicines, classes, aboutWholeRecord } = setting.question;
+  const [first] = medicines;
+  if (!first || classes.length > 1) return undefined;
+  if (classes[0]) return medicines.length === 1 ? classReply(setting, first, classes[0]) : undefined;
+  if (medicines.length === 1)
+    return aboutWholeRecord ? recordReply(setting, topic, first) : topicReply(setting, topic, first);
+
+  const { findings, gaps } = checkTogether(
+    setting,
+    medicines.map(({ entry }) => entry),
+  );
+  if (findings.length > 0) return findingsReply(setting, findings, first);
+  return gaps.length > 0
+    ? undefined
+    : nothingFoundReply(setting, topic, medicines, listOf(medicines.map(({ name }) => name)));
+}

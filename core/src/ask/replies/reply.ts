@@ -1,0 +1,106 @@
+import type { Ask, AskedMedicine, Reply, Setting } from '../types';
+import { childDoseReply, childrenReply, statesAmount } from './child';
+import { effectReply, listedUseReply, useReply } from './effect';
+import { foodReply } from './food';
+import { interactionReply } from './interaction';
+import { samenessReply, suitabilityReply } from './suitability';
+import { holdsAll, paragraphs, specificReply, topicNamed, topicReply } from './topic';
+
+/** What each unexplained word costs. After a loosely worded topic, one is enough to leave it to a pharmacist. */
+const DOUBT = { word: 0.12, looseWord: 0.3 };
+
+const doubted = (reply: Reply | undefined, doubt: number): Reply | undefined =>
+  reply && { ...reply, confidence: reply.confidence - doubt };
+
+/** Words that the reply itself holds are explained by it. */
+function withDoubts(reply: Reply | undefined, words: readonly string[], each: number): Reply | undefined {
+  return doubted(reply, words.filter((word) => !holdsAll([word])(reply?.text ?? '')).length * each);
+}
+
+function plainReply(setting: Setting, { topic, specifics }: Ask, medicine: AskedMedicine): Reply | undefined {
+  const general = withDoubts(
+    topicReply(setting, topic, medicine),
+    specifics,
+    topic.loose ? DOUBT.looseWord : DOUBT.word,
+  );
+  const isCovered = general && holdsAll(specifics)(general.text);
+  const specific =
+    specifics.length > 0 && !isCovered && !topic.loose
+      ? specificReply(setting, topic, medicine, specifics)
+      : undefined;
+  // The usual dose may be wrong for someone with a condition, or for a use that the label does not have.
+  const isSpecialCase =
+    topic.dosing &&
+    setting.question.ailments.some(
+      (one) =>
+        !setting.knowledge.pack.symptoms[one.symptomId ?? '']?.mild &&
+        !listedUseReply(setting, medicine, one),
+    );
+  return doubted(specific ?? general, isSpecialCase ? DOUBT.looseWord : 0);
+}
+
+function childReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
+  const [children, own] = [childrenReply(setting, medicine), suitabilityReply(setting, medicine)];
+  if (own?.told) return own;
+  return (
+    children && {
+      ...children,
+      text: paragraphs(children.text, 'For how much to give, use the children’s dose calculator.'),
+      tool: 'paediatric',
+    }
+  );
+}
+
+function replyAbout(setting: Setting, ask: Ask, medicine: AskedMedicine): Reply | undefined {
+  const { topic, specifics } = ask;
+  const { foods, ailments, patient } = setting.question;
+  const asksOfChildren = topic === topicNamed(setting.knowledge.pack, 'children');
+  if (patient.isChild && topic.dosing)
+    return withDoubts(childDoseReply(setting, medicine), specifics, DOUBT.word / 2);
+  if (patient.isChild && (asksOfChildren || topic.by === 'suitability' || topic.by === 'use')) {
+    return withDoubts(childReply(setting, medicine), specifics, DOUBT.looseWord);
+  }
+  switch (topic.by) {
+    case 'food':
+      return foods.length === 1
+        ? withDoubts(foodReply(setting, medicine, foods[0]!), specifics, DOUBT.word)
+        : undefined;
+    case 'effect':
+      return withDoubts(
+        effectReply(setting, medicine, specifics),
+        ailments.length > 0 ? specifics : [],
+        DOUBT.word / 2,
+      );
+    case 'use':
+      return withDoubts(useReply(setting, medicine), specifics, DOUBT.word);
+    case 'suitability':
+      return withDoubts(suitabilityReply(setting, medicine), specifics, DOUBT.looseWord);
+    default:
+      return plainReply(setting, ask, medicine);
+  }
+}
+
+function anyReply(setting: Setting, ask: Ask): Reply | undefined {
+  const { topic, medicines, specifics } = ask;
+  const { question, knowledge } = setting;
+  if (topic.by === 'pharmacist' || question.ambiguous) return undefined;
+  if (topic.by === 'sameness') return withDoubts(samenessReply(setting, medicines), specifics, DOUBT.word);
+  const namesSeveral = question.medicines.length + question.classes.length > 1;
+  if (topic.by === 'check' || (topic.by === 'suitability' && (namesSeveral || question.aboutWholeRecord))) {
+    const reply = interactionReply(setting, topicNamed(knowledge.pack, 'interaction'));
+    // An unexplained word may be a medicine that was not recognized, and so was not checked.
+    return withDoubts(reply, specifics, reply?.told ? DOUBT.word : DOUBT.looseWord);
+  }
+  const isAboutOne =
+    medicines.length === 1 &&
+    (question.classes.length === 0 || topic === topicNamed(knowledge.pack, 'class'));
+  return isAboutOne ? replyAbout(setting, ask, medicines[0]!) : undefined;
+}
+
+/** The reply to one thing that was asked, if the labels give one. For a child it never holds an amount. */
+export function replyTo(setting: Setting, ask: Ask): Reply | undefined {
+  const reply = anyReply(setting, ask);
+  if (!reply || !setting.question.patient.isChild) return reply;
+  const citations = reply.citations.filter(({ excerpt }) => !statesAmount(excerpt));
+  return statesAmount(reply.text) || citations.length === 0 ? undefined : { ...reply, citations };
+}

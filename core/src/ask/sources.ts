@@ -1,0 +1,83 @@
+import type { Pack, Summary, SummaryNote } from '@medq/knowledge';
+import type { Citation } from '../contracts/check';
+import type { Label } from '../labels/label';
+import { genericNameOf } from '../names/describe-product';
+import { summaryCitation, summaryFor } from '../pack/summaries';
+import { entryOf } from '../pack/traits';
+import { questionWords } from './patterns';
+import type { AskedMedicine, LabelLibrary, Source } from './types';
+
+const brandApart = (pack: Pack, name: string) =>
+  questionWords(pack, 'brands-apart').find((brand) => name.toLowerCase().includes(brand.toLowerCase()));
+
+/** Ozempic's label is not Wegovy's, nor is generic finasteride's Propecia's. */
+const isOtherBrand = (pack: Pack, { properName }: AskedMedicine, labelName: string) =>
+  brandApart(pack, properName) !== undefined && brandApart(pack, properName) !== brandApart(pack, labelName);
+
+/** Over-the-counter directions count tablets, so they hold for one strength only. */
+function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statement: string): boolean {
+  const amounts = Object.values(entryOf(pack.products, product.namedProduct ?? '')?.amounts ?? {});
+  const stated: string[] = statement.replace(/(?<=\d),(?=\d{3})/g, '').match(/\d+(\.\d+)?/g) ?? [];
+  return [strength ?? '', ...amounts].every((amount) =>
+    (amount.match(/\d+(\.\d+)?/g) ?? []).every((number) => stated.includes(number)),
+  );
+}
+
+/** A bare generic name may mean the prescription product or the one on the shelf. Anything more says which. */
+const fitsType = (medicine: AskedMedicine, type: string) =>
+  type === medicine.type || medicine.properName === genericNameOf(medicine.product);
+
+/** Opens the summary and the label of a medicine. One that is not `exact` is of another form, strength or age group. */
+export async function openSource(
+  pack: Pack,
+  library: LabelLibrary,
+  medicine: AskedMedicine,
+): Promise<Source> {
+  const { product, properName: name, type, form } = medicine;
+  const source: Source = {};
+
+  const found = library.find(product, { name, type, form });
+  const label =
+    found && !isOtherBrand(pack, medicine, found.drug) ? await library.open(found.setId) : undefined;
+  if (found && label) {
+    const fits = found.type !== 'otc' || fitsStrength(pack, medicine, label.text('active_ingredient'));
+    source.imported = { label, exact: found.exact && fits && fitsType(medicine, found.type) };
+  }
+
+  const match = summaryFor(pack, product, type);
+  if (match && !isOtherBrand(pack, medicine, match.summary.label.name)) {
+    const { summary } = match;
+    const directions = `${summary.label.name} ${summary.topics.dose?.text ?? ''}`;
+    const fits = summary.type !== 'otc' || fitsStrength(pack, medicine, directions);
+    const exact = match.exact && fits && fitsType(medicine, summary.type);
+    source.summary = { summary, exact, label: await library.open(summary.label.setId) };
+  }
+  return source;
+}
+
+/** Keeps what was worked out about a label for as long as the label is open. */
+export function perLabel<Key, Value>(
+  work: (label: Label, key: Key) => Value,
+): (label: Label, key: Key) => Value {
+  const done = new WeakMap<Label, Map<Key, Value>>();
+  return (label, key) => {
+    const values = done.get(label) ?? done.set(label, new Map()).get(label)!;
+    if (!values.has(key)) values.set(key, work(label, key));
+    return values.get(key)!;
+  };
+}
+
+const passageOf = perLabel((label, note: SummaryNote) => label.locate(note.section, note.find));
+
+/** The passage that a note rests on, word for word if its label is imported, and otherwise the note itself. */
+export function citeNote(
+  { summary, label }: { summary: Summary; label?: Label },
+  note: SummaryNote,
+): Citation {
+  const passage = label && passageOf(label, note);
+  return passage ? label.cite(passage) : summaryCitation(summary, note);
+}
+
+/** Says whose label was used, where it is not quite the product asked about. */
+export const otherFormNote = (medicine: AskedMedicine, labelName: string): string =>
+  `This comes from the label for another form of ${genericNameOf(medicine.product)} (${labelName}).`;
