@@ -1,5 +1,4 @@
 import { IMPORTED_RANK } from './catalogue';
-import { misspelledAs } from './misspelling-in-text';
 import type { NameEntry } from './name-index';
 import {
   A_MEDICINE_IF_CAPITALIZED,
@@ -8,14 +7,18 @@ import {
   RARELY_A_MEDICINE,
   SOMETIMES_A_MEDICINE,
 } from './ordinary-words';
-import { COUNTED, MEASURES, QUALIFIERS } from './qualifiers';
+import { MEASURES, QUALIFIERS } from './qualifiers';
 import { countsDoses, endsInDose, qualifierAt } from './read-name';
 import { uncertain, type Indexes } from './resolve';
 import type { Salt } from './salts';
-import type { FindOptions, NameInText, Resolver } from './types';
+import { strengthIn } from './strength';
+import type { NameInText, Resolver } from './types';
 import { isNumber, wordsOf, type Word } from './words';
 
 const SHORTEST_IMPORTED_NAME = 5;
+const LONGEST_MISSPELLING = 40;
+const LONGEST_STRENGTH = 40;
+const MOST_DETAILS = 16;
 const WITHIN_A_NAME = /^(?:[ ./#-]{0,2}| ?(?:[&+/]|and) ?)$/i;
 const BESIDE = /^[ -]?$/;
 
@@ -62,27 +65,34 @@ function meansMedicine(words: Word[], from: number, to: number, key: string): bo
   return !NOT_TAKEN_BEFORE.has(before ?? '') && !NOT_TAKEN_AFTER.has(after ?? '');
 }
 
+/** The index after a strength with a unit that begins at this word. */
+function endOfStrength(text: string, words: Word[], at: number): number | undefined {
+  const { text: word, start, gap } = words[at]!;
+  if (!isNumber(word) || !/^[ -]?$|^ \.$/.test(gap)) return undefined;
+  const strength = strengthIn(text.slice(start, start + LONGEST_STRENGTH));
+  if (strength?.start !== 0 || !strength.hasUnit) return undefined;
+  let end = at;
+  while (end < words.length && words[end]!.end <= start + strength.end) end++;
+  return end > at ? end : undefined;
+}
+
+/** The index after a salt, a release form or a dose form that begins at this word. */
+function endOfDetail(words: Word[], at: number, salts: ReadonlyMap<string, Salt>): number | undefined {
+  const { text, gap } = words[at]!;
+  if (!BESIDE.test(gap.replace('%', ''))) return undefined;
+  const { qualifier, wordCount = 0 } = qualifierAt(words, at) ?? {};
+  const isRouteOfForm = qualifier?.routes && qualifierAt(words, at + wordCount)?.qualifier.form;
+  if (qualifier?.release || qualifier?.form || isRouteOfForm) return at + wordCount;
+  return salts.has(text) && text.length > 2 ? at + 1 : undefined;
+}
+
 /** The index after the salts, forms and strength that follow a name. */
-function endOfDetails(words: Word[], from: number, salts: ReadonlyMap<string, Salt>): number {
+function endOfDetails(text: string, words: Word[], from: number, salts: ReadonlyMap<string, Salt>): number {
   let end = from;
-  while (end < words.length && BESIDE.test(words[end]!.gap)) {
-    let afterNumbers = end;
-    while (afterNumbers < end + 4 && isNumber(words[afterNumbers]?.text ?? '')) afterNumbers++;
-    const unit = words[afterNumbers];
-    const { qualifier, wordCount = 0 } = qualifierAt(words, end) ?? {};
-    if (afterNumbers > end && unit && MEASURES.has(unit.text) && !COUNTED.has(unit.text))
-      end = afterNumbers + 1;
-    else if (
-      afterNumbers > end &&
-      unit?.gap.startsWith('%') &&
-      qualifierAt(words, afterNumbers)?.qualifier.routes
-    )
-      end = afterNumbers;
-    else if (qualifier?.release || qualifier?.form) end += wordCount;
-    else if (qualifier?.routes && qualifierAt(words, end + wordCount)?.qualifier.form) end += wordCount;
-    else if (salts.has(words[end]!.text) && words[end]!.text.length > 2) end += 1;
-    else return end;
-    if (words[end]?.gap.startsWith('%')) end += qualifierAt(words, end)?.wordCount ?? 0;
+  while (end < Math.min(words.length, from + MOST_DETAILS)) {
+    const next = endOfStrength(text, words, end) ?? endOfDetail(words, end, salts);
+    if (next === undefined) break;
+    end = next;
   }
   return end;
 }
@@ -93,24 +103,24 @@ export function findNames(
   indexes: Indexes,
   salts: ReadonlyMap<string, Salt>,
   resolve: Resolver['resolve'],
-  { misspellings = true }: FindOptions,
+  misspelledAs: (word: string) => string[],
 ): NameInText[] {
   const words = wordsOf(text);
   const found: NameInText[] = [];
   const read = (from: number, to: number) => {
-    const [start, end] = [words[from]!.start, words[to - 1]!.end];
+    const { start } = words[from]!;
+    const end = words[to - 1]!.end + Number(text[words[to - 1]!.end] === '%');
     return { start, end, resolution: resolve(text.slice(start, end)), to };
   };
 
   for (let at = 0; at < words.length;) {
     const nameEnd = endOfName(words, at, indexes);
     if (nameEnd === undefined) {
-      const { start, end } = words[at]!;
-      const resolution =
-        misspellings && !salts.has(words[at]!.text)
-          ? uncertain(misspelledAs(words[at]!.text, indexes[0]))
-          : undefined;
-      if (resolution?.status === 'uncertain') found.push({ start, end, resolution });
+      const { start, end, text: word } = words[at]!;
+      const resolution = uncertain(
+        salts.has(word) || word.length > LONGEST_MISSPELLING ? [] : misspelledAs(word),
+      );
+      if (resolution.status === 'uncertain') found.push({ start, end, resolution });
       at += 1;
       continue;
     }
@@ -118,15 +128,16 @@ export function findNames(
     const isFree = (words[at - 1]?.start ?? 0) >= (found.at(-1)?.end ?? 0);
     const from =
       isFree &&
-      (before?.forChildren || (before?.namesRoute && !before.form && words[at - 1]!.text.length > 4))
+      (/^(?:childrens|infants)$/.test(before ? words[at - 1]!.text : '') ||
+        (before?.namesRoute && !before.form && words[at - 1]!.text.length > 4))
         ? at - 1
         : at;
 
-    const ends = [nameEnd, endOfDetails(words, nameEnd, salts)];
+    const ends = [nameEnd, endOfDetails(text, words, nameEnd, salts)];
     for (let last = ends[1]!; ends.length < 6 && /^ ?\/ ?$|^-$/.test(words[last]?.gap ?? '');) {
       const partEnd = endOfName(words, last, indexes);
       if (partEnd === undefined) break;
-      last = endOfDetails(words, partEnd, salts);
+      last = endOfDetails(text, words, partEnd, salts);
       ends.push(last);
     }
     let widest = read(from, ends.pop()!);

@@ -7,14 +7,12 @@ import { isNumber } from './words';
 const SHORTEST_MISSPELLING = 5;
 /** The generic names, first brands and other names of the drugs in the popularity tiers rank below this. */
 const COMMON_RANK = 5;
-const MOST_REMEMBERED = 20_000;
-
-/** Most words of a question were in an earlier one, and comparing a word with the names is the slow part. */
-const earlierAnswers = new WeakMap<NameIndex, Map<string, string[]>>();
+const MOST_SLIPS = 3;
 
 /** Ordinary words are many, so the shorter the word and the rarer the drug, the closer it must be. */
 function isLikely({ length }: string, { entry, slips, soundsAlike }: NearName): boolean {
   if (RARELY_A_MEDICINE.has(entry.key) || A_MEDICINE_IF_CAPITALIZED.has(entry.key)) return false;
+  if (slips > MOST_SLIPS) return false;
   const isCommon = entry.rank < COMMON_RANK;
   const isGeneric = entry.kind === 'generic';
   if (slips === 1 && isCommon) return length >= 6 || soundsAlike;
@@ -25,18 +23,10 @@ function isLikely({ length }: string, { entry, slips, soundsAlike }: NearName): 
 }
 
 /** The medicines that a word of running text may be a misspelling of, best first. */
-export function misspelledAs(word: string, known: NameIndex): string[] {
+export function namesMisspelledAs(word: string, known: NameIndex): string[] {
   const isOrdinary =
     NEAR_A_NAME.has(word) || NEAR_A_NAME.has(word.replace(/[sd]$/, '')) || QUALIFIERS.has(word);
   if (word.length < SHORTEST_MISSPELLING || isNumber(word) || isOrdinary || known.get(word)) return [];
-  const remembered = earlierAnswers.get(known) ?? new Map<string, string[]>();
-  earlierAnswers.set(known, remembered);
-  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-  if (!remembered.has(word)) remembered.set(word, likelyNames(word, known));
-  return remembered.get(word)!;
-}
-
-function likelyNames(word: string, known: NameIndex): string[] {
   const initials = /^[xz]/.test(word) ? ['x', 'z'] : [word[0]!];
   return closestNames(word, ...initials.map((initial) => known.bySpelling.startingWith(initial)))
     .filter((near) => isLikely(word, near))

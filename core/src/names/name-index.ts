@@ -1,7 +1,7 @@
 import type { FullPresentation } from './presentations';
 import { lettersOf, soundOf } from './spelling';
 import { SortedKeys } from './sorted-keys';
-import { textsOf } from './words';
+import { isNumber, textsOf } from './words';
 
 interface Named {
   name: string;
@@ -33,12 +33,17 @@ type Unkeyed = Omit<MedicineName, 'key' | 'letters'> | Omit<FamilyName, 'key' | 
 
 export const combinationKey = (ingredients: readonly string[]) => [...new Set(ingredients)].sort().join('|');
 
-const anyOrderKey = (words: readonly string[]) => [...words].sort().join(' ');
+const FOR_CHILDREN = /^(?:child|childs|children|kids?)$/;
+
+const inOneSpelling = (word: string) => (FOR_CHILDREN.test(word) ? 'childrens' : word);
+
+const anyOrderKey = (words: readonly string[]) => words.map(inOneSpelling).sort().join(' ');
 
 /** Names by key. The sorted lists are built only once a search or a misspelling needs them. */
 export class NameIndex {
   private readonly byKey = new Map<string, NameEntry>();
   private readonly byWordsInAnyOrder = new Map<string, NameEntry>();
+  private readonly wordsOfProducts = new Set<string>();
   private readonly openings = new Set<string>();
   private readonly byIngredients = new Map<string, MedicineName[]>();
   private spellings?: SortedKeys<NameEntry>;
@@ -55,7 +60,10 @@ export class NameIndex {
     this.byKey.set(entry.key, earlier ? merge(earlier, entry) : entry);
     for (let count = 1; count < words.length; count++) this.openings.add(words.slice(0, count).join(''));
     if (entry.kind === 'family' || (earlier && earlier.kind !== 'family' && entry.namedProduct)) return;
-    if (entry.namedProduct && words.length > 1) this.byWordsInAnyOrder.set(anyOrderKey(words), entry);
+    if (entry.namedProduct && words.length > 1) {
+      this.byWordsInAnyOrder.set(anyOrderKey(words), entry);
+      for (const word of words) this.wordsOfProducts.add(word);
+    }
     if (entry.ingredients.length > 1) {
       const combination = combinationKey(entry.ingredients);
       const products = this.byIngredients.get(combination);
@@ -70,7 +78,11 @@ export class NameIndex {
 
   /** Finds "Tylenol Extra Strength" from "extra strength Tylenol". */
   getInAnyOrder(words: readonly string[]): NameEntry | undefined {
-    return this.byWordsInAnyOrder.get(anyOrderKey(words));
+    const couldBeOne =
+      words.length > 1 &&
+      !isNumber(words[0]!) &&
+      words.every((word) => this.wordsOfProducts.has(inOneSpelling(word)));
+    return couldBeOne ? this.byWordsInAnyOrder.get(anyOrderKey(words)) : undefined;
   }
 
   get entries(): Iterable<NameEntry> {

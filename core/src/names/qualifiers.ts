@@ -93,7 +93,7 @@ const GROUPS: [string, Qualifier][] = [
     'mg mgs mcg ug µg μg g gm gram grams milligram milligrams microgram micrograms ml meq iu u unit units',
     {},
   ],
-  ['per percent act actuation hr hrs hour hours h cfu billion million x', {}],
+  ['per percent act actuation hr hrs hour hours h cfu billion million', {}],
   ['extrastrength maximumstrength maxstrength regularstrength doublestrength highpotency strength es ds', {}],
   [
     'baby lowdose dose adult adults womens mens regular original generic brand usp coated filmcoated buffered plain',
@@ -105,7 +105,7 @@ const GROUPS: [string, Qualifier][] = [
   ],
   ['disintegrating rapidrelease dyefree sugarfree nondrowsy cherry grape berry mint orange flavor', {}],
   ['cvs walgreens equate kirkland naturemade naturesbounty', {}],
-  ['my the a an of in as aka genericfor with w plus take takes taking', {}],
+  ['my the a an of in as aka genericfor with w take takes taking', {}],
 ];
 
 export const QUALIFIERS: ReadonlyMap<string, Qualifier> = new Map(

@@ -49,17 +49,35 @@ export const countsDoses = (words: Word[], at: number): boolean =>
 
 /** The longest name that begins at this word. */
 function nameAt(words: Word[], at: number, indexes: readonly NameIndex[]): NameMatch | undefined {
-  for (let count = Math.min(MOST_WORDS_IN_A_NAME, words.length - at); count > 0; count--) {
-    if (endsInDose(words, at + count - 1)) continue;
-    const texts = words.slice(at, at + count).map((word) => word.text);
-    const key = texts.join('');
+  let longest: NameMatch | undefined;
+  const texts: string[] = [];
+  let key = '';
+  for (let last = at; last < Math.min(words.length, at + MOST_WORDS_IN_A_NAME); last++) {
+    const { text, end } = words[last]!;
+    texts.push(text);
+    key += text;
+    if (endsInDose(words, last)) continue;
+    // People leave the "hour" off "Claritin-D 24 Hour".
+    const isHours = (text === '12' || text === '24') && last === words.length - 1;
     for (const index of indexes) {
-      const entry = index.get(key) ?? (count > 1 ? index.getInAnyOrder(texts) : undefined);
-      if (entry) return { entry, start: words[at]!.start, end: words[at + count - 1]!.end, wordCount: count };
+      const entry =
+        index.get(key) ?? (isHours ? index.get(`${key}hour`) : undefined) ?? index.getInAnyOrder(texts);
+      if (!entry) continue;
+      longest = { entry, start: words[at]!.start, end, wordCount: texts.length };
+      break;
     }
   }
-  return undefined;
+  return longest;
 }
+
+/** Whether a number is tied to the name before it, as in "Anacin-3", and so may name another product. */
+const isTiedToName = (words: Word[], at: number, previous: NameMatch | undefined) =>
+  previous?.entry.kind === 'brand' &&
+  previous.end === words[at - 1]?.end &&
+  /^-$|#/.test(words[at]!.gap) &&
+  words[at]!.text.length === 1 &&
+  !MEASURES.has(words[at + 1]?.text ?? '') &&
+  !isNumber(words[at + 1]?.text ?? '');
 
 export function qualifierAt(
   words: Word[],
@@ -80,7 +98,10 @@ function shorterReading(
   indexes: readonly NameIndex[],
 ): NameMatch[] {
   const last = at + name.wordCount - 1;
-  if (last === at || !countsDoses(words, last)) return [];
+  const isCount =
+    /^[1-4]$/.test(words[last]!.text) && words[last]!.gap === ' ' && words[last + 1] !== undefined;
+  const goesOn = isCount && !isNumber(words[last + 1]!.text) && opensDirections(words, last + 1, name.entry);
+  if (last === at || !(goesOn || countsDoses(words, last))) return [];
   const shorter = nameAt(words.slice(0, last), at, indexes);
   return shorter ? [shorter] : [];
 }
@@ -101,10 +122,16 @@ function readDirectionsFrom(words: Word[], from: number, indexes: readonly NameI
   }
 }
 
-function isSaltOf(salt: Salt, word: Word, previous: NameMatch | undefined): boolean {
-  if (!salt.of) return true;
+/** A word such as "potassium" is a salt only right after, or right before, a drug that comes as that salt. */
+function isSaltOf({ of }: Salt, words: Word[], at: number, previous: NameMatch | undefined): boolean {
+  if (!of) return true;
   const entry = previous?.entry;
-  return entry?.kind === 'generic' && word.gap.trim() === '' && salt.of.includes(entry.ingredients[0]!);
+  const follows =
+    entry?.kind === 'generic' && words[at]!.gap.trim() === '' && of.includes(entry.ingredients[0]!);
+  return (
+    follows ||
+    (words[at + 1]?.gap === ' ' && words[at + 1]!.text.endsWith('ate') && of.includes(words[at + 1]!.text))
+  );
 }
 
 /** Takes a typed name apart into names, salts, qualifiers, directions and words that are none of those. */
@@ -134,7 +161,7 @@ export function readName(
     const hasBegun = previous !== undefined || reading.unknown.length > 0;
 
     if (hasBegun && opensDirections(words, at, previous?.entry) && !(isLongerName && !previous)) break;
-    if (salt && !isLongerName && (previous || !name) && isSaltOf(salt, word, previous)) {
+    if (salt && !isLongerName && (previous || !name) && isSaltOf(salt, words, at, previous)) {
       reading.salts.push(salt.name);
       at += 1;
     } else if (name && (isLongerName || !qualified)) {
@@ -144,7 +171,12 @@ export function readName(
       reading.qualifiers.push(qualified.qualifier);
       at += qualified.wordCount;
     } else {
-      if (!isNumber(word.text)) reading.unknown.push(word);
+      const isJoining =
+        word.text === 'plus'
+          ? nameAt(words, at + 1, indexes)
+          : word.text === 'x' && isNumber(words[at - 1]?.text ?? '');
+      if (!(isNumber(word.text) || isJoining) || isTiedToName(words, at, previous))
+        reading.unknown.push(word);
       at += 1;
     }
   }

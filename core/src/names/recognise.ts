@@ -24,7 +24,10 @@ const routeQualifier = (qualifiers: Qualifier[]) =>
   );
 
 /** A brand's own presentations, then its ingredient's others: "Benadryl cream" is diphenhydramine on the skin. */
-function candidatesFor(pack: Pack, { kind, ingredients, presentations }: MedicineName): FullPresentation[] {
+export function candidatesFor(
+  pack: Pack,
+  { kind, ingredients, presentations }: MedicineName,
+): FullPresentation[] {
   const ingredient =
     kind === 'brand' && ingredients.length === 1 && entryOf(pack.ingredients, ingredients[0]!);
   return ingredient ? [...presentations, ...presentationsOf(ingredient)] : presentations;

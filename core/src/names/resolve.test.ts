@@ -41,6 +41,7 @@ describe('a name as people type it', () => {
     ['warfarin 5 mg daily', 'warfarin', '5 mg'],
     ['losartan potassium 50mg', 'losartan', '50 mg'],
     ['Potassium Cl ER 20 mEq', 'potassium chloride', '20 mEq'],
+    ['Amoxicillin-Pot Clavulanate 875-125 mg', 'amoxicillin + clavulanate', '875/125 mg'],
     ['potassium citrate', 'potassium citrate', undefined],
     ['iron', 'ferrous sulfate', undefined],
     ['Calcium 600 mg + D', 'calcium carbonate + cholecalciferol', '600 mg'],
@@ -92,6 +93,7 @@ describe('a name as people type it', () => {
 
   it('reads the words of a brand in any order', () => {
     expect(recognised("Tylenol Children's").product).toEqual(recognised('childrens tylenol').product);
+    expect(recognised('kids Motrin').product.namedProduct).toBe("Children's Motrin");
     expect(recognised('Extra Strength Tylenol').product.namedProduct).toBe('Tylenol Extra Strength');
   });
 });
@@ -107,6 +109,11 @@ describe('a name that is not certain', () => {
     ['lisinorpil 10 mg', 'lisinopril'],
     ['metoprolal succ ER', 'metoprolol succinate ER'],
     ['zinc citrate', 'zinc sulfate'],
+    ['Tylenol #2', 'Tylenol'],
+    ['Bonine Kids', 'Bonine'],
+    ['Allegra ear drops', 'Allegra'],
+    ['Colace Plus', 'Colace'],
+    ['Tylenol 3 daily', 'Tylenol #3'],
     ['Robitussin', 'Robitussin DM'],
     ['insulin', 'insulin glargine'],
     ['birth control', 'Sprintec'],
@@ -173,6 +180,7 @@ describe('the rest of the interface', () => {
     ['METOPROLOL SUCCINATE', 'metoprolol'],
     ['ATORVASTATIN CALCIUM TRIHYDRATE', 'atorvastatin'],
     ['POTASSIUM CHLORIDE', 'potassium chloride'],
+    ['ESTROGENS, CONJUGATED', 'conjugated estrogens'],
     ['ZINC CITRATE', 'zinc citrate'],
     ['DIVALPROEX SODIUM', 'valproate'],
     ['TENOFOVIR DISOPROXIL FUMARATE', 'tenofovir disoproxil'],

@@ -3,7 +3,7 @@ import { combine } from './combine';
 import type { MedicineName, NameEntry, NameIndex } from './name-index';
 import { strengthBeside } from './name-parts';
 import { readName, type NameMatch, type Reading } from './read-name';
-import { recognise } from './recognise';
+import { candidatesFor, recognise } from './recognise';
 import { isMineral, saltsOf } from './salts';
 import { byRank, namesNear, offersFor } from './suggestions';
 import type { Recognised, Resolution } from './types';
@@ -27,6 +27,13 @@ function namesAnotherSalt(pack: Pack, { ingredients }: MedicineName, { salts }: 
   return isMineralSalt && salts.some((salt) => !rest.includes(salt) && !salt.endsWith('hydrate'));
 }
 
+/** Makers reuse a brand for other drugs: Claritin eye drops hold no loratadine, and Pepto Kids no bismuth. */
+function mayBeAnotherDrug(pack: Pack, entry: MedicineName, { product, type }: Recognised): boolean {
+  if (entry.kind === 'generic') return false;
+  const isUnknownChildVersion = type === 'otc' && product.forChildren === true && !entry.forChildren;
+  return isUnknownChildVersion || !candidatesFor(pack, entry).some(({ route }) => route === product.route);
+}
+
 function recognisedFrom(
   pack: Pack,
   text: string,
@@ -39,7 +46,10 @@ function recognisedFrom(
     later.kind !== 'family' && later.ingredients.every((id) => entry.ingredients.includes(id));
   if (!reading.laterNames.every(isSameMedicine)) return undefined;
   const strength = strengthBeside(text, reading)?.text;
-  return { ...recognise(pack, entry, reading), ...(strength && { strength }) };
+  const recognised = recognise(pack, entry, reading);
+  return mayBeAnotherDrug(pack, entry, recognised)
+    ? undefined
+    : { ...recognised, ...(strength && { strength }) };
 }
 
 /** What a typed name stands for, if these names account for every word of it. */
@@ -50,7 +60,7 @@ export function recogniseIn(pack: Pack, text: string, indexes: readonly NameInde
 
   // The strength may stand in the middle of the name: "calcium 600 mg + D".
   const strength = strengthBeside(text, reading);
-  if (!strength) return undefined;
+  if (!strength || !/[a-z]/i.test(text.slice(strength.end))) return undefined;
   const rest = `${text.slice(0, strength.start)} ${text.slice(strength.end)}`;
   const whole = recognisedFrom(pack, rest, readName(rest, indexes, saltsOf(pack)), indexes);
   return whole && { ...whole, strength: strength.text };

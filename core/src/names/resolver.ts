@@ -1,6 +1,8 @@
 import type { Pack } from '@medq/knowledge';
 import { catalogueOf, importedCatalogue } from './catalogue';
 import { findNames } from './find-in-text';
+import { namesMisspelledAs } from './misspelling-in-text';
+import { remembered } from './remembered';
 import { recogniseIn, suggestFor, type Indexes } from './resolve';
 import { saltsOf } from './salts';
 import { createSearch } from './search';
@@ -18,15 +20,17 @@ export function createResolver(pack: Pack, imported: Iterable<ImportedName> = []
   const recognise = (text: string) =>
     recogniseIn(pack, text, [catalogueOf(pack)]) ?? recogniseIn(pack, text, indexes());
 
+  // The same few names come back with every check of a record.
+  const resolveOnce = remembered((text) => recognise(text) ?? suggestFor(pack, text, indexes()));
   const resolve = (text: string): Resolution =>
-    text.length > LONGEST_NAME
-      ? { status: 'unknown' }
-      : (recognise(text) ?? suggestFor(pack, text, indexes()));
+    text.length > LONGEST_NAME ? { status: 'unknown' } : resolveOnce(text);
+  const misspelledAs = remembered((word) => namesMisspelledAs(word, catalogueOf(pack)));
 
   const search = createSearch(pack, indexes, resolve, recognise);
   return {
     resolve,
     search: (query, limit = USUAL_LIMIT) => (query.length > LONGEST_NAME ? [] : search(query, limit)),
-    findIn: (text, options = {}) => findNames(text, indexes(), saltsOf(pack), resolve, options),
+    findIn: (text, { misspellings = true } = {}) =>
+      findNames(text, indexes(), saltsOf(pack), resolve, misspellings ? misspelledAs : () => []),
   };
 }

@@ -29,6 +29,8 @@ const MINERALS = new Set([
   'ferric',
 ]);
 
+const BIOSIMILAR_SUFFIX = /(mab|cept|stim)-[a-z]{4}$/;
+
 /** With these the salt is the drug: potassium citrate is not potassium chloride. */
 export const isMineral = (word = ''): boolean => MINERALS.has(word);
 
@@ -47,15 +49,18 @@ export function ingredientIdOf(pack: Pack, substanceName: string): string {
 
   const words = substanceName
     .toLowerCase()
+    .replace(BIOSIMILAR_SUFFIX, '$1')
     .split(/[\s,]+/)
-    .filter(Boolean);
+    .filter((word) => word && !/^\(?usp\)?$/.test(word));
   for (;;) {
     const [first, ...rest] = words;
     const isSaltFirst = isMineral(first) && !rest.every(isSalt);
-    const id = idOf(words) ?? (isSaltFirst ? idOf(rest) : undefined);
+    // Labels invert some names: "ESTROGENS, CONJUGATED".
+    const id = idOf(words) ?? idOf([...rest, first ?? '']) ?? (isSaltFirst ? idOf(rest) : undefined);
     if (id) return id;
     const last = rest.at(-1);
-    if (!last || !isSalt(last) || (rest.length === 1 && isMineral(first))) return words.join(' ');
+    if (!last || !(isSalt(last) || last === 'human') || (rest.length === 1 && isMineral(first)))
+      return words.join(' ');
     words.pop();
   }
 }

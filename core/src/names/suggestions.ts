@@ -2,7 +2,10 @@ import type { NameEntry, NameIndex } from './name-index';
 import { lacksMoreThan, lettersOf, slipsBetween, soundOf } from './spelling';
 
 const SHORTEST_MISSPELLING = 4;
-const RANK_WEIGHT = 0.12;
+const RANK_WEIGHT = 0.2;
+/** Names that rank below this are the commonest drugs, which are offered from one slip further off. */
+const COMMONEST_RANK = 4;
+const WRONG_START_PENALTY = 0.5;
 const SAME_SOUND_BONUS = 0.7;
 /** A suggestion this much worse than the best one only distracts. */
 const SPREAD = 1.6;
@@ -17,11 +20,13 @@ export interface NearName {
 
 /** Those of the candidates that a misspelling could stand for, best first: closest, then commonest. */
 export function closestNames(key: string, ...candidates: Iterable<NameEntry>[]): NearName[] {
-  const allowed = slipsAllowed(key.length);
   const sound = soundOf(key);
   const near: (NearName & { cost: number })[] = [];
   const letters = lettersOf(key);
   const consider = (entry: NameEntry) => {
+    const startsAlike = entry.key[0] === key[0];
+    const allowed =
+      slipsAllowed(key.length) + Number(key.length >= 7 && startsAlike && entry.rank < COMMONEST_RANK);
     if (Math.abs(entry.key.length - key.length) > allowed) return;
     if (lacksMoreThan(allowed, letters, entry.letters) || lacksMoreThan(allowed, entry.letters, letters))
       return;
@@ -29,7 +34,10 @@ export function closestNames(key: string, ...candidates: Iterable<NameEntry>[]):
     if (slips > allowed + 1 || near.some((other) => other.entry === entry)) return;
     const soundsAlike = soundOf(entry.key) === sound;
     if (slips > allowed && !soundsAlike) return;
-    const cost = slips - (soundsAlike ? SAME_SOUND_BONUS : 0) + entry.rank * RANK_WEIGHT;
+    const cost =
+      slips +
+      (soundsAlike ? -SAME_SOUND_BONUS : startsAlike ? 0 : WRONG_START_PENALTY) +
+      entry.rank * RANK_WEIGHT;
     near.push({ entry, slips, soundsAlike, cost });
   };
   for (const entries of candidates) for (const entry of entries) consider(entry);

@@ -2,6 +2,7 @@ import type { Pack } from '@medq/knowledge';
 import type { Product } from '../contracts/product';
 import { parseAmount } from '../directions';
 import { ingredientPresentation } from '../names/describe-product';
+import { bestOf, presentationsOf } from '../names/presentations';
 import { strengthIn } from '../names/strength';
 import { entryOf } from '../pack/traits';
 import { exceeds, quantityOf, readQuantity, type DrugQuantity } from './quantity';
@@ -20,8 +21,14 @@ interface Part {
 /** No tablet holds less than this share of its drug's daily maximum. */
 const SMALLEST_SHARE = 1 / 50;
 
-export const maximumText = (pack: Pack, id: string, product: Product) =>
-  ingredientPresentation(pack, id, product)?.maxDaily;
+/** People leave "ER" off a name, so a product with no release form has the highest maximum of its route. */
+export function maximumText(pack: Pack, id: string, product: Product): string | undefined {
+  const ingredient = entryOf(pack.ingredients, id);
+  if (!ingredient || product.release !== 'immediate')
+    return ingredientPresentation(pack, id, product)?.maxDaily;
+  const sameRoute = presentationsOf(ingredient).filter(({ route }) => route === product.route);
+  return bestOf(sameRoute, ({ maxDaily }) => readQuantity(maxDaily)?.amount ?? 0)?.maxDaily;
+}
 
 /** The numbers of a tidied strength. Undefined for a rate or a percentage, which say nothing of one dose. */
 function partsOf(strength: string): { parts: Part[]; perMl?: number } | undefined {
@@ -44,8 +51,18 @@ function amountOf({ value, unit }: Part, maximum: string | undefined): DrugQuant
   return assumed && !exceeds(assumed, readQuantity(maximum)) ? assumed : undefined;
 }
 
-/** People write "APAP/hydrocodone 5/325" too. The order is reversed where only that gives likely amounts. */
-function inLikelyOrder(parts: Part[], maximums: (string | undefined)[]): Part[] {
+const ordersOf = (parts: Part[]): Part[][] =>
+  parts.length < 2
+    ? [parts]
+    : parts.flatMap((first) =>
+        ordersOf(parts.filter((part) => part !== first)).map((rest) => [first, ...rest]),
+      );
+
+/**
+ * People write "APAP/hydrocodone 5/325" too. Where the numbers make no sense as written, the one order in which they
+ * do is taken. With several such orders the amounts are not known.
+ */
+function inLikelyOrder(parts: Part[], maximums: (string | undefined)[]): Part[] | undefined {
   const isLikely = (order: Part[]) =>
     order.every((part, at) => {
       const maximum = readQuantity(maximums[at]);
@@ -55,8 +72,9 @@ function inLikelyOrder(parts: Part[], maximums: (string | undefined)[]): Part[] 
         quantity && quantity.amount <= maximum.amount && quantity.amount >= maximum.amount * SMALLEST_SHARE
       );
     });
-  const reversed = [...parts].reverse();
-  return parts.length === 2 && !isLikely(parts) && isLikely(reversed) ? reversed : parts;
+  if (isLikely(parts)) return parts;
+  const [likely = parts, another] = ordersOf(parts).filter(isLikely);
+  return another ? undefined : likely;
 }
 
 /** A product's contents from its strength as typed, or else from what the pack knows of the brand. */
@@ -70,7 +88,8 @@ export function contentsOf(pack: Pack, product: Product, strength: string | unde
 
   const maximums = product.ingredients.map((id) => maximumText(pack, id, product));
   if (typed.parts.length === known.length) {
-    const amounts = inLikelyOrder(typed.parts, maximums).map((part, at) => amountOf(part, maximums[at]));
+    const amounts =
+      inLikelyOrder(typed.parts, maximums)?.map((part, at) => amountOf(part, maximums[at])) ?? known;
     const isAsSold = amounts.every((quantity, at) => quantity?.amount === known[at]?.amount);
     return { amounts, perMl: typed.perMl ?? (isAsSold ? named?.doseMl : undefined) };
   }

@@ -75,6 +75,8 @@ describe('dose warnings', () => {
     { name: 'methotrexate 2.5 mg', doseText: '6 tablets once a week on Monday', frequencyPerDay: 1 },
     { name: 'alendronate 10 mg', doseText: '1 tab daily' },
     { name: 'alendronate 70 mg', doseText: 'weekly' },
+    { name: 'isosorbide mononitrate 60 mg daily' },
+    { name: 'Exforge HCT 10/25/320 mg daily' },
     { name: 'Rybelsus 7 mg', frequencyPerDay: 1 },
     { name: 'levothyroxine 100 mcg daily' },
     { name: 'Synthroid 100', frequencyPerDay: 1 },

@@ -1,5 +1,5 @@
 import type { Pack } from '@medq/knowledge';
-import { spacingBetween } from '../check/interactions';
+import { spacingBetween } from '../check/spacing';
 import type { SpacingRule } from '../contracts/entries';
 import type { Product } from '../contracts/product';
 import { listOf } from '../wording';

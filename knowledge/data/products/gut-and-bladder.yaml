@@ -55,9 +55,11 @@ MoviPrep:
   form: liquid
   use: emptying the bowel before a colonoscopy
 Suprep:
-  brands: [Sutab]
   ingredients: [sodium sulfate, magnesium sulfate]
   form: liquid
+  use: emptying the bowel before a colonoscopy
+Sutab:
+  ingredients: [sodium sulfate, magnesium sulfate, potassium chloride]
   use: emptying the bowel before a colonoscopy
 Clenpiq:
   brands: [Prepopik]

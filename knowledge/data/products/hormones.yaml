@@ -150,6 +150,11 @@ Estratest:
   brands: [Covaryx, EEMT]
   ingredients: [esterified estrogens, methyltestosterone]
   use: symptoms of menopause
+Estratest HS:
+  brands: [Covaryx HS, EEMT HS]
+  ingredients: [esterified estrogens, methyltestosterone]
+  amounts: { esterified estrogens: 0.625 mg, methyltestosterone: 1.25 mg }
+  use: symptoms of menopause
 
 Myfembree:
   ingredients: [relugolix, estradiol, norethindrone]

@@ -308,6 +308,22 @@ EMLA:
   ingredients: [lidocaine, prilocaine]
   route: topical
   use: numbing the skin
+Xylocaine with Epinephrine:
+  ingredients: [lidocaine, epinephrine]
+  route: injection
+  allergens: [sulfite]
+  use: numbing for a procedure
+Marcaine with Epinephrine:
+  brands: [Sensorcaine with Epinephrine]
+  ingredients: [bupivacaine, epinephrine]
+  route: injection
+  allergens: [sulfite]
+  use: numbing for a procedure
+Plexion:
+  brands: [Avar]
+  ingredients: [sulfacetamide, sulfur]
+  route: topical
+  use: acne and rosacea
 Xerese:
   ingredients: [acyclovir, hydrocortisone]
   route: topical

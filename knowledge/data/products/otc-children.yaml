@@ -94,6 +94,36 @@ Children's Xyzal:
   doseMl: 5
   form: liquid
   use: allergies in children
+Children's Flonase:
+  ingredients: [fluticasone]
+  type: otc
+  forChildren: true
+  route: nasal
+  form: spray
+  use: allergies in children
+Children's Nasacort:
+  ingredients: [triamcinolone]
+  type: otc
+  forChildren: true
+  route: nasal
+  form: spray
+  use: allergies in children
+
+Infants' Mylicon:
+  brands: [Infant Mylicon]
+  ingredients: [simethicone]
+  type: otc
+  forChildren: true
+  form: drops
+  use: gas in babies
+Dramamine for Kids:
+  brands: [Children's Dramamine]
+  ingredients: [dimenhydrinate]
+  amounts: { dimenhydrinate: 25 mg }
+  type: otc
+  forChildren: true
+  form: chewable
+  use: motion sickness in children
 
 Children's Delsym:
   ingredients: [dextromethorphan]
@@ -192,7 +222,7 @@ Triaminic Night Time Cold & Cough:
   form: liquid
   use: cough and cold symptoms in children
 Children's Pepto:
-  brands: [Pepto Kids]
+  brands: [Children's Pepto-Bismol, Pepto Kids, Pepto-Bismol Kids]
   ingredients: [calcium carbonate]
   amounts: { calcium carbonate: 400 mg }
   type: otc

@@ -267,6 +267,11 @@ Mucinex DM:
   type: otc
   release: extended
   use: cough and chest congestion
+guaifenesin PE:
+  brands: [Mucus Relief PE]
+  ingredients: [guaifenesin, phenylephrine]
+  type: otc
+  use: cough and chest congestion
 Mucinex D:
   ingredients: [guaifenesin, pseudoephedrine]
   type: otc
@@ -347,6 +352,12 @@ Xyzal Allergy:
   ingredients: [levocetirizine]
   type: otc
   use: allergies
+Neo-Synephrine 12 Hour:
+  ingredients: [oxymetazoline]
+  type: otc
+  route: nasal
+  form: spray
+  use: a stuffy nose
 
 Cepacol:
   brands: [Chloraseptic Lozenges]

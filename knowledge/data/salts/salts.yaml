@@ -67,7 +67,9 @@ lactate: {}
 lactobionate: {}
 lauroxil: {}
 lysine: {}
-malate: { abbreviations: [l-malate] }
+malate: { abbreviations: [l-malate, s-malate] }
+pidolate: {}
+hydrate: {}
 marboxil: {}
 medoxomil: {}
 meglumine: {}

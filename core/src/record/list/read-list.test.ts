@@ -146,6 +146,7 @@ describe('a CSV file', () => {
 describe('what is not a list', () => {
   it.each([
     ['', 'No medicines'],
+    ['Pills,Strength,Directions\naspirin,81 mg,daily', 'header "Name"'],
     ['a\0s\0', 'UTF-8'],
     ['aspirin\n'.repeat(301), 'too long'],
     ['x'.repeat(1_000_000), 'too long'],

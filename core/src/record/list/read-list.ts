@@ -3,6 +3,7 @@ import { MAX_LIST_ENTRIES, newMedicationSchema, type NewMedication } from '../..
 import { directionsOf } from '../../directions';
 import { medicationDefaults, productFor } from '../defaults';
 import { doseWarnings } from '../dose-warnings';
+import { columnOf } from './columns';
 import { readPastedList } from './pasted';
 import { findTable, readTable } from './table';
 import type { ListEntry, ListRow, MedicationList } from './types';
@@ -10,6 +11,9 @@ import type { ListEntry, ListRow, MedicationList } from './types';
 const MOST_CHARACTERS = 200_000;
 const MOST_LINES = 2000;
 const LONGEST_PASTED_LINE = 1000;
+
+/** Only these are folded: folding everything would turn "1½" into "11⁄2". */
+const FULL_WIDTH = /[\uFF01-\uFF5E]/g;
 
 const refusal = (message: string): MedicationList => ({ ok: false, message });
 
@@ -73,8 +77,10 @@ export function readMedicationList(knowledge: Knowledge, typed: string): Medicat
     return refusal('This file is not plain UTF-8 text. In your spreadsheet, save it as "CSV UTF-8".');
   const text = typed
     .normalize('NFC')
-    .replace(/[\uFEFF\u200B-\u200F\u00AD]/g, '')
+    .replace(/[\uFEFF\u200B\u200E\u200F\u00AD]/g, '')
     .replaceAll('\x1A', '')
+    .replace(/^```.*/gm, '')
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
     .replace(/\r\n?|[\u2028\u2029]/g, '\n');
   const lines = text.split('\n');
   if (lines.filter((line) => /[^\s,;]/.test(line)).length > MOST_LINES) return tooLong;
@@ -84,6 +90,8 @@ export function readMedicationList(knowledge: Knowledge, typed: string): Medicat
     return refusal(
       `Row ${table.unclosedQuoteAt + 1} has a quotation mark that is not closed. Remove it and try again.`,
     );
+  if (table && !table.rows[table.headerAt]!.some((title) => columnOf(title) === 'name'))
+    return refusal('No column of medicine names was found. Give that column the header "Name".');
   const longAt = table ? -1 : lines.findIndex((line) => line.length > LONGEST_PASTED_LINE);
   if (longAt >= 0) return refusal(`Line ${longAt + 1} is too long. Put each medicine on a line of its own.`);
 

@@ -30,9 +30,10 @@ const textOf = (cell = '') =>
     .replace(/^'(?=[=+@-])/, '')
     .replace(/^="(.*)"$/, '$1');
 
-const isHeader = (row: string[]) => row.length > 1 && row.some((cell) => columnOf(cell) === 'name');
+const isHeader = (row: string[]) =>
+  row.filter(columnOf).length > 1 || (row.length > 1 && row.some((cell) => columnOf(cell) === 'name'));
 
-/** The rows of the text and the place of its header, if it is a table with a column of names. */
+/** The rows of the text and the place of its header, if it is a table. */
 export function findTable(
   text: string,
 ): { rows: string[][]; headerAt: number; unclosedQuoteAt?: number } | undefined {
@@ -162,8 +163,7 @@ export function readTable(knowledge: Knowledge, rows: string[][], headerAt: numb
     const filled = row.filter(Boolean);
     const source = filled.join(', ');
     const skip = (reason: string) => list.skipped.push({ line, text: source, reason });
-    if (filled.every((cell) => /^[-:= ]+$/.test(cell)) || (isHeader(row) && row.filter(columnOf).length > 1))
-      continue;
+    if (filled.every((cell) => /^[-:= ]+$/.test(cell)) || row.join() === header.join()) continue;
     const isLone = filled.length === 1 && knowledge.resolver.resolve(source).status !== 'recognised';
     const opened = isLone ? sectionOf(source.replace(/:$/, '')) : undefined;
     section = opened ?? section;
