@@ -20,3 +20,4 @@ export * from './pack/traits';
 export * from './calendar-date';
 export * from './wording';
 export * from './pack/summaries';
+export * from './memoised';

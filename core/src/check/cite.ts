@@ -2,7 +2,9 @@ import type { Pack } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import { TONES, type LabelEvidence, type Mention } from '../labels/evidence';
 import { summaryCitation, summaryFor } from '../pack/summaries';
+import type { Traits } from '../pack/traits';
 import type { Medicine } from './medicines';
+import { memoised } from '../memoised';
 
 /** What a passage must speak of to support a finding. */
 export interface Claim {
@@ -12,6 +14,8 @@ export interface Claim {
   alsoKnownAs?: readonly string[];
   /** Words for the risk. With none, naming a subject is enough. */
   cues?: readonly string[];
+  /** The other drug's traits, to tell a passage that covers it from one about other drugs with the same property. */
+  traits?: Traits;
 }
 
 export interface Support {
@@ -28,33 +32,62 @@ export const quoteOf = (label: LabelEvidence, { section, excerpt }: Mention): Ci
   labelDate: label.labelDate,
 });
 
-const cuePatterns = new WeakMap<readonly string[], RegExp>();
+const patternOf = memoised((cues: readonly string[]) => new RegExp(`\\b(?:${cues.join('|')})`, 'i'));
+const holdsCue = (passage: string, { cues }: Claim) => !cues || patternOf(cues).test(passage);
 
-function holdsCue(passage: string, cues: readonly string[] | undefined): boolean {
-  if (!cues) return true;
-  if (!cuePatterns.has(cues)) cuePatterns.set(cues, new RegExp(`\\b(?:${cues.join('|')})`, 'i'));
-  return cuePatterns.get(cues)!.test(passage);
+const idsByPassage = memoised((label: LabelEvidence) => {
+  const index = new Map<string, string[]>();
+  for (const [id, mentions] of label.mentions) {
+    for (const { excerpt } of mentions) index.set(excerpt, [...(index.get(excerpt) ?? []), id]);
+  }
+  return index;
+});
+
+const OPEN_ENDED =
+  /\b(other|any|such as|e\.g|including|examples?|drugs (that|which|known)|or in combination)\b/i;
+const OF_OTHER_DRUGS =
+  /\b(concomitant|concurrent|co-?administ|combin|other|taking|(drug|agent|medic\w+|product|inhibitor|inducer|substrate|depressant|antagonist|sedative)s)/i;
+const STRONG_ONLY = /^(?!.*\b(moderate|weak))(?=.*\b(strong|potent)\b)/is;
+
+/** A passage found by a property may be about the label's own drug, stronger drugs, or a closed list of others. */
+function isAboutOthers(
+  pack: Pack,
+  label: LabelEvidence,
+  { traits }: Claim,
+  property: string,
+  passage: string,
+): boolean {
+  if (!traits) return false;
+  if (!OF_OTHER_DRUGS.test(passage)) return true;
+  if (/-in(hibitor|ducer)$/.test(property) && traits.get(property)! < 3 && STRONG_ONLY.test(passage))
+    return true;
+  const drugs = idsByPassage(label)
+    .get(passage)!
+    .filter((id) => Object.hasOwn(pack.ingredients, id) || Object.hasOwn(pack.classes, id));
+  return drugs.length > 0 && !drugs.some((id) => traits.has(id)) && !OPEN_ENDED.test(passage);
 }
 
 const FORBIDS = TONES.indexOf('avoid');
 
 /** Above zero when the passage supports the claim: it names the subject, and either the risk or a ban. */
-function scoreOf(claim: Claim, id: string, passage: string, tone: number): number {
+function scoreOf(pack: Pack, label: LabelEvidence, claim: Claim, id: string, mention: Mention): number {
   const rank = claim.subjects.indexOf(id);
-  const cued = holdsCue(passage, claim.cues);
-  if (!cued && (rank < 0 || tone > FORBIDS)) return 0;
-  const closeness = rank === 0 ? 4 : rank > 0 ? 3 : 1;
-  return closeness + (cued ? 4 : 0) + (tone <= FORBIDS ? 1.5 : tone < TONES.length - 1 ? 1 : 0);
+  const tone = TONES.indexOf(mention.tone);
+  const cued = holdsCue(mention.excerpt, claim);
+  const isProperty = Object.hasOwn(pack.properties, id);
+  if (!mention.aboutCombining || (!cued && (rank < 0 || tone > FORBIDS))) return 0;
+  if (isProperty && isAboutOthers(pack, label, claim, id, mention.excerpt)) return 0;
+  const closeness = rank === 0 ? 4 : isProperty ? 2 : rank > 0 ? 3 : 1.5;
+  return closeness + (cued ? 4 : 0) + (tone <= FORBIDS ? 1.4 : tone < TONES.length - 1 ? 1 : 0);
 }
 
 const idsOf = (claim: Claim) => [...claim.subjects, ...(claim.alsoKnownAs ?? [])];
 
-function quoteFor(label: LabelEvidence, claim: Claim, aboutCombining: boolean): Support | undefined {
+function quoteFor(pack: Pack, label: LabelEvidence, claim: Claim): Support | undefined {
   let best: { mention: Mention; score: number } | undefined;
   for (const id of idsOf(claim)) {
     for (const mention of label.mentions.get(id) ?? []) {
-      if (aboutCombining && !mention.aboutCombining) continue;
-      const score = scoreOf(claim, id, mention.excerpt, TONES.indexOf(mention.tone));
+      const score = scoreOf(pack, label, claim, id, mention);
       if (score > (best?.score ?? 0)) best = { mention, score };
     }
   }
@@ -64,34 +97,25 @@ function quoteFor(label: LabelEvidence, claim: Claim, aboutCombining: boolean): 
 function summaryNoteFor(pack: Pack, medicine: Medicine, claim: Claim): Support | undefined {
   const summary = summaryFor(pack, medicine.product)?.summary;
   if (!summary?.cautions) return undefined;
-  for (const id of idsOf(claim)) {
-    const note = summary.cautions.find(
-      ({ about, text }) => about.includes(id) && (claim.subjects.includes(id) || holdsCue(text, claim.cues)),
-    );
-    // Below every quote, so that the label's own words come first.
-    if (note)
-      return {
-        citation: summaryCitation(summary, note),
-        score: holdsCue(note.text, claim.cues) ? 0.5 : 0.25,
-      };
-  }
-  return undefined;
+  const notes = idsOf(claim).flatMap((id) => summary.cautions!.filter(({ about }) => about.includes(id)));
+  const cued = notes.find(({ text }) => holdsCue(text, claim));
+  const note = cued ?? notes.find(({ about }) => claim.subjects.some((id) => about.includes(id)));
+  // Below every quote, so that the label's own words come first.
+  return note && { citation: summaryCitation(summary, note), score: cued ? 0.5 : 0.25 };
 }
+
+const quotesFound = memoised((_: LabelEvidence) => new WeakMap<Claim, Support | undefined>());
 
 /** The passage of this medicine's label that best supports the claim, or our summary of it if no label is imported. */
-export function supportIn(
-  pack: Pack,
-  medicine: Medicine,
-  claim: Claim,
-  aboutCombining = true,
-): Support | undefined {
-  return medicine.label
-    ? quoteFor(medicine.label, claim, aboutCombining)
-    : summaryNoteFor(pack, medicine, claim);
+export function supportIn(pack: Pack, medicine: Medicine, claim: Claim): Support | undefined {
+  if (!medicine.label) return summaryNoteFor(pack, medicine, claim);
+  const found = quotesFound(medicine.label);
+  if (!found.has(claim)) found.set(claim, quoteFor(pack, medicine.label, claim));
+  return found.get(claim);
 }
 
-export const bestFirst = (...supports: (Support | undefined)[]): Citation[] =>
-  supports
-    .filter((support) => support !== undefined)
-    .sort((x, y) => y.score - x.score)
-    .map(({ citation }) => citation);
+/** The best support, and the others only where they are nearly as good. */
+export function bestFirst(...supports: (Support | undefined)[]): Citation[] {
+  const ranked = supports.filter((support) => support !== undefined).sort((x, y) => y.score - x.score);
+  return ranked.filter(({ score }) => score >= ranked[0]!.score - 1).map(({ citation }) => citation);
+}

@@ -52,9 +52,10 @@ export function findingFrom(
   // Beside a serious concern, "this is usually fine" from a minor one would mislead.
   const acted = worst.severity === 'minor' ? ranked : ranked.filter(({ severity }) => severity !== 'minor');
   const leading = ranked.filter(({ severity }) => severity === worst.severity);
-  const citations = acted
-    .flatMap((concern) => concern.citations)
-    .filter((citation, index, all) => all.findIndex(({ excerpt }) => excerpt === citation.excerpt) === index);
+  // Each mechanism's best passage comes before any mechanism's second.
+  const citations = [...acted.flatMap(({ citations: [best] }) => best ?? []), ...worst.citations].filter(
+    (citation, index, all) => all.findIndex(({ excerpt }) => excerpt === citation.excerpt) === index,
+  );
   return {
     kind,
     severity: worst.severity,

@@ -18,6 +18,13 @@ function survivesWashout({ mechanism }: RuleMatch, a: Side, b: Side): boolean {
 
 function concernOf(pack: Pack, { mechanism, rule }: RuleMatch, a: Side, b: Side): Concern | undefined {
   if (rule.severity === 'none') return undefined;
+  const claimOn = (side: 'a' | 'b', { part }: Side) =>
+    claimAbout(pack, part, {
+      selectors: rule[side],
+      cues: mechanism.cues,
+      related: () =>
+        mechanism.rules.flatMap((other) => (mechanism.mutual ? [...other.a, ...other.b] : other[side])),
+    });
   const advice = (rule.advice ?? mechanism.advice).replace('{hours}', String(rule.hoursApart));
   return {
     severity: rule.severity,
@@ -28,8 +35,8 @@ function concernOf(pack: Pack, { mechanism, rule }: RuleMatch, a: Side, b: Side)
     hoursApart: rule.hoursApart,
     source: rule.source ?? mechanism.source,
     citations: bestFirst(
-      supportIn(pack, a.medicine, claimAbout(pack, b.part, rule.b, mechanism.cues)),
-      supportIn(pack, b.medicine, claimAbout(pack, a.part, rule.a, mechanism.cues)),
+      supportIn(pack, a.medicine, claimOn('b', b)),
+      supportIn(pack, b.medicine, claimOn('a', a)),
     ),
   };
 }

@@ -1,13 +1,12 @@
 import type { Pack } from '@medq/knowledge';
+import { memoised } from '../memoised';
+import { perPack } from '../pack/per-pack';
 import type { Traits } from '../pack/traits';
 
-/** Works something out once for each ingredient and form. Traits belong to one pack, so they alone are the key. */
+/** Works something out once for each ingredient and form. */
 export function perTraits<Value>(
   build: (pack: Pack, traits: Traits) => Value,
 ): (pack: Pack, traits: Traits) => Value {
-  const built = new WeakMap<Traits, Value>();
-  return (pack, traits) => {
-    if (!built.has(traits)) built.set(traits, build(pack, traits));
-    return built.get(traits)!;
-  };
+  const builderFor = perPack((pack) => memoised((traits: Traits) => build(pack, traits)));
+  return (pack, traits) => builderFor(pack)(traits);
 }

@@ -29,7 +29,7 @@ export function regimenFindings(pack: Pack, medicines: readonly Medicine[]): Fin
     if (!isComplete || involved.length < (rule.atLeast ?? 2) || ingredients.size < 3) return [];
 
     const claims = members.map(({ part, groups }) =>
-      claimAbout(pack, part, rule.groups[groups[index]!]!, rule.cues),
+      claimAbout(pack, part, { selectors: rule.groups[groups[index]!]!, cues: rule.cues, related: () => [] }),
     );
     const supports = involved.map((medicine) => {
       const others = claims.filter((_, at) => members[at]!.medicine !== medicine);

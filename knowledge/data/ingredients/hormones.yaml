@@ -417,13 +417,13 @@ paltusotine:
 cabergoline:
   brands: [Dostinex]
   classes: [dopamine-agonists]
-  properties: {cyp3a-substrate: weak, narrows-vessels: weak, serotonergic: weak, harms-nursing: strong, needs-liver: moderate}
+  properties: {cyp3a-substrate: weak, narrows-vessels: weak, harms-nursing: strong, needs-liver: moderate, serotonergic: weak}
   use: high prolactin
 
 bromocriptine:
   brands: [Parlodel, Cycloset]
   classes: [dopamine-agonists]
-  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, narrow-margin: moderate, narrows-vessels: moderate, serotonergic: weak, harms-nursing: strong}
+  properties: {cyp3a-substrate: moderate, avoid-cyp3a-inhibitors: moderate, narrow-margin: moderate, narrows-vessels: moderate, harms-nursing: strong, serotonergic: weak}
   use: high prolactin, Parkinson's disease and type 2 diabetes
   food: with_food
   maxDaily: 100 mg

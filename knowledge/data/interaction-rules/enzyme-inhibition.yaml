@@ -29,7 +29,7 @@ cyp3a-inhibition:
       b: [avoid-cyp3a-inhibitors, "cyp3a-substrate:strong", "cyp3a-substrate:moderate & narrow-margin", "cyp3a-substrate & narrow-margin:strong", "cyp3a-substrate & opioids", "cyp3a-substrate:moderate & prolongs-qt:moderate", "cyp3a-substrate:moderate & statins"]
       severity: major
     - {a: ["cyp3a-inhibitor:strong"], b: [cyp3a-substrate], severity: moderate}
-    - {a: ["cyp3a-inhibitor:moderate"], b: ["cyp3a-substrate:strong", "cyp3a-substrate & narrow-margin", "cyp3a-substrate:moderate & sedating:moderate", "cyp3a-substrate:moderate & lowers-pressure:moderate", "cyp3a-substrate:moderate & statins", "cyp3a-substrate:moderate & corticosteroids", "cyp3a-substrate:moderate & pde5-inhibitors"], severity: moderate}
+    - {a: ["cyp3a-inhibitor:moderate"], b: ["cyp3a-substrate:strong", "cyp3a-substrate:moderate & narrow-margin", "cyp3a-substrate & narrow-margin:strong", "cyp3a-substrate & anticoagulants", "cyp3a-substrate & opioids", "cyp3a-substrate:moderate & sedating:moderate", "cyp3a-substrate:moderate & lowers-pressure:moderate", "cyp3a-substrate:moderate & statins", "cyp3a-substrate:moderate & corticosteroids", "cyp3a-substrate:moderate & pde5-inhibitors"], severity: moderate}
     - {a: [cyp3a-inhibitor], b: ["cyp3a-substrate:moderate & narrow-margin:strong", "cyp3a-substrate:moderate & opioids"], severity: moderate}
     - {a: ["cyp3a-inhibitor:moderate"], b: [cyp3a-substrate], severity: minor, advice: A change of dose is seldom needed.}
 
@@ -108,6 +108,7 @@ pgp-inhibition:
   rules:
     - {a: ["pgp-inhibitor:moderate"], b: [cardiac-glycosides], severity: major, title: Digoxin poisoning, advice: The digoxin level should be checked. Its dose is often cut by a third to a half., watchFor: "Nausea, a slow or uneven pulse, blurred or yellow vision, confusion."}
     - {a: ["pgp-inhibitor:moderate"], b: [colchicine], severity: major, title: Colchicine poisoning, watchFor: "Bad diarrhea or vomiting, muscle pain, numbness, fever."}
+    - {a: ["pgp-inhibitor:moderate"], b: [loperamide], severity: moderate, title: A dangerous heart rhythm, advice: "Never take more {b} than the label says."}
     - {a: ["pgp-inhibitor:moderate"], b: ["pgp-substrate:moderate & narrow-margin:strong", "pgp-substrate:strong & narrow-margin"], severity: major}
     - {a: ["pgp-inhibitor:strong"], b: ["pgp-substrate:moderate & narrow-margin"], severity: major}
     - {a: ["pgp-inhibitor:moderate"], b: ["pgp-substrate:strong", "pgp-substrate & narrow-margin"], severity: moderate}
@@ -157,7 +158,8 @@ other-enzyme-inhibition:
     - {a: [topiramate], b: [valproate], severity: moderate, title: High ammonia, why: "{a} with {b} can raise the ammonia in the blood.", advice: Ask about an ammonia test if there is new drowsiness., watchFor: "Vomiting, drowsiness, confusion."}
     - {a: [salicylates, felbamate], b: [valproate], severity: moderate}
     - {a: ["ugt-inhibitor:moderate"], b: [irinotecan], severity: major}
-    - {a: ["ugt-inhibitor:moderate"], b: ["ugt-substrate:moderate"], severity: moderate}
+    # There are several UGT enzymes, and an inhibitor of one often leaves the others alone.
+    - {a: ["ugt-inhibitor:moderate"], b: ["ugt-substrate:moderate"], severity: minor, advice: A change of dose is seldom needed.}
     - {a: [allopurinol], b: [fluoropyrimidines], severity: moderate, title: Weaker cancer treatment, why: "{a} can keep {b} from becoming active.", advice: These are not usually taken together.}
     - {a: [leucovorin, levoleucovorin, folic acid, metronidazole], b: [fluoropyrimidines], severity: moderate, title: Stronger side effects, why: "{a} strengthens the effect of {b}, and its side effects.", watchFor: "Bad diarrhea, mouth sores, fever."}
     - {a: [macrolides & cyp3a-inhibitor:moderate], b: [methylxanthines], severity: major}

@@ -16,7 +16,8 @@ high-potassium:
     - {a: [ras-blockers], b: [trimethoprim], severity: major}
     - {a: ["raises-potassium:moderate"], b: ["raises-potassium:moderate"], severity: moderate}
     - {a: ["raises-potassium:strong"], b: [raises-potassium], severity: moderate}
-    - {a: ["raises-potassium:moderate"], b: ["raises-potassium & !nsaids"], severity: moderate}
+    - {a: [ras-blockers], b: ["raises-potassium & !nsaids"], severity: moderate}
+    - {a: ["raises-potassium:moderate"], b: ["raises-potassium & !nsaids"], severity: minor}
 
 low-potassium:
   title: Low potassium

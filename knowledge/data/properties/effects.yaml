@@ -15,7 +15,7 @@ sedating:
     Depresses the brain. Strong, opioids, benzodiazepines, barbiturates, sleeping pills, anesthetics, alcohol. Moderate,
     marked drowsiness is usual (muscle relaxants, gabapentinoids, first-generation antihistamines, most antipsychotics,
     tricyclics, trazodone, mirtazapine). Weak, some drowsiness.
-  labelWords: [cns depressant, central nervous system depressant, cns-depressant, sedative, tranquilizer, cns depression]
+  labelWords: [cns depressant, central nervous system depressant, cns-depressant, sedatives, tranquilizers, (cns) depressant, centrally active depressant, centrally acting depressant]
 slows-breathing:
   meaning: Strong, opioids, oxybate, barbiturates, anesthetics. Moderate, benzodiazepines, carisoprodol, alcohol. Weak, gabapentinoids, Z-drugs.
 serotonergic:
@@ -23,7 +23,7 @@ serotonergic:
     Raises serotonin activity. Strong, MAOIs, SSRIs, SNRIs, clomipramine, imipramine, tramadol, meperidine, St. John's
     wort, tryptophan. Moderate, other tricyclics, trazodone, dextromethorphan, methadone, fentanyl, lithium, buspirone,
     amphetamines, triptans, mirtazapine, cyclobenzaprine. Weak, its label only lists it (oxycodone, ondansetron).
-  labelWords: [serotonergic drug, serotonergic agent, serotonin syndrome]
+  labelWords: [serotonergic drug, serotonergic agent, serotonergic medication, serotonergic neurotransmitter, serotoninergic drug]
 prolongs-qt:
   meaning: >-
     Lengthens the QT interval. Strong, a known risk of torsades de pointes (in CredibleMeds' terms). Moderate, a possible
@@ -35,13 +35,13 @@ avoid-qt-drugs:
     dronedarone, dofetilide, ziprasidone, vandetanib, arsenic trioxide). Always strong.
 raises-potassium:
   meaning: Strong, potassium and potassium-sparing diuretics. Moderate, ACE inhibitors, ARBs, trimethoprim, calcineurin inhibitors. Weak, NSAIDs, heparins, drospirenone.
-  labelWords: [increase serum potassium, raise serum potassium, increasing serum potassium, hyperkalemia]
+  labelWords: [increase serum potassium, raise serum potassium, increasing serum potassium, potassium-sparing drug, increase potassium, cause hyperkalemia]
 lowers-potassium:
   meaning: Strong, loop and thiazide diuretics, amphotericin B. Moderate, corticosteroids, licorice. Weak, beta agonists, stimulant laxatives.
-  labelWords: [potassium-depleting, non-potassium-sparing, hypokalemia]
+  labelWords: [potassium-depleting, non-potassium-sparing, cause hypokalemia, electrolyte imbalance]
 lowers-sodium:
   meaning: Strong, desmopressin. Moderate, thiazides, carbamazepine, oxcarbazepine. Weak, SSRIs, SNRIs, loop diuretics, antipsychotics.
-  labelWords: [hyponatremia]
+  labelWords: [risk of water intoxication, cause hyponatremia, associated with hyponatremia]
 raises-calcium:
   meaning: Strong, active vitamin D (calcitriol). Moderate, calcium, parathyroid hormone. Weak, thiazides, plain vitamin D.
   labelWords: [hypercalcemia]
@@ -50,7 +50,7 @@ lowers-calcium:
   labelWords: [hypocalcemia]
 lowers-sugar:
   meaning: Strong, causes low blood sugar alone (insulin, sulfonylureas, meglitinides). Moderate, other diabetes drugs, quinine. Weak, some supplements.
-  labelWords: [risk of hypoglycemia, antidiabetic, anti-diabetic, hypoglycemic agent, glucose-lowering]
+  labelWords: [increase the risk of hypoglycemia, antidiabetic, anti-diabetic, hypoglycemic agent, glucose-lowering]
 raises-sugar:
   meaning: Strong, corticosteroids, diazoxide, alpelisib. Moderate, olanzapine, clozapine, tacrolimus. Weak, thiazides, niacin, other antipsychotics.
   labelWords: [produce hyperglycemia, cause hyperglycemia]
@@ -90,7 +90,7 @@ harms-hearing:
   labelWords: [ototoxic]
 harms-muscles:
   meaning: Can cause muscle breakdown. Strong, gemfibrozil. Moderate, statins, colchicine, daptomycin. Weak, fenofibrate, niacin.
-  labelWords: [myopathy, rhabdomyolysis]
+  labelWords: [cause myopathy, associated with rhabdomyolysis]
 harms-nerves:
   meaning: Causes peripheral neuropathy. Strong, vinca alkaloids, taxanes, bortezomib, stavudine, didanosine. Moderate, others that warn of it.
 harms-pancreas:
