@@ -1,1 +1,3 @@
-export {};
+export * from './child-dose';
+export * from './contract';
+export { childMedicineFor, childMedicineNames } from './regimens';

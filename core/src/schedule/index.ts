@@ -1,1 +1,4 @@
-export {};
+export { buildSchedule } from './build-schedule';
+export * from './calendar';
+export * from './contract';
+export { minutesAfter } from './day';

@@ -109,7 +109,8 @@ beers-metoclopramide:
 
 beers-antispasmodics:
   <<: *from-65
-  drugs: [antispasmodics]
+  drugs: [antispasmodics, atropine, scopolamine]
+  routes: [oral, sublingual, transdermal, injection]
   title: "From 65: confusion and constipation"
   why: "{a} is strongly anticholinergic, and helps little."
 
@@ -155,3 +156,9 @@ beers-ergoloid:
   drugs: [ergoloid mesylates]
   title: "From 65: no proven benefit"
   why: "{a} has not been shown to help memory."
+
+beers-growth-hormone:
+  <<: *from-65
+  drugs: [growth-hormones]
+  title: "From 65: swelling and joint pain"
+  why: "{a} does little for aging, and causes swelling, joint pain and high blood sugar. It is meant only for a proven lack of the hormone."

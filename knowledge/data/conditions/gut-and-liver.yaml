@@ -196,3 +196,8 @@ hemorrhoids:
   name: Hemorrhoids
   icd10: K64.9
   aliases: [piles]
+
+watermelon-stomach:
+  name: Watermelon stomach
+  icd10: K31.819
+  aliases: [gastric antral vascular ectasia, GAVE syndrome]

@@ -1,3 +1,20 @@
+import { auditRecord, auditSchema, idSchema } from '@medq/core';
+import { z } from 'zod';
 import type { Routes } from '../http/routes';
+import { loadRecord } from '../record/load';
 
-export const auditRoutes: Routes = async () => {};
+export const auditRoutes: Routes = async (app, { db, clock, labels }) => {
+  app.get(
+    '/profiles/:id/audit',
+    {
+      config: { access: 'signedIn' },
+      schema: {
+        summary: 'Hold the record of someone aged 65 or over against Beers and STOPP/START',
+        params: z.object({ id: idSchema }),
+        response: { 200: auditSchema },
+      },
+    },
+    async ({ session, params }) =>
+      auditRecord(labels.knowledge(), await loadRecord(db, session.user.id, params.id), clock()),
+  );
+};

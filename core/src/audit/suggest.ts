@@ -1,0 +1,48 @@
+import { findingsAbout, type Knowledge, type PersonRecord } from '../check';
+import type { Finding } from '../contracts/check';
+import { listOf } from '../wording';
+import type { AuditFlag } from './contract';
+
+const ASK_FIRST = 'Ask the doctor whether it would help. Do not start anything on your own.';
+
+const rulesOut = ({ kind, severity }: Finding) =>
+  kind === 'allergy' || (severity === 'major' && kind !== 'food');
+
+const describe = ({ title, involves, concerns = [], kind }: Finding, example: string) => {
+  const others = [...involves.filter((name) => name !== example), ...concerns].filter(
+    (name) => !title.includes(name),
+  );
+  const lead = title.charAt(0).toLowerCase() + title.slice(1);
+  return others.length > 0 && kind !== 'age' ? `${lead} (${listOf(others)})` : lead;
+};
+
+/** Names the first example that passes the safety check. If none does, the suggestion is withheld. */
+export function suggestionFrom(
+  knowledge: Knowledge,
+  person: PersonRecord,
+  examples: readonly string[],
+  now: Date,
+): Pick<AuditFlag, 'advice' | 'suggestion'> & { isWithheld: boolean } {
+  let obstacle: string | undefined;
+  for (const example of examples) {
+    const { findings } = findingsAbout(knowledge, person, { name: example }, now);
+    const worst = findings.find(rulesOut);
+    if (worst) {
+      obstacle ??= describe(worst, example);
+      continue;
+    }
+    const cautions = findings.filter(({ kind, severity }) => severity === 'moderate' && kind !== 'food');
+    const care =
+      cautions.length > 0
+        ? ` It would need care: ${cautions.map((finding) => describe(finding, example)).join('; ')}.`
+        : '';
+    return {
+      isWithheld: false,
+      suggestion: example,
+      advice: `One option is ${example}.${care} ${ASK_FIRST}`,
+    };
+  }
+  if (!obstacle) return { isWithheld: false, advice: ASK_FIRST };
+  const advice = `We do not suggest it, because the safety check found a problem: ${obstacle}. Ask the doctor what would suit instead.`;
+  return { isWithheld: true, advice };
+}

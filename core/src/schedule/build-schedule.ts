@@ -1,0 +1,144 @@
+import { checkSafety, type Knowledge } from '../check';
+import type { ProfileRecord } from '../contracts/profile';
+import { describeDirections } from '../directions';
+import { listOf } from '../wording';
+import type { DailyRoutine, DoseSlot, DosingPlan, LeftOutMedicine, ScheduleConflict } from './contract';
+import { courseOfDose, describeCourse, describeDays, hasKnownDays, seriesOf } from './course';
+import { clockTimeOf, isAfterMidnight, minutesAfter, wakingDayOf, type WakingDay } from './day';
+import { doseSetOf, type DoseSet } from './doses';
+import { describeGap, gapFinder, type GapFinder } from './gaps';
+import { orderOf, stagesOf, type Obstacle, type Order } from './order';
+import { Placement } from './placement';
+import { misfitOf, reasonsFor } from './reasons';
+import { isTakenAsNeeded } from './rhythm';
+
+const COURSE_ENDED = 'Its course has ended.';
+const DAY_UNKNOWN =
+  'Not every day: only on the days that are prescribed, such as once a week. Name the weekday in the directions, or set the start date, to put it in the calendar.';
+
+const leftOut = ({ medication: { id, name } }: Order, message: string): LeftOutMedicine => ({
+  medicationId: id,
+  name,
+  message,
+});
+
+const conflictOf = (order: Order, { kind, message }: Obstacle, others: string[] = []): ScheduleConflict => ({
+  ...leftOut(order, message),
+  kind,
+  involves: [order.medication.name, ...others],
+});
+
+function slotsOf(day: WakingDay, placement: Placement, set: DoseSet, now: Date): DoseSlot[] {
+  const { medication, directions } = set.order;
+  return set.doses.flatMap((dose, at) => {
+    const time = placement.times.get(set)![at]!;
+    const { step, rhythm } = dose.stage;
+    const course = courseOfDose(dose.stage, rhythm, dose.index);
+    const repeats = hasKnownDays(course, rhythm, medication.startDate !== null) ? rhythm.repeats : undefined;
+    const series = repeats ? seriesOf(course, repeats, now, Number(isAfterMidnight(day, time))) : [];
+    if (repeats && series.length === 0) return [];
+    const notes = [
+      repeats ? describeDays(course, repeats, series) : DAY_UNKNOWN,
+      describeCourse(course, now),
+      course.until && !medication.startDate
+        ? 'Counted from the day it was added, since it has no start date.'
+        : '',
+      !course.until && directions.notes.includes('until_finished') ? 'Stop when it is all gone.' : '',
+      ...reasonsFor(day, set.order, dose, time, placement.partnersOf(set)),
+    ];
+    return {
+      medicationId: medication.id,
+      name: medication.name,
+      time: clockTimeOf(day, time),
+      directions: describeDirections({ ...directions, steps: [step] }),
+      note: notes.filter(Boolean).join(' '),
+      series,
+    };
+  });
+}
+
+function asNeededNote(order: Order, orders: Order[], gapBetween: GapFinder, hasSlots: boolean): string {
+  const gaps = orders.flatMap((other) => {
+    const gap = other === order ? undefined : gapBetween(order, other);
+    return gap ? [describeGap(gap, other.medication.name)] : [];
+  });
+  const lead = hasSlots
+    ? 'Its as-needed doses have no set time.'
+    : 'Taken only as needed, so it has no set time.';
+  return gaps.length > 0 ? `${lead} Take it at least ${listOf(gaps)}.` : lead;
+}
+
+/** Prescriptions get their times first, and among equals the medicine with the least choice. */
+function inPlacingOrder(sets: DoseSet[]): DoseSet[] {
+  const isOptional = ({ order }: DoseSet) => Number((order.medication.type ?? 'rx') !== 'rx');
+  const choice = ({ doses }: DoseSet) => Math.min(...doses.map(({ times }) => times.length));
+  return sets.sort((a, b) => isOptional(a) - isOptional(b) || choice(a) - choice(b));
+}
+
+/** Gives every dose of the active medicines a time that keeps all of its rules, or names the medicine as a conflict. */
+export function buildSchedule(
+  knowledge: Knowledge,
+  record: ProfileRecord,
+  routine: DailyRoutine,
+  now: Date,
+): DosingPlan {
+  const day = wakingDayOf(routine);
+  const orders = record.medications
+    .filter(({ active }) => active)
+    .map((medication) => orderOf(knowledge, medication));
+  const gapBetween = gapFinder(knowledge, orders);
+  const placement = new Placement(day, gapBetween);
+  const conflicts: ScheduleConflict[] = [];
+  const unscheduled: LeftOutMedicine[] = [];
+  const sets: DoseSet[] = [];
+
+  for (const order of orders) {
+    const stages = stagesOf(knowledge, order, now);
+    if (!Array.isArray(stages)) {
+      conflicts.push(conflictOf(order, stages));
+      continue;
+    }
+    if (order.directions.steps.some(isTakenAsNeeded))
+      unscheduled.push(leftOut(order, asNeededNote(order, orders, gapBetween, stages.length > 0)));
+    else if (stages.length === 0) unscheduled.push(leftOut(order, COURSE_ENDED));
+    if (stages.length === 0) continue;
+    const strict = doseSetOf(day, order, stages, false);
+    const set = [strict, doseSetOf(day, order, stages, true)].find(placement.fitsAlone);
+    if (set) sets.push(set);
+    else
+      conflicts.push(
+        conflictOf(order, { kind: 'timing', message: `${misfitOf(day, strict)} Ask a pharmacist.` }),
+      );
+  }
+
+  for (const set of inPlacingOrder(sets)) {
+    if (placement.add(set)) continue;
+    const partners = placement
+      .partnersOf(set)
+      .map(({ set: other, gap }) => ({ name: other.order.medication.name, gap }));
+    const gaps = listOf(partners.map(({ name, gap }) => describeGap(gap, name)));
+    const message = `We found no times that keep it ${gaps}, within each one's other rules. Ask a pharmacist.`;
+    conflicts.push(
+      conflictOf(
+        set.order,
+        { kind: 'spacing', message },
+        partners.map(({ name }) => name),
+      ),
+    );
+  }
+
+  const slots: DoseSlot[] = [];
+  for (const set of placement.times.keys()) {
+    const remaining = slotsOf(day, placement, set, now);
+    if (remaining.length === 0) unscheduled.push(leftOut(set.order, COURSE_ENDED));
+    slots.push(...remaining);
+  }
+  const { items, findings } = checkSafety(knowledge, record, now);
+  return {
+    slots: slots.sort((a, b) => minutesAfter(day.wake, a.time) - minutesAfter(day.wake, b.time)),
+    conflicts,
+    unscheduled,
+    rulesUnknownFor: items.filter(({ coverage }) => coverage !== 'rules').map(({ name }) => name),
+    allergyFindings: findings.filter(({ kind }) => kind === 'allergy'),
+  };
+}

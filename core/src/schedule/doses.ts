@@ -1,0 +1,125 @@
+import type { FoodRule } from '@medq/knowledge';
+import { isMeal } from '../directions/units';
+import { isAtMeal, isStomachEmpty, MINUTES_A_DAY, minutesAfter, timesBetween, type WakingDay } from './day';
+import type { Order, Stage } from './order';
+import type { Link } from './search';
+import { aroundMeal, partOfDay, type Window } from './windows';
+
+export interface Dose extends Window {
+  stage: Stage;
+  /** Its place among the doses of its stage. */
+  index: number;
+  /** For doses that are spread over the day, the even gap between them. */
+  evenGap?: number;
+}
+
+/** All the doses of one medicine, and the rules between them. */
+export interface DoseSet {
+  order: Order;
+  doses: Dose[];
+  links: Link[];
+}
+
+/** The share of the even gap that doses keep at the least. Meals are seldom evenly spaced, so theirs is lower. */
+const LEAST_GAP = { atMeals: 0.5, otherwise: 0.7 };
+const LEAST_MINUTES_BETWEEN_PARTS = 60;
+
+export const suitsFoodRule = (day: WakingDay, rule: FoodRule, time: number): boolean =>
+  rule === 'none' || (rule === 'with_food' ? isAtMeal(day, time) : isStomachEmpty(day, time));
+
+/** The directions say when, and so may overrule our defaults. */
+export const isPrescribedTiming = ({ step, rhythm }: Stage): boolean =>
+  step.dayParts.length + step.clockTimes.length > 0 ||
+  rhythm.hoursApart !== undefined ||
+  step.food?.relation === 'before';
+
+/** Our own food rule, where neither the user nor the directions have given another. */
+export function usualFoodRule({ usual, own }: Order, { step: { food } }: Stage): FoodRule {
+  if (own.foodRule) return 'none';
+  const isOpen = !food || (food.relation === 'before' && !food.minutes && usual.foodRule === 'empty_stomach');
+  return isOpen ? usual.foodRule : 'none';
+}
+
+export const usualTimeOfDay = ({ usual }: Order, { step, rhythm }: Stage) =>
+  rhythm.doses === 1 && step.dayParts.length + step.clockTimes.length === 0 ? usual.timeOfDay : undefined;
+
+function statedFoodTest(day: WakingDay, { usual }: Order, { step }: Stage): (time: number) => boolean {
+  const { food, dayParts } = step;
+  if (food?.relation === 'empty_stomach') return (time) => isStomachEmpty(day, time);
+  if (!food || food.relation === 'with_or_without' || dayParts.some(isMeal)) return () => true;
+  // A prescribed clock time or bedtime "with food" means a snack.
+  if (food.relation === 'with' && (step.clockTimes.length > 0 || dayParts.includes('bedtime')))
+    return () => true;
+  const times = day.meals.flatMap(
+    (meal) => aroundMeal(day, meal, food, usual.foodRule === 'empty_stomach').times,
+  );
+  return (time) => times.includes(time);
+}
+
+function namedWindows(day: WakingDay, { usual }: Order, { step }: Stage): Window[] {
+  const parts = step.dayParts.map((part) => partOfDay(day, part, step, usual.foodRule === 'empty_stomach'));
+  const clock = step.clockTimes.map((time) => minutesAfter(day.wake, time));
+  return [...parts, ...clock.map((at) => ({ times: timesBetween(day, at, at), target: at }))].sort(
+    (a, b) => a.target - b.target,
+  );
+}
+
+function openWindows(day: WakingDay, order: Order, stage: Stage): { windows: Window[]; evenGap?: number } {
+  const { step, rhythm } = stage;
+  const fasting = order.usual.foodRule === 'empty_stomach';
+  const timeOfDay = usualTimeOfDay(order, stage);
+  const nearMeals = day.meals.flatMap((meal) => aroundMeal(day, meal, step.food, fasting).times);
+  if (timeOfDay) {
+    const needsMeal = order.medication.foodRule === 'with_food' || step.food?.relation === 'before';
+    return {
+      windows: [partOfDay(day, timeOfDay === 'bedtime' && needsMeal ? 'night' : timeOfDay, step, fasting)],
+    };
+  }
+
+  const early = rhythm.hoursApart ? 0 : (order.usual.timing?.hoursBeforeSleep ?? 0);
+  const end = day.length - early * 60;
+  const interval = (rhythm.hoursApart ?? 24) * 60;
+  const count = rhythm.doses ?? Math.floor(end / interval) + 1;
+  const evenGap = rhythm.doses ? Math.min(MINUTES_A_DAY / count, end / Math.max(1, count - 1)) : interval;
+  const first = Math.min(day.meals[0] ?? 0, end - (count - 1) * evenGap);
+  const times = [...new Set([...day.grid, ...nearMeals])].filter((time) => time <= end);
+  const windows = Array.from({ length: count }, (_, index) => ({ times, target: first + index * evenGap }));
+  return { windows, evenGap: count > 1 ? evenGap : undefined };
+}
+
+function leastGap({ medication }: Order, { step, rhythm }: Stage, evenGap: number | undefined): number {
+  if (rhythm.hoursApart) return rhythm.hoursApart * 60;
+  if (evenGap === undefined) return step.clockTimes.length > 0 ? 0 : LEAST_MINUTES_BETWEEN_PARTS;
+  const atMeals = medication.foodRule === 'with_food' || step.food?.relation === 'before';
+  return Math.max(1, evenGap * (atMeals ? LEAST_GAP.atMeals : LEAST_GAP.otherwise));
+}
+
+/** With `bending`, our own food rule gives way wherever the directions fix the timing. */
+export function doseSetOf(day: WakingDay, order: Order, stages: Stage[], bending: boolean): DoseSet {
+  const doses: Dose[] = [];
+  const links: Link[] = [];
+  for (const stage of stages) {
+    const named = namedWindows(day, order, stage);
+    const { windows, evenGap } =
+      named.length > 0 ? { windows: named, evenGap: undefined } : openWindows(day, order, stage);
+    const bends = bending && isPrescribedTiming(stage);
+    const foodRule = order.own.foodRule ?? (bends ? 'none' : usualFoodRule(order, stage));
+    const suitsDirections = statedFoodTest(day, order, stage);
+    const comesFirst = order.usual.timing?.minutesBeforeAnythingElse !== undefined && !bends;
+    const latest = comesFirst ? (day.meals[0] ?? day.length) : day.length;
+
+    const start = doses.length;
+    const gap = leastGap(order, stage, evenGap);
+    windows.forEach(({ times, target }, index) => {
+      const allowed = times.filter(
+        (time) => time <= latest && suitsDirections(time) && suitsFoodRule(day, foodRule, time),
+      );
+      doses.push({ stage, index, evenGap, times: allowed, target: comesFirst ? 0 : target });
+      if (index > 0)
+        links.push({ first: start + index - 1, second: start + index, allows: (a, b) => b - a >= gap });
+    });
+    if (windows.length > 1)
+      links.push({ first: start, second: doses.length - 1, allows: (a, b) => a + MINUTES_A_DAY - b >= gap });
+  }
+  return { order, doses, links };
+}

@@ -1,0 +1,98 @@
+import type { DoseTiming, FoodRule } from '@medq/knowledge';
+import { calendarDate } from '../calendar-date';
+import type { Knowledge } from '../check';
+import type { Medication, SpacingRule } from '../contracts/entries';
+import { directionsOf, type Directions } from '../directions';
+import { describeProduct, partsOfName, type ProductDescription } from '../names';
+import { productMatches } from '../pack/traits';
+import { doseWarnings, medicationDefaults } from '../record';
+import { listOf } from '../wording';
+import type { ScheduleConflict } from './contract';
+import { coursesOf, hasEnded, type Course } from './course';
+import { isTakenAsNeeded, rhythmOf, type Rhythm } from './rhythm';
+
+/** A medication with all that bears on when it is taken. */
+export interface Order {
+  medication: Medication;
+  directions: Directions;
+  /** What our knowledge says, which the directions may overrule. */
+  usual: { foodRule: FoodRule; timeOfDay?: ProductDescription['timeOfDay']; timing?: DoseTiming };
+  /** What the user chose in place of the defaults. Nothing overrules it. */
+  own: { foodRule?: FoodRule; spacingRules: SpacingRule[] };
+}
+
+export type Stage = Course & { rhythm: Rhythm };
+
+export type Obstacle = Pick<ScheduleConflict, 'kind' | 'message'>;
+
+export const directionsFor = ({ pack }: Knowledge, medication: Medication): Directions =>
+  directionsOf({
+    ...medication,
+    doseText: medication.doseText || partsOfName(pack, medication.name).directions,
+  });
+
+export const startDateOf = ({ startDate, createdAt }: Medication) =>
+  startDate ?? calendarDate(new Date(createdAt));
+
+export function orderOf(knowledge: Knowledge, medication: Medication): Order {
+  const { pack } = knowledge;
+  const defaults = medicationDefaults(knowledge, medication);
+  const { product } = defaults;
+  const described = product ? describeProduct(pack, product) : undefined;
+  const timing = Object.values(pack.doseTimings).find(
+    ({ drugs, release }) =>
+      product?.route === 'oral' &&
+      (release ?? product.release) === product.release &&
+      productMatches(pack, product, drugs),
+  );
+  const isDefault = ({ from, hours }: SpacingRule) =>
+    defaults.spacingRules.some((rule) => rule.from === from && rule.hours === hours);
+  return {
+    medication: { ...medication, product },
+    directions: directionsFor(knowledge, medication),
+    usual: { foodRule: described?.foodRule ?? 'none', timeOfDay: described?.timeOfDay, timing },
+    own: {
+      foodRule: medication.foodRule === defaults.foodRule ? undefined : medication.foodRule,
+      spacingRules: medication.spacingRules.filter((rule) => !isDefault(rule)),
+    },
+  };
+}
+
+const unclear = (reason: string): Obstacle => ({
+  kind: 'directions',
+  message: `${reason} Edit the directions in the record. Ask a pharmacist if the label is unclear.`,
+});
+
+/** The steps that still need slots, or what keeps them from having any. */
+export function stagesOf(
+  knowledge: Knowledge,
+  { medication, directions }: Order,
+  now: Date,
+): Stage[] | Obstacle {
+  const { unread, problems, steps } = directions;
+  if (unread.length > 0) return unclear(`We could not read ${listOf(unread.map((words) => `'${words}'`))}.`);
+  if (problems.length > 0) return unclear(problems.join(' '));
+  const fixed = steps.filter((step) => !isTakenAsNeeded(step));
+  if (steps.length > 0 && fixed.length === 0) return [];
+  if (steps.length === 0 || fixed.some(({ frequency, once }) => !frequency && !once))
+    return unclear('The record does not say how often to take it.');
+
+  const [warning] = doseWarnings(knowledge, medication);
+  if (warning)
+    return { kind: 'dose', message: `${warning.message} Ask a pharmacist before it is scheduled.` };
+
+  const courses = coursesOf(directions, startDateOf(medication));
+  if (!courses) return unclear('The directions do not fix the dates on which its doses start and end.');
+  const stages: Stage[] = [];
+  for (const course of courses) {
+    if (isTakenAsNeeded(course.step) || hasEnded(course, now)) continue;
+    const rhythm = rhythmOf(directions, course.step);
+    if (!rhythm)
+      return {
+        kind: 'timing',
+        message: 'Its doses do not fall at the same times each day. Ask a pharmacist.',
+      };
+    stages.push({ ...course, rhythm });
+  }
+  return stages;
+}
