@@ -6,7 +6,7 @@ export const englishPhrasebook: Phrasebook = {
   pluralForm: singularUpToOne,
   step: '{verb} {dose} {site} {often} {days} {when} {food} {start} {duration} {asNeeded} {reason}',
   fullStop: '. ', comma: ', ', and: ' and ', or: ' or ',
-  range: '{min} to {max}', upTo: 'up to {x}', each: '{x} each', atATime: '{x} at a time,', then: 'then {x}', also: 'also {x}', noDose: '',
+  range: '{min} to {max}', upTo: 'up to {x}', each: '{x} each', atATime: '{x} at a time,', then: 'then {x}', also: 'also {x}', noDose: 'it',
   actions: {
     take: 'take', give: 'give', use: 'use', apply: 'apply', inhale: 'inhale', inject: 'inject', insert: 'insert',
     place: 'put', chew: 'chew', dissolve: 'dissolve',

@@ -14,15 +14,25 @@ export const UNTIMED_STEP: DirectionStep = {
   reasons: [],
 };
 
+const MAX_REMEMBERED = 2000;
+const remembered = new Map<string, Directions>();
+
+/** Every safety check reads the whole record's directions again, so each text is parsed once. */
+function readOnce(text: string): Directions {
+  if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+  if (!remembered.has(text)) remembered.set(text, readDirections(text));
+  return remembered.get(text)!;
+}
+
 /**
- * A medication's directions. Its text decides; `frequencyPerDay` says how often where the text does not, and is a
- * contradiction where it asks for more doses than the text allows.
+ * A medication's directions, which callers share and must not modify. Its text decides; `frequencyPerDay` says how
+ * often where the text does not, and is a contradiction where it asks for more doses than the text allows.
  */
 export function directionsOf(medication: {
   doseText?: string | null;
   frequencyPerDay?: number | null;
 }): Directions {
-  const directions = readDirections(medication.doseText ?? '');
+  const directions = readOnce(medication.doseText ?? '');
   const times = medication.frequencyPerDay;
   if (!times) return directions;
 

@@ -18,12 +18,11 @@ const neverCoincide = (first: DirectionStep, second: DirectionStep) =>
 const sameIn = (first: DirectionStep, second: DirectionStep, ...fields: (keyof DirectionStep)[]) =>
   fields.every((field) => JSON.stringify(first[field]) === JSON.stringify(second[field]));
 
-/** Some systems print the directions twice, the second time with more detail. */
+/** Some systems print the directions twice. */
 const restates = (step: DirectionStep, earlier: DirectionStep) =>
   step.frequency !== undefined &&
   !hasEnd(earlier) &&
-  sameIn(step, earlier, 'dose', 'frequency', 'weekdays', 'asNeeded') &&
-  (momentsOf(earlier).length === 0 || sameIn(step, earlier, 'dayParts', 'clockTimes'));
+  sameIn(step, earlier, 'dose', 'frequency', 'dayParts', 'clockTimes', 'weekdays', 'asNeeded');
 
 /** Fills in what a later step leaves unsaid: "2 tablets daily for 3 days, then 1 for 3 days". */
 function carryOver(step: DirectionStep, previous: DirectionStep, isNewPhase: boolean, problems: string[]) {

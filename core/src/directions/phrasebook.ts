@@ -38,7 +38,7 @@ export interface Phrasebook {
   also: string;
   /** Fills a {perDose} slot, in a language where a repeated dose could otherwise read as the day's total. */
   perDose?: string;
-  /** Stands for the dose when none is given, in a language whose verb needs an object. */
+  /** Stands for the dose when none is given. */
   noDose: string;
   actions: Record<DoseAction, string>;
   /** `item` counts whatever the medicine comes as. */

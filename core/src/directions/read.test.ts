@@ -18,9 +18,9 @@ describe('directions that are understood', () => {
   it.each([
     ['1 tab po bid with food', 'Take 1 tablet by mouth 2 times a day with food.'],
     ['½ tablet at bedtime', 'Take 0.5 tablet 1 time a day at bedtime.'],
-    ['every 6 hours as needed', 'Take every 6 hours as needed.'],
-    ['once a week on Monday', 'Take 1 time a week on Monday.'],
-    ['every 3 days', 'Take every 3 days.'],
+    ['every 6 hours as needed', 'Take it every 6 hours as needed.'],
+    ['once a week on Monday', 'Take it 1 time a week on Monday.'],
+    ['every 3 days', 'Take it every 3 days.'],
     ['2 today, then 1 daily for 4 days', 'Take 2 today. Then take 1 at a time, 1 time a day for 4 days.'],
     ['0,125 mg q.a.m.', 'Take 0.125 mg 1 time a day in the morning.'],
     ['1,000 mg b.i.d.', 'Take 1000 mg 2 times a day.'],
@@ -29,6 +29,9 @@ describe('directions that are understood', () => {
     ['Take 1 tablet (10 mg total) 2 (two) times a day', 'Take 1 tablet (10 mg) 2 times a day.'],
     ['two 500 mg tablets tds for 5/7', 'Take 2 tablets (500 mg each) 3 times a day for 5 days.'],
     ['1 gtt OD qid x 7 days', 'Use 1 drop in the right eye 4 times a day for 7 days.'],
+    ['1 tab daily-bid on Mon/Thu', 'Take 1 tablet 1 to 2 times a day on Monday and on Thursday.'],
+    ['1 tablet 2 two times a day', 'Take 1 tablet 2 times a day.'],
+    ['take 2 two times a day', 'Take 2 at a time, 2 times a day.'],
     ['1 tab od', 'Take 1 tablet 1 time a day.'],
     ['Inject 8 units subq ac and hs', 'Inject 8 units under the skin 4 times a day before breakfast, before lunch, before dinner and at bedtime.'],
     ['1 tablet at 8am and 8:30 pm', 'Take 1 tablet 2 times a day at 8:00 AM and at 8:30 PM.'],
@@ -70,7 +73,7 @@ describe('directions that are not understood', () => {
   it.each([
     ['do not take 2 tablets daily', ['do not']],
     ['1 tablet daily except Sunday', ['except']],
-    ['10 mg/kg daily', ['kg']],
+    ['10 mg/kg daily', ['/kg']],
     ['1 tablet every morning or evening', ['or']],
     ['1 tablet daily, hold if pulse under 55', ['hold if pulse under 55']],
     ['1 tablet with dairy', ['with dairy']],
@@ -86,7 +89,9 @@ describe('directions that are not understood', () => {
     '2 tablets daily, morning and evening', 'take 2 hourly', '1 drop od', '1.000 mg daily', '1 000 mg daily',
     'take.5 tablet daily', 'take 500 twice daily', '3-1 tablets daily', '0 tablets daily', '1 teaspoon (15 mL) daily',
     '1 tablet daily with food on an empty stomach', '4 tablets 3 times a day, max 6 a day', '1 tablet daily then',
-    '1 tablet daily and 2 tablets on Sunday', '500 mg today, then 1 daily', '1 tablet once at bedtime',
+    '1 tablet daily and 2 tablets on Sunday', '500 mg today, then 1 daily', '1 tablet once at bedtime', '1 tablet daily, then stop for 7 days', '1 tablet for 3 days every month',
+
+    '1 tablet daily and 1 tablet at bedtime',
     '1 tablet every morning at 8 pm', '1 drop in the left eye in the right ear',
   ])('names what is contradictory or ambiguous in "%s"', (text) => {
     const { understood, problems } = readDirections(text);

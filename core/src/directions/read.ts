@@ -95,6 +95,10 @@ function assemble(stated: Phrase[], unread: string[], problemsWithWords: string[
   if (phrases.at(-1)?.value === 'and' || (clauses.length > 1 && clauses.some(saysNothing)))
     problems.push('The directions seem to be cut off.');
 
+  const stop = phrases.findIndex(({ value }) => value === 'then_stop');
+  if (stop >= 0 && phrases.slice(stop).some((phrase) => isTiming(phrase) || phrase.kind === 'dose'))
+    problems.push('Directions with a break in the middle cannot be read. Give the part that applies now.');
+
   const read = clauses
     .filter((clause) => !saysNothing(clause))
     .map(({ phrases, afterThen }) => ({

@@ -3,7 +3,7 @@ import { stepDosesPerDay } from './daily-amounts';
 import { distinctValuesOf, soleValueOf, valuesOf, type Phrase } from './grammar/phrase';
 import { exactly } from './grammar/rule';
 import { readTiming } from './timing';
-import { isMeasured, isStrengthUnit, MILLILITERS_IN } from './units';
+import { HOURS_IN, isMeasured, isStrengthUnit, MILLILITERS_IN } from './units';
 
 /** Above this, a number with no unit is more likely a strength than a count of tablets. */
 const MAX_BARE_COUNT = 12;
@@ -87,6 +87,14 @@ function ambiguitiesOf(phrases: Phrase[], step: DirectionStep): string[] {
   const totalTrails = total >= 0 && (!step.sameAs || kinds.slice(0, total).includes('frequency'));
   if (isSplit && dose && (totalTrails || (dailyLeads && (dose.max !== 1 || isMeasured(dose.unit)))))
     found.push('It is not clear whether that amount is for each dose or for the whole day.');
+
+  const isCycle =
+    frequency &&
+    step.duration &&
+    step.duration.unit !== 'dose' &&
+    kinds.indexOf('duration') < kinds.indexOf('frequency') &&
+    step.duration.max * HOURS_IN[step.duration.unit] <= frequency.every.min * HOURS_IN[frequency.period];
+  if (isCycle) found.push('A course that repeats, such as "for 3 days every month", cannot be read.');
 
   if (dose && !dose.unit && dose.max > MAX_BARE_COUNT)
     found.push(`Give the unit of ${dose.max}, such as mg or mL.`);

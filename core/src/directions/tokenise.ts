@@ -49,12 +49,19 @@ function wordOf(match: RegExpMatchArray, text: string): Pick<Token, 'word' | 'pr
   return { word: grammarWordOf((letters ?? all).toLowerCase()) };
 }
 
-/** Pharmacies write a number twice: "2 (two) times". */
-const repeatsInBrackets = (token: Token, previous: Token | undefined, text: string) =>
-  token.word.startsWith('#') &&
-  token.word === previous?.word &&
-  text[token.start - 1] === '(' &&
-  text[token.end] === ')';
+const BEFORE_A_COUNT = /^(?:tablet|capsule|ml|mg|mcg|puff|drop|spray|unit|every|for)$/;
+
+/**
+ * Pharmacies write a number twice: "2 (two) times". Without its brackets "2 two times" could be a dose and a count, so
+ * it is one number only where the dose has been given.
+ */
+function repeatsNumber(token: Token, earlier: Token[], text: string): boolean {
+  const previous = earlier.at(-1);
+  if (!token.word.startsWith('#') || token.word !== previous?.word) return false;
+  if (text[token.start - 1] === '(' && text[token.end] === ')') return true;
+  const isSpelled = ({ start }: Token) => /[a-z]/i.test(text[start]!);
+  return isSpelled(token) !== isSpelled(previous) && earlier.some(({ word }) => BEFORE_A_COUNT.test(word));
+}
 
 /** Splits text whose white space is single spaces. Each of the `medicines` becomes one token. */
 export function tokenise(text: string, medicines: readonly TextSpan[]): Token[] {
@@ -65,7 +72,7 @@ export function tokenise(text: string, medicines: readonly TextSpan[]): Token[] 
     const medicine = medicines.find(({ start, end }) => token.start >= start && token.end <= end);
     if (medicine) {
       if (previous?.start !== medicine.start) tokens.push({ word: MEDICINE_WORD, ...medicine });
-    } else if (!repeatsInBrackets(token, previous, text)) tokens.push(token);
+    } else if (!repeatsNumber(token, tokens, text)) tokens.push(token);
   }
   return tokens;
 }

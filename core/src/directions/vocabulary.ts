@@ -7,7 +7,7 @@ const SPELLINGS = `
   packet packets sachet sachets pkt | scoop scoops scoopful | capful capfuls
   puff puffs inhalation inhalations actuation actuations | spray sprays squirt squirts | drop drops gtt gtts
   patch patches | suppository suppositories supp supps | applicatorful applicatorfuls applicator
-  vial vials ampule ampules ampoule ampoules nebule nebules | injection injections shot shots
+  vial vials ampule ampules ampoule ampoules nebule nebules | injection injections shot shots pen pens
   dose doses application applications | teaspoon teaspoons teaspoonful teaspoonfuls teaspoonsful tsp tsps
   tablespoon tablespoons tablespoonful tablespoonfuls tablespoonsful tbsp tbs
   spoon spoons spoonful spoonfuls spoonsful | unit units iu u | ounce ounces oz

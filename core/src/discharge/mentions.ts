@@ -139,7 +139,7 @@ function mentionsIn(statement: Statement, details: string[], hasLeft: boolean): 
       inherited = leading;
       const hasDose = strengthOf({ resolution }) !== undefined || DOSE.test(rest);
       const role = roleOf(statement, { cue, isBare: onlyLists(before), hasDose, hasLeft });
-      const source = [text, ...under].join(' ');
+      const source = [text, ...under].join('\n');
       return role
         ? [{ name, resolution, role, cue, rest, source, line, inList: isMedicineList(section) }]
         : [];

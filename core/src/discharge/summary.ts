@@ -8,7 +8,8 @@ const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 
 function named(opening: string, items: { text: string }[]): string {
   const shown = items.slice(0, MOST_NAMED).map(({ text }) => text.replace(/[.;,]$/, ''));
   const more = items.length > MOST_NAMED ? `; and ${items.length - MOST_NAMED} more` : '';
-  return items.length > 0 ? `${opening}: ${shown.join('; ')}${more}.` : '';
+  if (items.length === 0) return '';
+  return `${/^you /i.test(shown[0]!) ? '' : `${opening}: `}${shown.join('; ')}${more}.`;
 }
 
 function aboutMedicines(medications: DischargeMedication[]): string {

@@ -39,6 +39,8 @@ export const isDirectionsWord = (word: string): boolean => isGrammarWord(grammar
 /** What may follow the name that the resolver found: the rest of a strength, a release time, a form. */
 const MORE_OF_THE_NAME =
   /^\)?(?: ?\d{0,6}[.,]?\d{1,6}(?:[/-][\d.]{1,6})? ?(?:mg|mcg|g|meq|units?|%)s?(?![a-z]))?(?: ?(?:\/|per) ?(?:[\d.]{1,5} ?)?(?:ml|hr|hour|act(?:uation)?|spray|dose|tablet)\b)?(?: (?:12|24) hr)?(?: (?:oral|er|xr|dr|ec|chewable|tablets?|capsules?|suspension|solution|syrup|patch|inhaler|pen)\b)*/i;
+const NAME_THEN_DOSE =
+  /^(.*\d ?(?:mg|mcg|units?|ml|%)(?:\/[a-z]+)?(?: [a-z]+)*) [\d.]+ ?(ml|mg|mcg|units?)$/i;
 const BETWEEN_TWO_NAMES = /^[ (),/”®™]*(?:(?:aka|generic for|brand name|commonly known as):? ?)?$/i;
 
 function widened(resolver: Resolver, line: string, found: PrintedName): PrintedName {
@@ -58,12 +60,22 @@ function widened(resolver: Resolver, line: string, found: PrintedName): PrintedN
   return { ...found, name, end: found.end + more.length, resolution: isSame ? resolution : fallback };
 }
 
+/** In "cefdinir 125 mg/5 mL 4 mL" the last amount is the dose, which belongs to the directions. */
+function withoutDose(resolver: Resolver, found: PrintedName): PrintedName {
+  const [, name, unit = ''] = NAME_THEN_DOSE.exec(found.name) ?? [];
+  const isDose = name && (unit.toLowerCase() === 'ml' || readingOfName(found).ingredients.length === 1);
+  return isDose
+    ? { ...found, name, end: found.start + name.length, resolution: resolver.resolve(name) }
+    : found;
+}
+
 function knownNamesIn(resolver: Resolver, line: string): PrintedName[] {
   const names: PrintedName[] = [];
   for (const found of resolver.findIn(line, { misspellings: false })) {
     const previous = names.at(-1);
     if (previous && found.start < previous.end) continue;
-    const name = widened(resolver, line, { ...found, name: line.slice(found.start, found.end) });
+    const printed = { ...found, name: line.slice(found.start, found.end) };
+    const name = withoutDose(resolver, widened(resolver, line, printed));
     const ingredientsOf = (each: PrintedName) => readingOfName(each).ingredients.join();
     // "Lotensin (benazepril) 20 mg" is one medicine.
     const isSecondName =

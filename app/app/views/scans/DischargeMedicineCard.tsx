@@ -27,7 +27,7 @@ function Details({ medication }: { medication: DischargeMedication }) {
   const isUnread = !directions && doseText !== '' && change !== 'unclear';
   return (
     <>
-      {directions ? <Text>{directions}</Text> : null}
+      {directions && change !== 'unclear' ? <Text>{directions}</Text> : null}
       {isUnread && (
         <Text tone="moderate">We did not understand all of its directions. Read them on the paper.</Text>
       )}

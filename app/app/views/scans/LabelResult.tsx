@@ -55,11 +55,11 @@ export function LabelResult({ result, record }: { result: LabelTranslation; reco
         <DoseWarnings key={index} medicine={medicine} />
       ))}
       {dangers.length > 0 && (
-        <Notice
-          tone="major"
-          title={dangers[0]!.title}
-          message={`${result.askPharmacist} The findings for ${record.name} are below.`}
-        />
+        <Notice tone="major" title={dangers[0]!.title} message={`The findings for ${record.name} are below.`}>
+          <Translated result={result} variant="strong" tone="major">
+            {result.askPharmacist}
+          </Translated>
+        </Notice>
       )}
       {warning ? (
         <View role="alert" className="gap-item rounded-list bg-moderate-fill p-inset">

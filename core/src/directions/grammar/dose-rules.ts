@@ -7,7 +7,7 @@ const ACTIONS: Record<DoseAction, string> = {
   give: 'give | to be given | administer',
   use: 'use | spray | to be (used | sprayed)',
   apply: 'apply | to be applied',
-  inhale: 'inhale | inh | to be inhaled | breathe in',
+  inhale: 'inhale (the? contents of)? | inh | to be inhaled | breathe in',
   inject: 'inject | inj | to be injected',
   insert: '(unwrap and)? insert | to be inserted',
   place: 'place | put | instill | to be (instilled | placed | put)',

@@ -48,7 +48,7 @@ type Event = NonNullable<DirectionStep['before']>['event'];
 const EVENTS: Record<Event, string> = {
   bedtime: 'bedtime | (going to)? (bed | sleep)',
   sex: 'sex | sexual? intercourse | sexual activity',
-  procedure: '(the | your)? dental? procedure',
+  procedure: '(the | your)? (dental? procedure | dental (appointment | work))',
   exercise: 'exercise | exercising',
   travel: 'travel | traveling | travelling',
 };
@@ -98,7 +98,7 @@ const SITES: Record<DoseSite, string> = {
 
 const WATER = 'water (or (juice | other? liquid))? | liquid | fluid';
 const NOTES: Partial<Record<DirectionNote, string>> = {
-  as_directed: `(exactly)? as (directed | instructed | prescribed | advised)
+  as_directed: `(or | exactly)? as (directed | dir | instructed | prescribed | advised)
     (by (your | the)? (doctor | physician | prescriber | provider))? | ud | utd | mdu | asd`,
   until_finished: `until all? (gone | finished | taken) | until the? course is (finished | complete | completed)
     | (finish | complete) the? (full | whole | entire)? course`,
@@ -109,7 +109,6 @@ const NOTES: Partial<Record<DirectionNote, string>> = {
   do_not_crush: '(do not | dont) (crush | chew) (or (crush | chew))?',
   shake_well: 'shake (the bottle)? well (before (every? use | using))?',
   rinse_mouth: 'rinse your? mouth (out | well)? (with water)? after (every? use | using)',
-  same_time: 'at (about)? the same time (every day | daily)',
   mix_in_liquid: `(mix | mixed | dissolved)? (in | into) (a glass of)? (${WATER})`,
   remove_old_patch:
     'remove the? (old | previous) patch (first | before applying (a | the)? new (#1 | patch))?',
@@ -137,7 +136,7 @@ export const mannerRules = [
   rule('(and | comma)? then ((increase | decrease | reduce) to)? | followed by | and than | after that', [
     means('link', 'then'),
   ]),
-  rule('and | slash', [means('link', 'and')]),
+  rule('and', [means('link', 'and')]),
   rule('comma | dash', [means('link', 'comma')]),
   rule('fullstop', [means('link', 'stop')]),
   rule('this (medicine | medication) | sig | directions | please | regularly | thereafter | scheduled', []),

@@ -52,12 +52,16 @@ const frequencyRules = [
     often(ONE, 'day', exactly(2)),
     means('dayPart', part as DayPart),
   ]),
-  rule('qod | eod | on? (alternate | alt) day', [often(ONE, 'day', exactly(2))]),
+  rule('qod | eod | alt die | on? (alternate | alt) day', [often(ONE, 'day', exactly(2))]),
   rule('fortnightly | (once a | every) fortnight', [often(ONE, 'week', exactly(2))]),
   rule('[up to]? [bid | tid | qid] (dash [tid | qid])?', (upTo, from, to) => {
     const countOf = (word: string) => `#${['bid', 'tid', 'qid'].indexOf(word) + 2}`;
     return [often(rangeOf([from, to].filter(Boolean).map(countOf).join(' '), upTo), 'day')];
   }),
+  rule('(daily | qd) (dash | to | or) [bid | tid | qid | twice daily]', (most) => [
+    often({ min: 1, max: Math.max(2, ['bid', 'tid', 'qid'].indexOf(most) + 2) }, 'day'),
+  ]),
+  rule('at about? the same time (every day | daily)', [DAILY, means('note', 'same_time')]),
   rule('qd | qday | qdaily', [often(ONE, 'day')]),
   rule('qh', [often(ONE, 'hour')]),
   rule('qw | qwk | qweek | qweekly', [often(ONE, 'week')]),
@@ -112,7 +116,9 @@ const momentRules = [
     (...times) => times.filter(Boolean).map((time) => means('clockTime', time.replace(/^#?(\d\d)/, '$1:'))),
   ),
   rule('at? midnight', [means('clockTime', '00:00')]),
-  rule(`(on | every)? [${WEEKDAY}] (of every week | only)?`, (day) => weekdays(WEEKDAYS.indexOf(day))),
+  rule(`(on | every)? [${WEEKDAY}] (of every week | only | slash)?`, (day) =>
+    weekdays(WEEKDAYS.indexOf(day)),
+  ),
   rule(`(on | every | from)? [${WEEKDAY}] (to | through | dash) [${WEEKDAY}] [dash]?`, (from, to, more) => {
     const first = WEEKDAYS.indexOf(from);
     const length = ((WEEKDAYS.indexOf(to) - first + 7) % 7) + 1;

@@ -8,6 +8,8 @@ export type PhotoSource = 'camera' | 'gallery';
 /** Enough for a page of small print, and small enough to wait in the outbox. */
 const LONG_EDGE = 2200;
 const QUALITY = 0.7;
+/** A small picture has no detail to spare. */
+const SMALL = { longEdge: 1200, quality: 0.95 };
 const MAX_PAGES_AT_ONCE = 10;
 
 /** Also turns HEIC, which the server cannot read, into JPEG, and leaves the photo's place and time behind. */
@@ -16,7 +18,11 @@ async function asJpeg({ uri, width, height }: ImagePickerAsset): Promise<string>
   if (Math.max(width, height) > LONG_EDGE)
     image.resize(width > height ? { width: LONG_EDGE } : { height: LONG_EDGE });
   const rendered = await image.renderAsync();
-  const saved = await rendered.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY, base64: true });
+  const saved = await rendered.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: Math.max(width, height) <= SMALL.longEdge ? SMALL.quality : QUALITY,
+    base64: true,
+  });
   [uri, saved.uri].forEach(discardCopy);
   return saved.base64!;
 }
