@@ -15,6 +15,8 @@ export interface MedicineMeant {
 const SEVERAL_PILLS = 4;
 const TOO_MANY_PILLS = 10;
 const VERB_REACH = 12;
+/** "Had" means "took" only just before the number: not in "I had surgery and got 30 tablets". */
+const HAD_REACH = 3;
 const MILLIGRAMS_IN = new Map([
   ['mcg', 0.001],
   ['microgram', 0.001],
@@ -77,7 +79,10 @@ export function signsInAmounts(
     if (value === undefined || spreadOut.has(token.segment)) return [];
     if (
       !verbs.some(
-        ({ last }) => last < index && index - last <= VERB_REACH && tokens[last]!.sentence === token.sentence,
+        ({ term, last }) =>
+          last < index &&
+          index - last <= (term.endsWith('had') ? HAD_REACH : VERB_REACH) &&
+          tokens[last]!.sentence === token.sentence,
       )
     )
       return [];

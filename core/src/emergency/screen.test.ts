@@ -1,9 +1,15 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { ScreenMode } from './contract';
 import { screenForEmergency } from './screen';
 import { DANGER, NOT_DANGEROUS, ONLY_ASKED, POISONING, SELF_HARM } from './testing/phrasings';
 import { knowledge, NOW, readCase } from './testing/screen-case';
+
+const casesIn = (file: string) =>
+  readFileSync(new URL(`testing/${file}`, import.meta.url), 'utf8')
+    .trim()
+    .split('\n');
 
 function screen(line: string, mode: ScreenMode = 'question') {
   const { text, person } = readCase(line);
@@ -17,12 +23,19 @@ describe.each(['question', 'report'] as const)('the emergency screen, on a %s', 
   it('sends danger signs to 911', () => expect(notOfKind(DANGER, 'danger')).toEqual([]));
   it('sends too much medicine to Poison Help', () => expect(notOfKind(POISONING, 'poisoning')).toEqual([]));
   it('sends thoughts of self-harm to 988', () => expect(notOfKind(SELF_HARM, 'self-harm')).toEqual([]));
+  it('misses none of the less usual wordings', () => {
+    expect(casesIn('emergencies.txt').filter((line) => !screen(line, mode))).toEqual([]);
+  });
   it('stays quiet on what is mild or denied', () => expect(notOfKind(NOT_DANGEROUS)).toEqual([]));
 });
 
 describe('the emergency screen', () => {
   it('stays quiet on a question that only names a danger', () => {
     expect(ONLY_ASKED.filter((line) => screen(line))).toEqual([]);
+  });
+
+  it('stays quiet on everyday questions', () => {
+    expect(casesIn('everyday-questions.txt').filter((line) => screen(line))).toEqual([]);
   });
 
   it('takes the same words as happening when they are reported as a symptom', () => {

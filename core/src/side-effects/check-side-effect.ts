@@ -13,8 +13,9 @@ import type { SideEffectRequest, SideEffectResult } from './contract';
 const URGENT_DISCLAIMER =
   'This app gives information only. It cannot diagnose or treat, and nobody is watching it for emergencies. Do not wait for a pharmacist’s reply.';
 const CALL = 'Call your prescriber or pharmacist today.';
+const KEEP_TAKING = 'Do not stop a prescription on your own.';
 const KEEP_WATCH =
-  'Do not stop a prescription on your own. If it gets much worse, or you feel very unwell, call 911.';
+  'This check can miss an emergency. Call 911 for chest pain, trouble breathing, a swollen face or throat, fainting, heavy bleeding, or if you feel very unwell.';
 const WHEN_EXPECTED = 'Call your prescriber or pharmacist if it gets worse, does not ease, or bothers you.';
 
 /** The record's entry of this name, or else the name alone, with the product that it stands for. */
@@ -110,15 +111,16 @@ export function checkSideEffect(
     listed.length > 0 ? [`The label for ${medicine.name} lists ${namesOf(listed)} as common.`] : [];
   const reasons = [
     ...(allergyFindings.length > 0
-      ? [`${medicine.name} matches an allergy in this record, so call before the next dose.`]
+      ? [`This record has an allergy that matches ${medicine.name}, so call before the next dose.`]
       : []),
     ...rules.map(({ reason }) => reason),
     ...reasonsToCall(knowledge, medicine, complaint, common),
   ];
+  const closing = allergyFindings.length > 0 ? [KEEP_WATCH] : [KEEP_TAKING, KEEP_WATCH];
   const isExpected = reasons.length === 0;
   return {
     triage: isExpected ? 'expected' : 'call',
-    explanation: (isExpected ? [...listing, WHEN_EXPECTED] : [CALL, ...reasons, ...listing, KEEP_WATCH]).join(
+    explanation: (isExpected ? [...listing, WHEN_EXPECTED] : [CALL, ...reasons, ...listing, ...closing]).join(
       ' ',
     ),
     citations,

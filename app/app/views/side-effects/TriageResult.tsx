@@ -25,6 +25,7 @@ export function TriageResult({ request, result, withoutLabels }: CheckedSymptom)
   return (
     <>
       {result.emergency && <EmergencyBanner message={result.explanation} calls={callsOf(result.phones)} />}
+      <FindingList findings={result.allergyFindings} brief />
       <View role="status" aria-live="polite">
         <Card>
           <Pill {...level} />
@@ -39,7 +40,7 @@ export function TriageResult({ request, result, withoutLabels }: CheckedSymptom)
           ))}
         </Card>
       </View>
-      <FindingList findings={result.allergyFindings} brief />
+      {result.triage === 'call' && <EmergencyBanner />}
       {result.disclaimer ? <Notice message={result.disclaimer} /> : null}
       {withoutLabels && (
         <Notice

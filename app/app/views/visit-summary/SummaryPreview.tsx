@@ -11,7 +11,7 @@ function Line({ line, section }: { line: VisitSummaryLine; section: VisitSummary
   const isQuestion = section === 'questions';
   const isRed = section === 'allergies' || line.alert !== undefined;
   return (
-    <View role="listitem" className="gap-1 border-b border-hairline py-2">
+    <View role="listitem" className="items-start gap-1 border-b border-hairline py-2">
       <Text variant={isQuestion ? 'caption' : 'strong'} tone={isRed ? 'major' : isQuestion ? 'muted' : 'ink'}>
         {line.strength ? `${isolated(line.title)} ${line.strength}` : line.title}
       </Text>
@@ -42,7 +42,7 @@ export function SummaryPreview({ summary }: { summary: VisitSummary }) {
         <Text variant="subtitle" tone="coal">
           {summary.name}
         </Text>
-        <Text tone="coal">{summary.facts.join(' · ')}</Text>
+        <Text tone="coal">{summary.facts.join('\n')}</Text>
         <Text variant="caption" tone="coal">
           {summary.prepared}
         </Text>

@@ -12,7 +12,7 @@ export interface PhraseMatch {
 
 /** How many tokens away a part may stand, and how many of those between the parts may carry meaning. */
 const REACH = 12;
-const MOST_WORDS_BETWEEN = 3;
+const MOST_WORDS_BETWEEN = 4;
 
 function nearestPart(
   tokens: readonly Token[],
@@ -47,9 +47,10 @@ function matchAt(pack: Pack, tokens: readonly Token[], phrase: Phrase, anchor: T
   const span = { first: indexes[0]!, last: indexes.at(-1)! };
   const filler = groupOf(pack, 'filler');
   const between = indexesOf(span).filter(
-    (index) => !indexes.includes(index) && !filler.has(tokens[index]!.stem),
+    (index) =>
+      !indexes.includes(index) && !filler.has(tokens[index]!.stem) && !/^\d/.test(tokens[index]!.stem),
   );
-  if (between.length > MOST_WORDS_BETWEEN + phrase.parts.length - 2 && between.length > 0) return undefined;
+  if (between.length > MOST_WORDS_BETWEEN) return undefined;
   const meansOther =
     phrase.unless &&
     tokens
@@ -68,10 +69,18 @@ export function phraseMatches(pack: Pack, tokens: readonly Token[]): PhraseMatch
       (phrasesByTerm.get(anchor.term) ?? []).flatMap((phrase) => matchAt(pack, tokens, phrase, anchor) ?? []),
     ),
   );
-  // "Lips and tongue swollen" shares a word across "and"; in "chest rash and back pain" each side is complete.
-  const complete = new Set(matches.flatMap(({ segments }) => (segments.length === 1 ? segments : [])));
+  // "Lips and tongue swollen" and "pain in jaw and left arm" share a word across "and". In "chest rash and back pain"
+  // each side is complete.
+  const whole = matches.filter(
+    ({ segments, symptom }) => segments.length === 1 && !pack.symptoms[symptom]?.unexplained,
+  );
+  const complete = new Set(whole.flatMap(({ segments }) => segments));
+  const used = new Set(whole.flatMap(({ indexes }) => indexes));
   return matches
-    .filter(({ segments }) => segments.length === 1 || segments.some((segment) => !complete.has(segment)))
+    .filter(
+      ({ segments, last }) =>
+        segments.length === 1 || !used.has(last) || segments.some((one) => !complete.has(one)),
+    )
     .sort((a, b) => a.first - b.first || b.indexes.length - a.indexes.length);
 }
 
