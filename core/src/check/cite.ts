@@ -35,9 +35,9 @@ export const quoteOf = (label: LabelEvidence, { section, excerpt }: Mention): Ci
 const patternOf = memoised((cues: readonly string[]) => new RegExp(`\\b(?:${cues.join('|')})`, 'i'));
 const holdsCue = (passage: string, { cues }: Claim) => !cues || patternOf(cues).test(passage);
 
-const idsByPassage = memoised((label: LabelEvidence) => {
+const idsByPassage = memoised((all: LabelEvidence['mentions']) => {
   const index = new Map<string, string[]>();
-  for (const [id, mentions] of label.mentions) {
+  for (const [id, mentions] of all) {
     for (const { excerpt } of mentions) index.set(excerpt, [...(index.get(excerpt) ?? []), id]);
   }
   return index;
@@ -61,7 +61,7 @@ function isAboutOthers(
   if (!OF_OTHER_DRUGS.test(passage)) return true;
   if (/-in(hibitor|ducer)$/.test(property) && traits.get(property)! < 3 && STRONG_ONLY.test(passage))
     return true;
-  const drugs = idsByPassage(label)
+  const drugs = idsByPassage(label.mentions)
     .get(passage)!
     .filter((id) => Object.hasOwn(pack.ingredients, id) || Object.hasOwn(pack.classes, id));
   return drugs.length > 0 && !drugs.some((id) => traits.has(id)) && !OPEN_ENDED.test(passage);
@@ -104,12 +104,12 @@ function summaryNoteFor(pack: Pack, medicine: Medicine, claim: Claim): Support |
   return note && { citation: summaryCitation(summary, note), score: cued ? 0.5 : 0.25 };
 }
 
-const quotesFound = memoised((_: LabelEvidence) => new WeakMap<Claim, Support | undefined>());
+const quotesFound = memoised((_: LabelEvidence['mentions']) => new WeakMap<Claim, Support | undefined>());
 
 /** The passage of this medicine's label that best supports the claim, or our summary of it if no label is imported. */
 export function supportIn(pack: Pack, medicine: Medicine, claim: Claim): Support | undefined {
   if (!medicine.label) return summaryNoteFor(pack, medicine, claim);
-  const found = quotesFound(medicine.label);
+  const found = quotesFound(medicine.label.mentions);
   if (!found.has(claim)) found.set(claim, quoteFor(pack, medicine.label, claim));
   return found.get(claim);
 }
