@@ -33,5 +33,5 @@ export function opensDirections(words: Word[], at: number, named: NameEntry | un
   if (/^u(nits?)?$/.test(unit)) return isInjected(named) && words[next + 1]?.gap.includes('/') === false;
   if (COUNTED.has(unit))
     return !(parseFloat(text) > (unit.endsWith('s') ? LARGEST_COUNT : LARGEST_USUAL_COUNT));
-  return /^[12½]$/.test(text) && unit === 'po';
+  return /^[12½]$/.test(text) && gap.endsWith(' ') && opensAt(next);
 }

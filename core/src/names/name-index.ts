@@ -37,7 +37,12 @@ const FOR_CHILDREN = /^(?:child|childs|children|kids?)$/;
 
 const inOneSpelling = (word: string) => (FOR_CHILDREN.test(word) ? 'childrens' : word);
 
-const anyOrderKey = (words: readonly string[]) => words.map(inOneSpelling).sort().join(' ');
+const anyOrderKey = (words: readonly string[]) =>
+  words
+    .filter((word) => word !== 'for')
+    .map(inOneSpelling)
+    .sort()
+    .join(' ');
 
 /** Names by key. The sorted lists are built only once a search or a misspelling needs them. */
 export class NameIndex {

@@ -67,7 +67,7 @@ const GROUPS: [string, Qualifier][] = [
     usually('capsule', 'oral'),
   ],
   ['liquidgels liquicaps sprinkle sprinkles', usually('capsule', 'oral')],
-  ['chewable chewables chew chews gummy gummies', usually('chewable', 'oral')],
+  ['chewable chewables chew chews gum gummy gummies', usually('chewable', 'oral')],
   ['syrup elixir tea tincture', usually('liquid', 'oral')],
   ['liquid solution soln sol suspension susp concentrate', { form: 'liquid' }],
   ['powder packet packets granules', { form: 'powder' }],
@@ -75,7 +75,8 @@ const GROUPS: [string, Qualifier][] = [
   ['film films strip strips', usually('film', 'sublingual', 'oral')],
   ['drop drops gtt gtts', usually('drops', 'ophthalmic', 'otic', 'oral', 'nasal')],
   ['spray sprays mist', usually('spray', 'nasal', 'sublingual', 'topical', 'transdermal', 'mouth')],
-  ['puff puffs aerosol', { routes: ['inhaled', 'nasal'] }],
+  ['puff puffs', { routes: ['inhaled', 'nasal'], namesRoute: true }],
+  ['aerosol', { routes: ['inhaled', 'nasal'] }],
   ['cream creme crm lotion foam', always('cream', ...SKIN)],
   ['ointment oint ung', always('ointment', ...SKIN)],
   ['gel', always('gel', ...SKIN, 'mouth')],
@@ -116,7 +117,7 @@ export const QUALIFIERS: ReadonlyMap<string, Qualifier> = new Map(
 export const OPENS_DIRECTIONS = wordSet(`
   take takes taking give use apply inject inhale instill place dissolve one two three four half once twice thrice times
   daily nightly weekly monthly every each per everyday q qd qday qod qam qpm qhs qid bid tid bd tds hs prn po orally
-  at before after when if until for to on by ac pc morning mornings evening evenings bedtime
+  at before after when if until for to on by ac pc am noon morning mornings evening evenings bedtime
   monday tuesday wednesday thursday friday saturday sunday mondays tuesdays wednesdays thursdays fridays saturdays
   sundays withfood withmeal withmeals withbreakfast withlunch withdinner withsupper withwater asneeded asdirected
   inthe ineach inboth aday aweek sliding

@@ -70,6 +70,14 @@ function nameAt(words: Word[], at: number, indexes: readonly NameIndex[]): NameM
   return longest;
 }
 
+/** Words that mean nothing only in one place: the "plus" of "Colace Plus" and the "day" of "Tylenol Day" do. */
+function isJoining(words: Word[], at: number, indexes: readonly NameIndex[]): boolean {
+  const { text, gap } = words[at]!;
+  if (text === 'plus') return nameAt(words, at + 1, indexes) !== undefined;
+  if (text === 'x') return isNumber(words[at - 1]?.text ?? '');
+  return text === 'day' && gap.includes('/');
+}
+
 /** Whether a number is tied to the name before it, as in "Anacin-3", and so may name another product. */
 const isTiedToName = (words: Word[], at: number, previous: NameMatch | undefined) =>
   previous?.entry.kind === 'brand' &&
@@ -171,11 +179,7 @@ export function readName(
       reading.qualifiers.push(qualified.qualifier);
       at += qualified.wordCount;
     } else {
-      const isJoining =
-        word.text === 'plus'
-          ? nameAt(words, at + 1, indexes)
-          : word.text === 'x' && isNumber(words[at - 1]?.text ?? '');
-      if (!(isNumber(word.text) || isJoining) || isTiedToName(words, at, previous))
+      if (!(isNumber(word.text) || isJoining(words, at, indexes)) || isTiedToName(words, at, previous))
         reading.unknown.push(word);
       at += 1;
     }

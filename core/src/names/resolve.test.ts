@@ -76,6 +76,8 @@ describe('a name as people type it', () => {
     ['timolol 1 drop in each eye daily', 'ophthalmic'],
     ['erythromycin eye ointment', 'ophthalmic'],
     ['estradiol vaginal cream', 'vaginal'],
+    ['albuterol 2 puffs by mouth every 4 hours', 'inhaled'],
+    ['estradiol patch 0.05 mg/day', 'transdermal'],
     ['Benadryl cream', 'topical'],
     ['vitamin D drops', 'oral'],
     ['Advil liquid gels', 'oral'],
@@ -93,7 +95,7 @@ describe('a name as people type it', () => {
 
   it('reads the words of a brand in any order', () => {
     expect(recognised("Tylenol Children's").product).toEqual(recognised('childrens tylenol').product);
-    expect(recognised('kids Motrin').product.namedProduct).toBe("Children's Motrin");
+    expect(recognised('Motrin for kids').product.namedProduct).toBe("Children's Motrin");
     expect(recognised('Extra Strength Tylenol').product.namedProduct).toBe('Tylenol Extra Strength');
   });
 });
@@ -112,6 +114,7 @@ describe('a name that is not certain', () => {
     ['Tylenol #2', 'Tylenol'],
     ['Bonine Kids', 'Bonine'],
     ['Allegra ear drops', 'Allegra'],
+    ['Tylenol Day', 'Tylenol'],
     ['Colace Plus', 'Colace'],
     ['Tylenol 3 daily', 'Tylenol #3'],
     ['Robitussin', 'Robitussin DM'],
@@ -202,6 +205,7 @@ describe('the rest of the interface', () => {
     ['Amoxicillin 400 mg/5 mL 7.5 mL twice a day', 'Amoxicillin', '400 mg/5 mL', '7.5 mL twice a day'],
     ['Warfarin 5 mg 1 1/2 tabs daily', 'Warfarin', '5 mg', '1 1/2 tabs daily'],
     ['Warfarin 5 mg .5 tab daily', 'Warfarin', '5 mg', '.5 tab daily'],
+    ['Tylenol PM 2 at bedtime prn', 'Tylenol PM', undefined, '2 at bedtime prn'],
     ['Eliquis 5 mg 2 daily', 'Eliquis', '5 mg', '2 daily'],
     ['Synthroid 50 tablet daily', 'Synthroid 50 tablet', '50', 'daily'],
     ['Lantus 20 units at bedtime', 'Lantus', undefined, '20 units at bedtime'],

@@ -28,9 +28,9 @@ function namesAnotherSalt(pack: Pack, { ingredients }: MedicineName, { salts }: 
 }
 
 /** Makers reuse a brand for other drugs: Claritin eye drops hold no loratadine, and Pepto Kids no bismuth. */
-function mayBeAnotherDrug(pack: Pack, entry: MedicineName, { product, type }: Recognised): boolean {
-  if (entry.kind === 'generic') return false;
-  const isUnknownChildVersion = type === 'otc' && product.forChildren === true && !entry.forChildren;
+function mayBeAnotherDrug(pack: Pack, entry: MedicineName, { product }: Recognised): boolean {
+  if (entry.kind === 'generic' || entry.presentations[0]?.type === 'rx') return false;
+  const isUnknownChildVersion = product.forChildren === true && !entry.forChildren;
   return isUnknownChildVersion || !candidatesFor(pack, entry).some(({ route }) => route === product.route);
 }
 

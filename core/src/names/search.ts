@@ -87,12 +87,10 @@ export function createSearch(
     if (hits.size < limit) add(imported.bySpelling.startingWith(key, limit));
     if (hits.size > 0 || key.length < SHORTEST_TYPO) return [...hits.values()];
 
-    const near = [
-      ...known.bySpelling.startingNearly(key, limit),
-      ...known.bySound.startingWith(soundOf(key), limit),
-    ];
-    add(closestNames(key, near).map(({ entry }) => entry));
-    add(best(known.bySpelling.startingNearly(key, limit), limit));
+    const nearly = known.bySpelling.startingNearly(key, limit);
+    const soundingAlike = known.bySound.startingWith(soundOf(key), limit);
+    add(closestNames(key, nearly, soundingAlike).map(({ entry }) => entry));
+    add(best(nearly, limit));
     if (hits.size === 0) add(imported.bySpelling.startingNearly(key, limit));
     const whole = hits.size === 0 ? resolve(query) : undefined;
     if (whole?.status === 'uncertain')

@@ -1,5 +1,7 @@
 type Range = readonly [from: number, to: number];
 
+/** With this few keys left, comparing each is quicker than searching for every slip. */
+const FEW_KEYS = 24;
 const AFTER_EVERY_LETTER = '\uffff';
 
 /** Values in the order of their keys, so that all keys with one beginning lie side by side. */
@@ -31,6 +33,7 @@ export class SortedKeys<Value> {
       const head = typed.slice(0, at);
       const tail = typed.slice(at + 1);
       range = this.narrow(range, head);
+      if (range[1] - range[0] <= FEW_KEYS) return [...found, ...this.nearlyAmong(range, typed, at)];
       collect(range, head + tail);
       if (tail) collect(range, head + tail[0] + typed[at] + tail.slice(1));
       for (let from = range[0]; from < range[1];) {
@@ -42,6 +45,24 @@ export class SortedKeys<Value> {
       }
     }
     return found;
+  }
+
+  /** The same test, key by key, for keys that share the first `shared` letters with `typed`. */
+  private nearlyAmong([from, to]: Range, typed: string, shared: number): Value[] {
+    return this.values.slice(from, to).filter((_, offset) => {
+      const key = this.keys[from + offset]!;
+      let at = shared;
+      while (at < typed.length && key[at] === typed[at]) at++;
+      const tail = typed.slice(at + 1);
+      const isSwap =
+        key[at] === typed[at + 1] && key[at + 1] === typed[at] && key.startsWith(tail.slice(1), at + 2);
+      return (
+        key.startsWith(tail, at) ||
+        key.startsWith(tail, at + 1) ||
+        key.startsWith(typed.slice(at), at + 1) ||
+        isSwap
+      );
+    });
   }
 
   private narrow([from, to]: Range, prefix: string): Range {

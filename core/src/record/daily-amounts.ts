@@ -6,6 +6,7 @@ import {
   dosesPerDay,
   largestDose,
   maxUnitsPerDay,
+  MILLILITERS_IN,
   type Directions,
   type UnitAmount,
 } from '../directions';
@@ -27,17 +28,11 @@ export interface IngredientDose {
   maximum?: DrugQuantity;
 }
 
-const MILLILITERS_IN = new Map([
-  ['mL', 1],
-  ['teaspoon', 5],
-  ['tablespoon', 15],
-]);
-
 function ingredientIn({ amount, unit }: UnitAmount, { amounts, perMl }: Contents, at: number, count: number) {
   const stated = quantityOf(amount, unit);
   if (stated) return count === 1 ? stated : undefined;
   const content = amounts[at];
-  const milliliters = MILLILITERS_IN.get(unit ?? '');
+  const milliliters = unit && MILLILITERS_IN[unit];
   if (!content || unit === 'drop') return undefined;
   if (milliliters) return perMl ? scaled(content, (amount * milliliters) / perMl) : undefined;
   return perMl && unit !== 'dose' ? undefined : scaled(content, amount);

@@ -1,7 +1,7 @@
 import type { Knowledge } from '../../check/types';
 import { readDirections } from '../../directions';
-import { partsOfName } from '../../names';
 import { NOT_A_MEDICINE, sectionOf, type Section } from './headings';
+import { splitLine } from './line';
 import type { ListEntries, ListEntry } from './types';
 
 const BULLET =
@@ -52,6 +52,8 @@ export function readPastedList(knowledge: Knowledge, text: string): ListEntries 
     const skip = (reason: string) => void list.skipped.push({ line, text: whole, reason });
     const above = previous;
     previous = undefined;
+    // A heading such as "Morning" holds until the gap after its medicines.
+    if (!whole && above) timing = '';
     if (!/[^\s\d.,;:=_~*–—-]/.test(whole)) return;
     if (ABOUT_THE_LIST.test(whole)) return skip('It is about the list, not a medicine.');
 
@@ -83,7 +85,7 @@ export function readPastedList(knowledge: Knowledge, text: string): ListEntries 
     if (section === 'other' && !isHeading) return skip(NOT_A_MEDICINE);
 
     for (const source of medicinesOn(isHeading ? rest : whole, knowledge)) {
-      const { name, strength, directions } = partsOfName(knowledge.pack, source);
+      const { name, strength, directions } = splitLine(source, knowledge);
       const doseText = withTiming(directions, isTiming ? label.toLowerCase() : timing);
       const isStopped = (isHeading ? opened : section) === 'stopped';
       const medication = {

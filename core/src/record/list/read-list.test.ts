@@ -44,6 +44,19 @@ describe('a pasted list', () => {
     expect(read(...lines).skipped.map(({ line }) => line)).toEqual([1, 9]);
   });
 
+  it.each([
+    [
+      'Prednisone 10mg 2 today, then 1 daily for 4 days',
+      'Prednisone | 10 mg | 2 today, then 1 daily for 4 days',
+    ],
+    ['Donepezil 10 mg night', 'Donepezil | 10 mg | night'],
+    ['Amlodipine 5mg (blood pressure)', 'Amlodipine | 5 mg | for blood pressure'],
+    ['Atorvastatin 40 mg (Lipitor)', 'Atorvastatin (Lipitor) | 40 mg | '],
+    ['Take 2 Tylenol 500 mg at bedtime', 'Tylenol | 500 mg | Take 2 at bedtime'],
+    ['Tylenol 500 mg Xyz daily', 'Tylenol Xyz | 500 mg | daily'],
+    ['One A Day', 'One A Day |  | '],
+  ])('has the line "%s" taken apart', (line, parts) => expect(brief(line)).toEqual([parts]));
+
   it('may have several medicines on a line', () => {
     expect(brief('lisinopril 10 mg daily, metformin 500 mg bid; aspirin')).toEqual([
       'lisinopril | 10 mg | daily',
