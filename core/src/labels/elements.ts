@@ -102,7 +102,8 @@ export function readElements(pack: Pack, elements: string): { ids: string[]; nam
     .filter((index) => !FILLER.test(words[index]!) && !isSalt(index))
     .flatMap((index) => {
       const substance = ingredientAt(pack, words, index);
-      return substance && words[substance.end] === words[index] ? [substance.id] : [];
+      const word = words[index]!;
+      return substance?.id.includes(word) && words[substance.end] === word ? [substance.id] : [];
     });
   const others = substances.filter((id) => !known.ids.some((own) => own.includes(id.split(' ')[0]!)));
   return { ids: [...new Set([...known.ids, ...others])], name: nameUpTo(known.start || known.end) };

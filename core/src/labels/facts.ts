@@ -74,8 +74,10 @@ export function readLabelRank(rank: string): { complete: boolean; labelDate?: st
 }
 
 function factsOf(record: LabelRecord): LabelFacts {
+  // PostgreSQL cannot store a NUL, and no name has one.
+  const tidy = (name: string) => singleSpaced(name.replaceAll('\0', ' '));
   const names = (field: string, length = MAX_NAME_LENGTH) =>
-    [...new Set(stringsOf(record.openfda, field).map((name) => singleSpaced(name.slice(0, length))))].slice(
+    [...new Set(stringsOf(record.openfda, field).map((name) => tidy(name.slice(0, length))))].slice(
       0,
       MAX_NAMES,
     );
@@ -83,7 +85,7 @@ function factsOf(record: LabelRecord): LabelFacts {
   const [genericName] = names('generic_name', 1000);
   const substances = names('substance_name');
   const elements =
-    genericName || substances.length ? undefined : openingOf(record, 'spl_product_data_elements', 600);
+    genericName || substances.length ? undefined : tidy(openingOf(record, 'spl_product_data_elements', 600));
   const [type] = names('product_type');
   const overTheCounter = type
     ? /OTC/i.test(type)

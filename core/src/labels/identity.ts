@@ -41,24 +41,24 @@ function partsOf(pack: Pack, name: string): string[] {
   return splits.find((parts) => parts.every((id) => isKnown(pack, id) && !FILLER.test(id))) ?? [whole];
 }
 
-const idsOf = (pack: Pack, names: readonly string[]) => [
-  ...new Set(
-    names
-      .map(tidied)
-      .filter(Boolean)
-      .flatMap((name) => partsOf(pack, name)),
-  ),
+const idsOf = (names: readonly string[], read: (name: string) => string[]) => [
+  ...new Set(names.map(tidied).filter(Boolean).flatMap(read)),
 ];
 
 function ingredientsOf(pack: Pack, { genericName = '', substances }: LabelFacts): string[] {
-  const bySubstance = idsOf(pack, substances);
+  const bySubstance = idsOf(substances, (name) => [ingredientIdOf(pack, name)]);
   const whole = ingredientIdOf(pack, tidied(genericName));
-  const byName = isKnown(pack, whole) ? [whole] : idsOf(pack, genericName.split(JOINERS));
+  const byName = isKnown(pack, whole)
+    ? [whole]
+    : idsOf(genericName.split(JOINERS), (name) => partsOf(pack, name));
   const allKnown = (ids: string[]) => ids.length > 0 && ids.every((id) => isKnown(pack, id));
   const isSameSet = byName.length === bySubstance.length && byName.every((id) => bySubstance.includes(id));
   // The generic name has the order in which strengths are written, and all the parts of a kit.
+  const isOneSubstance = substances.length === 1 && !JOINERS.test(genericName) && byName.length > 1;
   const nameIsBetter =
-    allKnown(byName) && byName.length >= bySubstance.length + Number(allKnown(bySubstance));
+    !isOneSubstance &&
+    allKnown(byName) &&
+    byName.length >= bySubstance.length + Number(allKnown(bySubstance));
   const ids = bySubstance.length === 0 || isSameSet || nameIsBetter ? byName : bySubstance;
   return ids.length > 1 ? ids.filter((id) => !KIT_EXTRAS.includes(id)) : ids;
 }

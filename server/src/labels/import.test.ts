@@ -213,7 +213,7 @@ describe('importing labels', () => {
 describe('a broken file', () => {
   const many = download(
     inventLabel({ date: '20260101' }),
-    ...Array.from({ length: 200 }, (_, n) => inventLabel({ generic: `Drug${n}x` })),
+    ...Array.from({ length: 700 }, (_, n) => inventLabel({ generic: `Drug${n}x` })),
   );
   const stored = Buffer.from(zipSync({ 'a.json': many }, { level: 0 }));
   stored.write('7', stored.indexOf('10 mg'));
@@ -232,6 +232,12 @@ describe('a broken file', () => {
     const report = await add({ [name]: bytes });
     expect(report).toMatchObject({ added: 0, updated: 0, broken: [{ name: expect.stringContaining(name) }] });
     expect(await held()).toEqual(before);
+  });
+
+  it('is imported whole once it is mended', async () => {
+    const { add } = await setUp();
+    await add({ 'cut.json': many.subarray(0, -50) });
+    expect(await add({ 'whole.json': many })).toMatchObject({ added: 701, broken: [] });
   });
 
   it('inside a zip does not stop the rest', async () => {

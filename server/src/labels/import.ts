@@ -94,6 +94,23 @@ async function readFiles(
   return whole;
 }
 
+/** Reads the changed files, and those that hold a missing label. */
+async function readPass(
+  db: Database,
+  pack: Pack,
+  files: LabelFile[],
+  hasChanged: (file: LabelFile) => boolean,
+  report: ImportReport,
+  onProgress?: ImportProgress,
+) {
+  const known = await loadSets(db);
+  const missing = await findMissing(db, pack, known);
+  const toRead = files.filter((file) => hasChanged(file) || missing.paths.has(file.path));
+  const intake = new Intake(db, pack, toRead.length > 0 ? known : [], missing.setIds);
+  const whole = await readFiles(intake, toRead, report, onProgress);
+  return { whole, tried: toRead.length, outcomes: intake.outcomes, hasWritten: intake.hasWritten };
+}
+
 async function remember(db: Database, files: readonly LabelFile[]) {
   for (const batch of inBatches(files, 1000)) {
     await db
@@ -130,33 +147,31 @@ export async function importLabels(
   if (!(await isSettled(db, pack))) await reidentify(db, pack);
   const before = await heldRanks(db);
 
-  const known = await loadSets(db);
-  const missing = await findMissing(db, pack, known);
-  const toRead = files.filter((file) => stamps.get(file.path) !== file.stamp || missing.paths.has(file.path));
-  const intake = new Intake(db, pack, known, missing.setIds);
-  const whole = await readFiles(intake, toRead, report, onProgress);
-
-  if (toRead.length > 0) {
-    const sets = await loadSets(db);
-    const stillMissing = await findMissing(db, pack, sets);
-    const again = files.filter((file) => stillMissing.paths.has(file.path));
-    await readFiles(new Intake(db, pack, sets, stillMissing.setIds), again, emptyReport());
-    await remember(db, whole);
-  }
-  if (intake.hasWritten || !(await isSettled(db, pack)))
+  const first = await readPass(
+    db,
+    pack,
+    files,
+    (file) => stamps.get(file.path) !== file.stamp,
+    report,
+    onProgress,
+  );
+  if (first.hasWritten) await readPass(db, pack, files, () => false, emptyReport());
+  await remember(db, first.whole);
+  if (first.hasWritten || !(await isSettled(db, pack))) {
     await settle(db, pack, (fraction) => onProgress?.('indexing', fraction));
+  }
 
   const after = await heldRanks(db);
   for (const [setId, rank] of after) {
     if (!before.has(setId)) report.added++;
     else if (before.get(setId) !== rank) report.updated++;
   }
-  const { taken = 0, ...skipped } = Object.fromEntries(intake.outcomes);
+  const { taken = 0, ...skipped } = Object.fromEntries(first.outcomes);
   const outranked = taken - report.added - report.updated;
   return {
     ...report,
-    filesRead: whole.length,
-    unchangedFiles: files.length - toRead.length,
+    filesRead: first.whole.length,
+    unchangedFiles: files.length - first.tried,
     skipped: outranked > 0 ? { ...skipped, outranked } : skipped,
     held: after.size,
   };

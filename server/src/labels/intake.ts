@@ -2,7 +2,7 @@ import { citedSetIds, isLabelRecord, labelTextOf, readLabelEdition, type LabelSk
 import type { Pack } from '@medq/knowledge';
 import type { Database } from '../db/tables';
 import { bestByProduct, identityColumns, isBetter, writeState, type SetSummary } from './catalogue';
-import { compress, inBatches } from './packing';
+import { compress, expandNow, inBatches } from './packing';
 import type { LabelSetsTable, LabelTextsTable } from './tables';
 
 export type IntakeOutcome = LabelSkipReason | 'no ingredient' | 'unchanged' | 'older version' | 'taken';
@@ -11,13 +11,42 @@ const TEXTS_PER_WRITE = 64;
 const SETS_PER_WRITE = 500;
 
 const emptyDocument = () => ({
-  sets: new Map<string, LabelSetsTable>(),
+  sets: new Map<string, SetSummary>(),
+  rows: [] as LabelSetsTable[],
+  /** Earlier rows wait compressed, since one document can hold every label there is. */
+  packedRows: [] as Buffer[],
   best: new Map<string, SetSummary>(),
   outcomes: new Map<IntakeOutcome, number>(),
 });
 
 const count = <Key>(counts: Map<Key, number>, key: Key, more = 1) =>
   counts.set(key, (counts.get(key) ?? 0) + more);
+
+async function saveSets(db: Database, rows: readonly LabelSetsTable[]): Promise<void> {
+  // One statement may touch a row only once. A later row of a set is never the worse one.
+  for (const batch of inBatches(
+    [...new Map(rows.map((row) => [row.set_id, row])).values()],
+    SETS_PER_WRITE,
+  )) {
+    await db
+      .insertInto('label_sets')
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict
+          .column('set_id')
+          .doUpdateSet(({ ref }) => ({
+            rank: ref('excluded.rank'),
+            file: ref('excluded.file'),
+            facts: ref('excluded.facts'),
+            identity: ref('excluded.identity'),
+            product_key: ref('excluded.product_key'),
+            basis: ref('excluded.basis'),
+          }))
+          .whereRef('excluded.rank', '>=', 'label_sets.rank'),
+      )
+      .execute();
+  }
+}
 
 /**
  * Takes records into the store. A text is written as soon as it is read, but nothing points to it until its document
@@ -46,52 +75,35 @@ export class Intake {
   async add(file: string, records: readonly unknown[]): Promise<void> {
     for (const record of records) count(this.document.outcomes, this.take(file, record));
     if (this.texts.length >= TEXTS_PER_WRITE) await this.writeTexts();
+    if (this.document.rows.length >= SETS_PER_WRITE)
+      this.document.packedRows.push(await compress(this.document.rows.splice(0)));
   }
 
   async acceptDocument(): Promise<void> {
-    for (const [setId, row] of this.document.sets) {
-      this.sets.set(setId, { set_id: setId, rank: row.rank, product_key: row.product_key });
-      this.accepted.push(row);
-    }
-    for (const [key, set] of this.document.best) this.best.set(key, set);
-    for (const [outcome, more] of this.document.outcomes) count(this.outcomes, outcome, more);
+    const { sets, best, outcomes, rows, packedRows } = this.document;
     this.document = emptyDocument();
-    if (this.accepted.length >= SETS_PER_WRITE) await this.commit();
+    for (const [setId, set] of sets) this.sets.set(setId, set);
+    for (const [key, set] of best) this.best.set(key, set);
+    for (const [outcome, more] of outcomes) count(this.outcomes, outcome, more);
+    this.accepted.push(...rows);
+    if (packedRows.length > 0 || this.accepted.length >= SETS_PER_WRITE) await this.commit(packedRows);
   }
 
   discardDocument(): void {
     this.document = emptyDocument();
   }
 
-  async commit(): Promise<void> {
+  async commit(packedRows: readonly Buffer[] = []): Promise<void> {
     await this.writeTexts();
-    // One row for each set, and always in one order, so that two imports at once cannot deadlock.
-    const rows = [...new Map(this.accepted.map((row) => [row.set_id, row])).values()];
-    rows.sort((a, b) => (a.set_id < b.set_id ? -1 : 1));
+    const rows = this.accepted;
     this.accepted = [];
-    if (rows.length === 0) return;
+    if (rows.length === 0 && packedRows.length === 0) return;
     this.hasWritten = true;
     await this.db.transaction().execute(async (transaction) => {
+      // This row's lock also makes two imports at once take turns.
       await writeState(transaction, 'settled', '');
-      for (const batch of inBatches(rows, SETS_PER_WRITE)) {
-        await transaction
-          .insertInto('label_sets')
-          .values(batch)
-          .onConflict((conflict) =>
-            conflict
-              .column('set_id')
-              .doUpdateSet(({ ref }) => ({
-                rank: ref('excluded.rank'),
-                file: ref('excluded.file'),
-                facts: ref('excluded.facts'),
-                identity: ref('excluded.identity'),
-                product_key: ref('excluded.product_key'),
-                basis: ref('excluded.basis'),
-              }))
-              .whereRef('excluded.rank', '>=', 'label_sets.rank'),
-          )
-          .execute();
-      }
+      for (const packed of packedRows) await saveSets(transaction, expandNow(packed));
+      await saveSets(transaction, rows);
     });
   }
 
@@ -111,11 +123,13 @@ export class Intake {
       facts: JSON.stringify(facts),
       ...identityColumns(this.pack, facts),
     };
-    this.document.sets.set(setId, row);
     const key = row.product_key;
+    const set = { set_id: setId, rank, product_key: key };
+    this.document.rows.push(row);
+    this.document.sets.set(setId, set);
     if (!key) return 'no ingredient';
     const isBest = isBetter(row, this.document.best.get(key) ?? this.best.get(key));
-    if (isBest) this.document.best.set(key, { set_id: setId, rank, product_key: key });
+    if (isBest) this.document.best.set(key, set);
     if (isBest || this.missing.has(setId) || citedSetIds(this.pack).has(setId)) {
       this.texts.push(compress(text).then((body) => ({ set_id: setId, rank, body })));
     }

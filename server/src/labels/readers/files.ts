@@ -6,8 +6,8 @@ import { pipeline, type Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline as pipeAll } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { createGunzip, crc32 } from 'node:zlib';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { createGunzip, createInflateRaw, crc32 } from 'node:zlib';
+import yauzl, { type Entry, type Options, type ZipFile, type ZipFileOptions } from 'yauzl';
 import { readOpenFda } from './openfda';
 import { readSpl } from './spl';
 
@@ -69,10 +69,21 @@ function nextEntry(zip: ZipFile): Promise<Entry | undefined> {
   }).finally(() => ['entry', 'end', 'error'].forEach((event) => zip.removeAllListeners(event)));
 }
 
+/** yauzl's own inflating goes 16 KB at a time, which is several times slower on a large download. */
+async function openEntry(zip: ZipFile, entry: Entry): Promise<Readable> {
+  const open = promisify<Entry, ZipFileOptions, Readable>(zip.openReadStream.bind(zip));
+  const decompress = entry.isCompressed() ? false : null;
+  const stored = await open(entry, { decompress, decrypt: null, start: null, end: null });
+  const chunkSize = Math.min(CHUNK_BYTES, entry.uncompressedSize + 1024);
+  return entry.isCompressed() ? pipeline(stored, createInflateRaw({ chunkSize }), () => {}) : stored;
+}
+
 /** yauzl leaves checksums to its caller, and a flipped bit could be a digit of a dose. */
 async function* entryBytes(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   let checksum = 0;
-  for await (const chunk of await promisify<Entry, Readable>(zip.openReadStream.bind(zip))(entry)) {
+  let size = 0;
+  for await (const chunk of await openEntry(zip, entry)) {
+    if ((size += chunk.length) > entry.uncompressedSize) throw new Error('it is larger than it says');
     checksum = crc32(chunk, checksum);
     yield chunk;
   }
