@@ -19,6 +19,9 @@ const SAYS_COMMON = /\bmost (?:common|frequent)|\b(?:common|frequent)(?:ly \w+)?
 const SAYS_OTHERWISE =
   /\b(?:less|not|least) (?:common|frequent)|discontinu|withdraw|drop ?out|overdos|serious|\brare/i;
 
+/** A bulleted item that ends in a cross-reference has no full stop. */
+const SENTENCE_END = /(?<=[a-z)] ?\.|\]) (?=[A-Z])/;
+
 const symptomsIn = (pack: Pack, text: string) =>
   findSymptoms(pack, text).flatMap(({ id, negated }) => (negated ? [] : id));
 
@@ -27,12 +30,14 @@ const quotedEffects = new WeakMap<Label, CommonEffects>();
 function quotedIn(pack: Pack, label: Label): CommonEffects {
   if (!quotedEffects.has(label)) {
     const effects = new Map<string, Citation>();
-    for (const passage of SECTIONS.flatMap((section) => label.passages(section))) {
-      const lists = passage.text
-        .split(/(?<=[a-z)]\.) (?=[A-Z])/)
-        .filter((sentence) => SAYS_COMMON.test(sentence) && !SAYS_OTHERWISE.test(sentence));
-      for (const id of lists.flatMap((sentence) => symptomsIn(pack, sentence)))
-        if (!effects.has(id)) effects.set(id, label.cite(passage));
+    for (const { section, text } of SECTIONS.flatMap((name) => label.passages(name))) {
+      const lists = text
+        .split(SENTENCE_END)
+        .filter((one) => SAYS_COMMON.test(one) && !SAYS_OTHERWISE.test(one));
+      for (const list of lists) {
+        for (const id of symptomsIn(pack, list))
+          if (!effects.has(id)) effects.set(id, label.cite({ section, text: list }));
+      }
     }
     quotedEffects.set(label, effects);
   }
@@ -41,18 +46,18 @@ function quotedIn(pack: Pack, label: Label): CommonEffects {
 
 /**
  * What the product's label lists as common: the imported label's own "most common" passages, and our summary of the
- * label, which the phone has too. Undefined when neither is at hand.
+ * label, which the phone has too. Undefined when neither has such a list.
  */
 export function commonEffectsOf(pack: Pack, product: Product, label?: Label): CommonEffects | undefined {
   const summary = summaryFor(pack, product)?.summary;
   const note = summary?.topics.sideEffects;
-  if (!summary?.commonEffects || !note) return label && quotedIn(pack, label);
   const effects = new Map(label && quotedIn(pack, label));
-  for (const term of summary.commonEffects) {
-    for (const id of symptomsIn(pack, term).filter((id) => !effects.has(id))) {
+  for (const term of summary?.commonEffects ?? []) {
+    for (const id of symptomsIn(pack, term)) {
+      if (!summary || !note || effects.has(id)) continue;
       const passage = label?.locate(note.section, [...note.find, term]);
       effects.set(id, label && passage ? label.cite(passage) : summaryCitation(summary, note));
     }
   }
-  return effects;
+  return effects.size > 0 ? effects : undefined;
 }

@@ -5,7 +5,7 @@ nausea:
   mild: true
   label: [nausea]
   says: [nauseous, nauseated, queasy, queasiness, sick to my stomach, sick to the stomach, feel sick,
-    feel like + $vomit, want to $vomit]
+    feel like + $vomit, want to $vomit, stomach + queasy]
 vomiting: {mild: true, label: [vomiting, emesis], says: [$vomit]}
 diarrhea:
   mild: true
@@ -35,8 +35,9 @@ hiccups: {mild: true, label: [hiccups]}
 low-appetite:
   mild: true
   label: [decreased appetite, anorexia, loss of appetite, appetite decreased]
-  says: [appetite + $less|go|suppress, no appetite, not hungry, less hungry, not feel like eating]
-more-appetite:
+  says: [appetite + $less|go|suppress, no appetite, not hungry, less hungry, not feel like eating, off my food,
+    not as hungry, eat less]
+increased-appetite:
   mild: true
   label: [increased appetite, appetite increased]
   says: [appetite + $more, hungry, hungrier, hunger, crave, munchies]
@@ -53,7 +54,7 @@ oily-stools: {mild: true, label: [steatorrhea, oily spotting, oily stool], says:
 dry-mouth:
   mild: true
   label: [dry mouth, xerostomia]
-  says: [mouth + dry|dryness|parched, cotton mouth, cottonmouth]
+  says: [mouth + dry|dryness|parched, cotton mouth, cottonmouth, mouth + feel + dry|sticky]
 dry-throat: {mild: true, label: [dry throat], says: [throat + dry]}
 dry-lips: {mild: true, label: [cheilitis, dry lips], says: [lip + dry|chapped|cracked]}
 dry-nose: {mild: true, label: [nasal dryness, dry nose], says: [nose + dry]}
@@ -76,7 +77,10 @@ toothache: {mild: true, label: [toothache], says: [tooth + $pain]}
 swollen-gums: {label: [gingival hyperplasia], says: [gum + $swelling|overgrown]}
 teeth-grinding: {mild: true, label: [bruxism], says: [tooth|jaw + grind|clench]}
 jaw-pain: {label: [jaw pain, osteonecrosis of the jaw], says: [jaw + $pain]}
-cough: {mild: true, label: [cough], says: [dry cough, tickly cough, throat + tickle]}
+cough:
+  mild: true
+  label: [cough]
+  says: [dry cough, tickly cough, throat + tickle, hacking cough, cough + dry|tickle]
 runny-nose: {mild: true, label: [rhinorrhea, rhinitis, runny nose], says: [nose + run|runny|drip, sniffles]}
 stuffy-nose:
   mild: true
@@ -96,7 +100,7 @@ flu-like-feeling: {label: [influenza, flu like symptoms, flu syndrome], says: [f
 yawning: {mild: true, label: [yawning]}
 snoring: {mild: true, label: [snoring]}
 # Head and nerves
-headache: {mild: true, label: [headache], says: [head + $pain|pound, headachy]}
+headache: {mild: true, label: [headache], says: [head + $pain|pound, headachy, tension headache, head + throb]}
 migraine: {label: [migraine], implies: [headache]}
 dizziness:
   mild: true
@@ -110,16 +114,18 @@ dizziness:
     - head rush
     - dizzy spell
     - dizzy|lightheaded|light headed + stand up|stand
+    - dizzy + get up|standing
 vertigo: {mild: true, label: [vertigo], says: [room|head|everything + spin]}
 sleepiness:
   mild: true
   label: [somnolence, drowsiness, sedation, sleepiness]
-  says: [sleepy, drowsy, groggy, grogginess, sedated, dozy, nod off, sleep + too much|more, $trouble + stay awake]
+  says: [sleepy, drowsy, groggy, grogginess, sedated, dozy, nod off, sleep + too much|more, $trouble + stay awake,
+    sleepy + day, knock me out]
 tiredness:
   mild: true
   label: [fatigue, asthenia, tiredness, lethargy, malaise]
   says: [tired, exhausted, exhaustion, worn out, wiped out, drained, lethargic, sluggish, run down, no energy,
-    energy + $less]
+    energy + $less, fatigued, low on energy, no stamina]
 weakness: {label: [weakness, asthenia], says: [weak]}
 insomnia:
   mild: true
@@ -186,7 +192,7 @@ sweating:
   mild: true
   label: [hyperhidrosis, sweating, diaphoresis]
   says: [sweaty, perspire, night sweat, sweat + $more]
-flushing: {mild: true, label: [flushing], says: [face|cheek + flush|red|warm|hot]}
+flushing: {mild: true, label: [flushing], says: [face|cheek + flush|red|warm|hot, facial flushing, flushed]}
 hot-flashes: {mild: true, label: [hot flush, hot flashes], says: [feel hot, feel warm]}
 chills: {label: [chills, rigors], says: [shiver]}
 cold-hands: {mild: true, label: [cold extremities, peripheral coldness], says: [hand|foot|finger|toe + cold]}
@@ -222,13 +228,15 @@ gout: {label: [gout, hyperuricemia]}
 swollen-legs:
   mild: true
   label: [peripheral edema, edema, fluid retention]
-  says: [ankle|foot|leg + $swelling, water retention, retain + water|fluid]
+  says: [ankle|foot|leg + $swelling, water retention, retain + water|fluid, ankle|foot|leg + puffy]
 swollen-hands: {label: [peripheral swelling], says: [hand|finger + $swelling]}
 # Bladder and sex
 frequent-urination:
   mild: true
   label: [pollakiuria, polyuria, urinary frequency, increased urination, frequent urination, nocturia]
-  says: [$urine + $more|often|more often|frequent|frequently|a lot|all the time|constantly]
+  says:
+    - $urine + $more|often|more often|frequent|frequently|a lot|all the time|constantly
+    - go to the bathroom|use the bathroom + more|often
 painful-urination:
   label: [dysuria, urinary tract infection]
   says: [$urine + burn|sting|$pain, uti, bladder infection]
@@ -262,6 +270,7 @@ orgasm-problems:
     - orgasm|climax|ejaculate + $trouble|delay|longer|$less
     - orgasm|climax + $trouble + reach|achieve
     - no orgasm
+    - $cannot + come|cum|finish + sex
 sexual-problems: {mild: true, label: [sexual dysfunction], says: [sexual|sex + side effect|problem|issue]}
 vaginal-dryness: {mild: true, label: [vaginal dryness], says: [vagina|vaginal + dry|dryness]}
 vaginal-discharge: {mild: true, label: [vaginal discharge, leukorrhea]}
