@@ -12,11 +12,11 @@ const BEFORE: [Cue, RegExp][] = [
       'allerg(?:y|ies|ic)(?: reaction)?(?: to)?|intoleran(?:t|ce) (?:of|to)|reaction to|anaphylaxis (?:to|with)',
     ),
   ],
-  ['continue', words(`${NOT} (?:stop|discontinue|skip|miss|hold)(?: taking)?`)],
+  ['continue', words(`${NOT} (?:stop|discontinue|skip|miss|hold|change)(?: taking)?`)],
   [
     'aside',
     words(
-      `${NOT} (?:take more than|exceed|combine|mix)|(?:sensitive|resistant) to|while (?:on|taking)|contains?|containing|(?:interacts?|interaction|combined) with|because of|due to|apart from|(?:before|after) (?:taking|your)|hours? (?:before|after)`,
+      `${NOT} (?:take more than|exceed|combine|mix)|(?:sensitive|resistant) to|while (?:on|taking)|contains?|containing|(?:interacts?|interaction) with|because of|due to|apart from|(?:before|after) (?:taking|your)|hours? (?:before|after)`,
     ),
   ],
   ['hold', words(`${NOT} (?:restart|resume)|hold(?:ing)?|held|pause|withhold|temporarily stop`)],
@@ -47,23 +47,28 @@ const WAS = '(?:(?:was|were|is|are|has been|have been|will be|should be|to be|be
 /** Straight after the name, or set apart at the end of its entry: "warfarin was held", "aspirin 81 mg daily - STOP". */
 const after = (pattern: string) =>
   new RegExp(`(?:^[ ,]*|[-–—:(|;,.] ?|\\b(?:was|were|been|be|is) )${WAS}(?:${pattern})(?![a-z])`, 'i');
+/** "Stop" with an object of its own ("stop smoking") is about that. */
+const NO_OBJECT =
+  '(?= ?(?:$|[^a-z\\d :]|: ?[a-z]|(?:taking )?(?:it|this)\\b|taking\\W*$|(?:until|till|for|due|because|by|per|as|at|during|while|now|and|since|given|today)\\b))';
 const AFTER: [Cue, RegExp][] = [
   ['allergy', /^[ (:-]*allerg/i],
-  ['continue', after(`${NOT} (?:stop|skip|miss)`)],
+  ['continue', after(`${NOT} (?:stop|skip|miss)|(?:resume|restart) (?:now|today|at home)|resumed|restarted`)],
   [
     'hold',
-    after(`held|hold|on hold|paused?|${NOT} (?:restart|resume)|(?:resume|restart) (?:on|in|after|when)`),
+    after(
+      `held|on hold|paused|(?:hold|pause)${NO_OBJECT}|${NOT} (?:restart|resume)|(?:resume|restart) (?:on|in|after|when)`,
+    ),
   ],
   [
     'stop',
     after(
-      `stop(?:ped)?(?! (?:after|on|in|date|when))|discontinued?(?! (?:after|on|in|when))|d/c['’]?d|${NOT} (?:take|use)(?= ?(?:$|[.)]|it\\b|this\\b|any ?more|until))|no longer needed|(?:switched|changed) to(?= ?$)|replaced (?:by|with)`,
+      `(?:stop|discontinue)${NO_OBJECT}|(?:stopped|discontinued)(?! (?:after|when))|d/c['’]?d|${NOT} (?:take|use)(?= ?(?:$|[.)]|it\\b|this\\b|any ?more|until))|no longer needed|(?:switched|changed) to(?= ?$)|replaced (?:by|with)`,
     ),
   ],
   ['given', after('given (?:in|during|once)|administered|completed|course complete')],
   [
     'change',
-    /\b(?:increased?|decreased?|reduced?|changed|lowered|raised|new dose|dose change)\b|\((?:was|previously) /i,
+    /\b(?:increased?|decreased?|reduced?|changed|lowered|raised|new dose|dose change)\b|\((?:was|previously) |->|→/i,
   ],
   ['start', after('new|started(?! ?\\d| [a-z]{3,9} \\d)|start|added|prescribed')],
   ['continue', after('continued?|unchanged|no changes?|resumed?|home med(?:ication)?')],

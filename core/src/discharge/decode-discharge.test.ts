@@ -99,6 +99,12 @@ describe('the paper’s own words', () => {
     ['Hold warfarin until Monday.', ['warfarin stopped pause']],
     ['Do not take warfarin until your INR is checked.', ['warfarin stopped pause']],
     ['Restart warfarin on Friday.', ['warfarin stopped pause']],
+    ['Discharge medications: clopidogrel 75 mg daily; stop aspirin', ['clopidogrel new add', 'aspirin stopped stop']],
+    ['Discharge medications:\nAspirin 81 mg daily. Stop smoking for good.', ['aspirin continued']],
+    ['Discharge medications:\nWarfarin 5 mg daily. Stop 5 days before surgery.', ['warfarin continued']],
+    ['Discharge medications:\nCephalexin 500 mg qid. Stop: 3/14\nAspirin 81 mg daily', ['cephalexin new add', 'aspirin continued']],
+    ['Discharge medications:\nAspirin 81 mg - was held in the hospital, resume now', ['aspirin continued']],
+    ['We did not change your warfarin.', ['warfarin continued']],
     ['Do not stop aspirin.', ['aspirin continued']],
     ['Stop warfarin and aspirin.', ['warfarin stopped stop', 'aspirin stopped stop']],
     ['Stop aspirin because it interacts with warfarin.', ['aspirin stopped stop']],
@@ -127,6 +133,7 @@ describe('the paper’s own words', () => {
 
   it.each([
     ['Increase lisinopril from 10 mg to 20 mg daily.', 'lisinopril', '20 mg', '20 mg daily.'],
+    ['Changed medications: metoprolol 25 mg -> 50 mg bid', 'metoprolol', '50 mg', '50 mg bid'],
     ['Amlodipine 5 mg increased to 10 mg daily.', 'Amlodipine', '10 mg', '10 mg daily.'],
     [
       'Start prednisone 40 mg daily for 3 days, then 20 mg daily.',

@@ -125,6 +125,12 @@ function detailsUnder(statements: readonly Statement[], index: number): string[]
 /** Of the words between two names, those after the last comma or "and" lead up to the second. */
 const lastClauseOf = (between: string) => between.split(/[,;)]|\b(?:and|but)\b/i).at(-1)!;
 
+/** In "aspirin daily; stop warfarin" the stop is not aspirin's. */
+function withoutLastClause(between: string): string {
+  const { length } = lastClauseOf(between);
+  return length < between.length ? between.slice(0, between.length - length) : between;
+}
+
 function mentionsIn(statement: Statement, details: string[], hasLeft: boolean): Mention[] {
   const { text, line, section } = statement;
   const known = statement.names.filter(({ end }) => !TEST_OR_FOOD.test(text.slice(end, end + NEARBY)));
@@ -134,7 +140,9 @@ function mentionsIn(statement: Statement, details: string[], hasLeft: boolean): 
       const under = position === names.length - 1 ? details : [];
       const between = text.slice(Math.max(names[position - 1]?.end ?? 0, start - NEARBY), start);
       const before = position > 0 ? lastClauseOf(between) : between;
-      const rest = [text.slice(end, names[position + 1]?.start), ...under].join(' | ').slice(0, MAX_REST);
+      const next = names[position + 1];
+      const own = next ? withoutLastClause(text.slice(end, next.start)) : text.slice(end);
+      const rest = [own, ...under].join(' | ').slice(0, MAX_REST);
       const { cue, leading } = cueOf(text, before, rest, inherited);
       inherited = leading;
       const hasDose = strengthOf({ resolution }) !== undefined || DOSE.test(rest);

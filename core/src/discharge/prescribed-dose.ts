@@ -8,7 +8,7 @@ const SINGLE_AMOUNT = new RegExp(`^${AMOUNT}$`, 'i');
 const OPENING_AMOUNT = new RegExp(`^${AMOUNT}(?! ?/)`, 'i');
 /** "Increased from 10 mg daily to 20 mg daily": what follows is the dose from now on. */
 const UP_TO_NEW_DOSE =
-  /^.{0,60}?\b(?:increased?|decreased?|reduced?|changed?|lowered|raised)\b(?: from .{1,40}?)? to |^(?:dose )?(?:from .{1,40}? )?to (?=\d)/i;
+  /^.{0,60}?\b(?:increased?|decreased?|reduced?|changed?|lowered|raised)\b(?: from .{1,40}?)? to |^(?:dose )?(?:from .{1,40}? )?to (?=\d)|^[^>→]{0,40}[>→] ?(?=\d)/i;
 const REMARKS = [
   /\((?:was|previously|new|changed|(?:dose )?(?:increased|decreased|reduced)|home med|unchanged|continue)[^)]{0,60}\)/gi,
   /[-–—,;:] ?(?:new(?: medication)?|continue|unchanged|no changes?|changed|(?:dose )?(?:increased|decreased|reduced)(?: from.{0,40})?)\.?$/gi,

@@ -89,8 +89,10 @@ function outcomeOf(
   const givesDose = Boolean(prescribed.strength || readDirections(prescribed.doseText ?? '').steps.length);
   const isDifferent = differs(knowledge, recorded, prescribed);
   const note = `The record has: ${describeEntry(recorded)}.`;
-  if (role === 'change' && !givesDose)
-    return { change: 'unclear', note: `The paper says that it changed, but not how. ${note}` };
+  const hidesChange =
+    !isDifferent && Boolean(prescribed.doseText) && !readDirections(prescribed.doseText!).understood;
+  if (role === 'change' && (!givesDose || hidesChange))
+    return { change: 'unclear', note: `The paper says that it changed, but we could not read how. ${note}` };
   if (isDifferent) return { change: 'changed', action: 'replace', note };
   if (recorded.active === false)
     return { change: stated, action: 'resume', note: 'It is paused in the record.' };

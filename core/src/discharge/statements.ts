@@ -26,6 +26,8 @@ const NUMBERED_ENTRY = / (?=\d{1,2}[.)] [A-Z])/;
 const PAGE_FURNITURE = /^(?:page \d+(?: of \d+)?|\W*)$/i;
 const TABLE_HEADER =
   /^(?:name|medication|substance|date|description|procedure|planned \w+|vaccine|diagnosis) \|/i;
+const WHEN =
+  /^(?:\d+[/ -]|(?:if|when|after|on|in|for|until|today|tomorrow|\w+day)\b|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d)/i;
 const LEFT_OPEN = /(?:,|\b(?:and|or|the|a|to|of|with|for|in|on|at|if|your|every|by|then|not|dr\.))$/i;
 
 /** Joins the lines that a page's width broke. */
@@ -77,6 +79,8 @@ function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean,
     /^(?:take|give|use|apply|inhale|inject)\b/i.test(rest)
   )
     return undefined;
+  // "Stop: 3/14" under a medicine is its end date, and opens no list of stops.
+  if (section && isMedicineList(section) && !heading.includes(' ') && WHEN.test(rest)) return undefined;
   if (section) return { section, rest };
   const isCapitals =
     /^[A-Z][A-Z ,/&'-]{5,}$/.test(heading) && !/\b(?:TAKE|CALL|IF|DO|DAILY|MOUTH|NEEDED)\b/.test(heading);
