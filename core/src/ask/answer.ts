@@ -1,10 +1,12 @@
 import { inReadingOrder } from '../check/check-safety';
+import { headline } from '../check/headline';
 import { findingKey, findingsAbout } from '../check/proposals';
 import type { Knowledge, PersonRecord } from '../check/types';
 import type { ComplexityReason, MessageParts, QuestionKind, SuggestedTool } from '../contracts/answer';
 import type { Citation, Finding } from '../contracts/check';
 import type { ProfileRecord } from '../contracts/profile';
 import { forYouText } from './for-you';
+import { findingOn } from './replies/food';
 import { checkTogether, findingsWithClass } from './replies/interaction';
 import { replyTo } from './replies/reply';
 import { paragraphs } from './replies/topic';
@@ -93,13 +95,18 @@ function reasonsFor(
 
 /** What is asked about besides the record: the medicines with each other, with a class, and with alcohol. */
 function findingsWithin(setting: Setting): Finding[] {
-  const { medicines, classes, foods } = setting.question;
+  const { asks, medicines, classes, foods } = setting.question;
+  if (['sameness', 'containing', 'contained'].includes(asks[0]?.topic.by ?? '')) return [];
+  // The check grades alcohol as a medicine by heavy drinking, so a food rule that allows a little is not overruled.
+  const drinks = foods.filter((food) =>
+    medicines.some((one) => (findingOn(setting, one, food)?.severity ?? 'minor') !== 'minor'),
+  );
   const entries = [
     ...medicines.map(({ entry }) => entry),
-    ...foods.flatMap(({ ingredient }) => (ingredient ? { name: ingredient } : [])),
+    ...drinks.flatMap(({ ingredient }) => (ingredient ? { name: ingredient } : [])),
   ];
   const withClass =
-    medicines[0] && classes[0]
+    medicines[0] && classes[0] && asks[0]?.topic.by === 'check'
       ? findingsWithClass(setting, medicines[0], classes[0]).findings.slice(0, 1)
       : [];
   return [...(entries.length > 1 ? checkTogether(setting, entries).findings : []), ...withClass];
@@ -154,11 +161,18 @@ export async function composeAnswer(
   if (!reply?.citations.length || confidence < CONFIDENT) return answer;
 
   const forYou = forYouText(question, record, { findings, told: reply.told ?? [], checks });
+  // Directions must not be read before the reason not to follow them.
+  const isDirections =
+    question.asks.some(({ topic }) => topic.dosing || topic.by === 'use') && !reply.told?.length;
+  const caution =
+    isDirections &&
+    !patient.someoneElse &&
+    checks.map(headline).find(({ level }) => level === 'allergy')?.text;
   const notes = [...new Set([...question.notes, ...(reply.notes ?? [])])];
   return {
     ...answer,
     shown: {
-      parts: { type: 'answer', reply: reply.text, notes, forYou, findings },
+      parts: { type: 'answer', reply: paragraphs(caution, reply.text), notes, forYou, findings },
       citations: reply.citations,
     },
   };

@@ -5,12 +5,14 @@ import { capitalise, listOf } from '../wording';
 import { sameIngredients } from './reading/medicines';
 import type { AskedMedicine, ReadQuestion } from './types';
 
-function lineFor({ kind, severity, involves, concerns = [], title }: Finding): string {
+function lineFor({ kind, severity, involves, concerns = [], title, mechanism }: Finding): string {
   const names = listOf(involves);
-  if (kind === 'allergy')
+  if (kind === 'allergy') {
     return `Allergy: ${names} may set off the allergy to ${listOf(concerns)}. Call the prescriber or a pharmacist before taking it.`;
-  const subject = kind === 'condition' || kind === 'food' ? `${names} with ${listOf(concerns)}` : names;
-  return `${capitalise(severity)} ${kind === 'interaction' ? 'interaction' : 'warning'} for ${subject}: ${title}.`;
+  }
+  return kind === 'interaction'
+    ? `${capitalise(severity)} interaction between ${names}: ${title}.`
+    : `${capitalise(severity)} warning: ${mechanism}`;
 }
 
 /** The check takes a brand for the entry that has its ingredient, so it reports no duplicate. */

@@ -1,7 +1,7 @@
 import type { Pack } from '@medq/knowledge';
 import { perPack } from '../pack/per-pack';
 
-const GAP = '((?: \\S+){0,6}?) ';
+const GAP = '((?: \\S+){0,8}?) ';
 
 export function questionWords(pack: Pack, group: string): readonly string[] {
   const entries = pack.questionWords[group];

@@ -1,17 +1,11 @@
 import type { LabelPlace } from '@medq/knowledge';
-import type { Citation } from '../contracts/check';
 import type { LabelPassage } from '../labels/contract';
 import type { Label } from '../labels/label';
 import { statementsIn, type Span } from '../labels/statements';
+import { openingQuotes } from './opening';
 import { labelPattern } from './patterns';
 import { perLabel } from './sources';
-
-export interface Quote {
-  /** The sentences that answer, with their heading where it says what they apply to. */
-  text: string;
-  /** The whole passage that they stand in. */
-  citation: Citation;
-}
+import type { Quote } from './types';
 
 interface Sentence extends Span {
   text: string;
@@ -24,7 +18,7 @@ const USUAL_QUOTE = 320;
 const LONGEST_QUOTE = 650;
 const LONGEST_REPLY = 900;
 const BOILERPLATE =
-  /report SUSPECTED|FDA-1088|widely varying|^see |discussed (in|elsewhere)|described (below|elsewhere)|full prescribing|\?$/i;
+  /report SUSPECTED|FDA-1088|widely varying|^see\b|discussed (in|elsewhere)|described (below|elsewhere)|full prescribing|\?$/i;
 
 const sentencesOf = perLabel((label, section: string) =>
   label.passages(section).flatMap((passage): Sentence[] => {
@@ -38,31 +32,46 @@ const sentencesOf = perLabel((label, section: string) =>
   }),
 );
 
-/** The sentence with its list and what follows it, as far as that stays short. A long list is cut around `focus`. */
-function wordsAround(label: Label, sentence: Sentence, focus?: RegExp): string {
-  const { passage, list } = sentence;
-  let { start, end } = list && list.end - list.start <= LONGEST_QUOTE ? list : sentence;
+/** A list's item is a fragment that needs its list, unless it is a sentence in itself. */
+function spanOf({ start, end, text, list }: Sentence): Span {
+  const standsAlone = /^[A-Z].{30,}\.$/.test(text);
+  return list && !standsAlone && list.end - list.start <= LONGEST_QUOTE ? list : { start, end };
+}
+
+/** The sentence and those after it, as far as that stays short and opens no other list. */
+function withFollowing(label: Label, sentence: Sentence): Span {
+  const { passage } = sentence;
+  const span = { ...spanOf(sentence) };
   for (const next of sentencesOf(label, passage.section)) {
-    const follows = next.passage === passage && next.start >= end;
-    if (
-      follows &&
-      (next.end - start <= USUAL_QUOTE || passage.text[end - 1] === ':') &&
-      !BOILERPLATE.test(next.text)
-    )
-      end = next.end;
-    else if (follows) break;
+    if (next.passage !== passage || next.start < span.end) continue;
+    const goesOn =
+      next.end - span.start <= USUAL_QUOTE && !next.text.includes(':') && !BOILERPLATE.test(next.text);
+    if (!goesOn && passage.text[span.end - 1] !== ':') break;
+    span.end = next.end;
   }
-  if (end - start <= (focus ? USUAL_QUOTE : LONGEST_QUOTE)) return passage.text.slice(start, end);
-  const at = sentence.start + Math.max(0, focus ? sentence.text.search(focus) : 0);
-  const from = at - start > USUAL_QUOTE / 2 ? passage.text.indexOf(' ', at - USUAL_QUOTE / 2) + 1 : start;
-  const limit = from + (focus ? USUAL_QUOTE : LONGEST_QUOTE);
-  const to = end > limit ? passage.text.lastIndexOf(' ', limit) : end;
-  return `${from > start ? '… ' : ''}${passage.text.slice(from, to)}${to < end ? ' …' : ''}`;
+  return span;
+}
+
+/** The words to quote. What is longer than `length` is cut around the place where `focus` matches. */
+function cut(text: string, { start, end }: Span, focusAt: number, length: number): string {
+  if (end - start <= length) return text.slice(start, end);
+  const from = focusAt - start > length / 2 ? text.indexOf(' ', focusAt - length / 3) + 1 : start;
+  const to = end > from + length ? text.lastIndexOf(' ', from + length) : end;
+  return `${from > start ? '… ' : ''}${text.slice(from, to)}${to < end ? ' …' : ''}`;
+}
+
+function wordsOf(label: Label, sentence: Sentence, place: LabelPlace, focus?: RegExp): string {
+  const { text } = sentence.passage;
+  const pattern = focus ?? (place.says && labelPattern(place.says));
+  const at = sentence.start + (pattern ? Math.max(0, sentence.text.search(pattern)) : 0);
+  const span = focus ? spanOf(sentence) : withFollowing(label, sentence);
+  return cut(text, place.fromMatch ? { ...span, start: at } : span, at, focus ? USUAL_QUOTE : LONGEST_QUOTE);
 }
 
 function scoreOf({ text, passage }: Sentence, place: LabelPlace, order: number): number {
   const preferred = (place.prefer ?? []).filter((pattern) => labelPattern(pattern).test(text)).length;
-  const isCluttered = passage.table || text.length > LONGEST_QUOTE || (text.match(/\d+/g)?.length ?? 0) > 25;
+  const isCluttered =
+    passage.table || text.length > USUAL_QUOTE * 1.5 || (text.match(/\d+/g)?.length ?? 0) > 25;
   const later = place.sections.indexOf(passage.section) * 0.4 + Math.min(order, 50) * 0.01;
   return (
     preferred + (passage.highlights ? 0.6 : 0) - (isCluttered ? 2 : 0) - (text.length < 25 ? 1 : 0) - later
@@ -100,6 +109,7 @@ export interface QuoteOptions {
 
 /** The best sentences of one place in a label, each from a passage of its own. */
 export function findQuotes(label: Label, place: LabelPlace, { also, focus }: QuoteOptions = {}): Quote[] {
+  if (place.opening) return openingQuotes(label, place).filter(({ text }) => !also || also(text));
   const ranked = rank(label, place, also);
   const quotes: Quote[] = [];
   for (const sentence of ranked) {
@@ -108,15 +118,14 @@ export function findQuotes(label: Label, place: LabelPlace, { also, focus }: Quo
     // The Highlights and the full section say the same thing twice.
     if (passage.highlights !== ranked[0]!.passage.highlights) continue;
     if (quotes.some(({ citation }) => citation.excerpt === passage.text)) continue;
-    const words = `“${wordsAround(label, sentence, focus)}”`;
-    const isHeaded = passage.heading && passage.section === 'dosage_and_administration';
-    const text = isHeaded ? `${passage.heading}: ${words}` : words;
+    const text = `“${wordsOf(label, sentence, place, focus)}”`;
+    const from = place.fromMatch ? sentence.text.search(labelPattern(place.says ?? '')) : 0;
     if (
       quotes.reduce((length, quote) => length + quote.text.length, text.length) > LONGEST_REPLY &&
       quotes.length > 0
     )
       break;
-    quotes.push({ text, citation: label.cite(passage) });
+    quotes.push({ text, sentence: sentence.text.slice(from), citation: label.cite(passage) });
   }
   return quotes;
 }
@@ -130,7 +139,7 @@ export const quotesAt = perLabel((label, places: readonly LabelPlace[]) => {
   return [];
 });
 
-const wholeText = perLabel((label) => label.sections.map((section) => label.text(section)).join(' '));
+export const wholeText = perLabel((label) => label.sections.map((section) => label.text(section)).join(' '));
 
 /** True only of a complete label, in no section of which the pattern stands. */
 export const neverSays = perLabel(

@@ -1,4 +1,4 @@
-import type { Pack, Summary, SummaryNote } from '@medq/knowledge';
+import type { Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import type { Label } from '../labels/label';
 import { genericNameOf } from '../names/describe-product';
@@ -79,5 +79,5 @@ export function citeNote(
 }
 
 /** Says whose label was used, where it is not quite the product asked about. */
-export const otherFormNote = (medicine: AskedMedicine, labelName: string): string =>
-  `This comes from the label for another form of ${genericNameOf(medicine.product)} (${labelName}).`;
+export const otherFormNote = ({ product }: AskedMedicine, labelName: string, release: Release): string =>
+  `This comes from the label for another form or strength of ${genericNameOf(product)}: ${labelName}${release === product.release ? '' : `, ${release}-release`}.`;

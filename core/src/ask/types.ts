@@ -100,6 +100,15 @@ export interface Setting {
   now: Date;
 }
 
+export interface Quote {
+  /** The sentences that answer, in quotation marks. */
+  text: string;
+  /** The one sentence that matched. */
+  sentence: string;
+  /** The whole passage that they stand in. */
+  citation: Citation;
+}
+
 export interface Reply {
   text: string;
   /** The main one first. */

@@ -19,7 +19,9 @@ judgment:
     - (which|what) .. (better|best|stronger|safer|safest|strongest) (for|than|DRUG)|(better|stronger|safer|worse) than|which is (better|best|stronger|safer)
     - (not|stopped|stops|never|no longer) (seem to |seem to be )?(work|working|help|helping)
     - ^do i have (?!to )|what is wrong|diagnos\w*|inr|a1c|tsh|lab results?|blood (test|work) (shows?|results?)
+    - what (else )?(can|should|could) (i|you|we) $take for
     - (what|which) (other )?($medicine|CLASS) (can|could|may|will|do|does|should|is|are|that)? ?(i |we |you )?(cause|causes|treat|treats|help|helps|take for)
+    - (miss|missed|skipped|forgot|been off|without) .. (([2-9]|\d\d|two|three|four|five|few|several|couple|couple of) ($pill|doses|days|nights|weeks|shots)|a week)
     - surgery|operation|colonoscopy|anesthesia|dental (work|procedure)|tooth (pulled|extraction)
 
 missed dose:
@@ -33,7 +35,7 @@ missed dose:
   places:
     - sections: &patient-first [spl_medguide, spl_patient_package_insert, patient_medication_information, information_for_patients, dosage_and_administration]
       says: miss(ed|es)? (a|one|your|the|their|any)?\s?(\w+ )?(dose|pill|tablet|injection)|dose (of .{1,40} )?is (missed|not taken)|forg[eo]t to (take|use|apply|change)
-      prefer: [as soon as|skip|next, if]
+      prefer: [as soon as|skip|next, ^if]
       unless: do not (miss|skip)|without missing|not to miss
   lead: 'On a missed dose, the label for {drug} says:'
 
@@ -70,7 +72,7 @@ breastfeeding:
     - sections: [lactation, nursing_mothers, spl_medguide, spl_patient_package_insert, use_in_specific_populations]
       says: (human|breast) ?milk|breast-?fe|nursing
       prefer: [not recommended|advise|should|present in|passes|excreted]
-      unless: \b(rats?|mice)\b
+      unless: \b(rats?|mice)\b|developmental and health benefits
   lead: 'On breastfeeding, the label for {drug} says:'
 
 pregnancy:
@@ -85,13 +87,42 @@ pregnancy:
       unless: \b(rats?|mice|rabbits?)\b|registry|background risk|general population
   lead: 'On pregnancy, the label for {drug} says:'
 
+containing:
+  by: containing
+  asks: ['DRUG (contain|contains|have|has|include|includes) (any )?DRUG']
+
+contained in:
+  by: contained
+  asks: [is there (any )?DRUG in DRUG]
+
+other names:
+  by: names
+  asks: ['(generic|brand|trade|other|another|common) names?|(is|what is) the generic (for|of)|DRUG (a )?generic for|also (called|known as)']
+
 sameness:
   by: sameness
   asks:
-    - DRUG .. (same|generic|brand|another name) .. DRUG
-    - DRUG (and|or) DRUG .. (same|different)
+    - DRUG .. (same(?! (time|day))|generic|brand|another name) .. DRUG
+    - DRUG (and|or) DRUG .. (same(?! (time|day))|different)
     - difference .. DRUG .. DRUG|DRUG versus DRUG|^is DRUG (an? |just )?DRUG$
   words: between name thing
+
+length of use:
+  asks:
+    - how (long|many (days|weeks|months|years)) (can|should|do|does|will|must|may|to|is it (safe|ok) to)( (i|you|one|we|someone|a person))?( (safely|need to|have to))? ($take|be on|stay on|keep taking|continue)
+    - how long .. DRUG be (taken|used)
+    - $may .. $take .. (forever|for life|for years|indefinitely|every (day|night))
+  words: row straight
+  exact: true
+  dosing: true
+  notes: [dose, howToTake, stopping, warnings]
+  noteSays: (more|longer) than \d+ (days|weeks|months)|for (up to )?\d+( to \d+)? (days|weeks|months)|for life|long.term|short.term|shortest
+  places:
+    - sections: [dosage_and_administration, stop_use, indications_and_usage, spl_medguide]
+      says: (more|longer) than \d+ (days|weeks|months)|duration of (treatment|therapy|use).{0,80}(days|weeks|months|years|not)|shortest (\w+ )?(duration|time)|short-term (use|treatment|relief)
+      unless: pediatric|mg/kg
+  lead: 'On how long to use it, the label for {drug} says:'
+  closing: For a prescription, the prescriber decides how long.
 
 named food:
   by: food
@@ -101,11 +132,11 @@ named food:
 interaction:
   by: check
   asks:
-    - interact\w*|interfer\w*|react with|reacts with|clash\w*|compatible|conflict\w*
+    - (?<!foods? (that |can |will )?)(interact\w*|interfer\w*)|react with|reacts with|clash\w*|compatible|conflict\w*
     - (DRUG|CLASS|MINE) .. (with|and|plus|while|when|if|after|before|on|or) .. (DRUG|CLASS|MINE)
     - together|mix|mixed|mixing|combine|combined|combining|combination|at the same time|on top of|alternate|alternating
     - (DRUG|CLASS) (DRUG|CLASS)|(DRUG|CLASS) .. ($causes|cancel|cancels|stop|stops) .. (DRUG|CLASS|MINE)
-    - ($medicine|supplements|what) .. (avoid|not take|not be taken|not use) .. (DRUG|MINE)
+    - ($medicine|supplements|what) .. (avoid|not (to )?take|not be taken|not (to )?use) .. (DRUG|MINE)
   words: between dangerous harmful bad allowed problem problems issue issues risk risks apart wait long soon same supplements vitamins side effects along less effective work working
   notes: [interactions]
   places:
@@ -131,8 +162,8 @@ stopping:
   places:
     - sections: [spl_medguide, spl_patient_package_insert, boxed_warning, dosage_and_administration, information_for_patients, warnings_and_cautions, warnings, precautions, dependence]
       says: (do not|not to|never) (suddenly |abruptly )?(stop|discontinue)|(abrupt|sudden|rapid|premature)\w* (\w+ )?(discontinu|withdraw|cessation|stop)|(discontinu|withdraw|stopp)\w* (\w+ ){0,4}(abruptly|gradually|suddenly)|gradual\w* (\w+ ){0,2}(taper|reduc|withdraw|discontinu)|taper
-      prefer: [gradual|taper|slowly, do not|avoid|should, withdrawal|worse|risk|cause]
-      unless: neonat|corticosteroid|breast|nursing|clonidine
+      prefer: [gradual|taper|slowly, do not|avoid|should|warn|advise, withdrawal symptom|worse|exacerb|risk|cause]
+      unless: neonat|thyrotox|steroid (dos|therap|taper)|breast|nursing|clonidine|without taper|convert|switch
   lead: 'On stopping, the label for {drug} says:'
   closing: Talk to the prescriber before you stop a prescription.
 
@@ -141,7 +172,7 @@ dependence:
     - addict\w*|habit forming|dependence|dependency|dependent on|hooked
     - controlled (substance|drug)|(what|which) schedule|schedule (drug|\d|ii|iii|iv)|DRUG a (narcotic|controlled)
   symptoms: [dependence]
-  words: become cause causes
+  words: become cause causes substance
   notes: [warnings, stopping]
   noteSays: addict|depend|habit
   places:
@@ -151,7 +182,7 @@ dependence:
 
 storage:
   asks:
-    - store|stored|storing|storage|refrigerat\w*|fridge|freez\w*|frozen|room temperature|left .. (out|car|sun|heat)|(keep|kept) .. (cold|cool|bathroom)
+    - store|stored|storing|storage|refrigerat\w*|fridge|freez\w*|frozen|temperature|left .. (out|car|sun|heat)|(keep|kept) .. (cold|cool|bathroom)
   words: long stay kept temperature opened opening open
   exact: true
   notes: [storage]
@@ -193,7 +224,7 @@ crushing:
 
 foods to avoid:
   asks:
-    - (foods?|eat|diet|fruits?) .. (avoid|restrict\w*|stay away)|(avoid|not) (eat|eating)|(avoid|what|which|any) .. foods|diet|dietary
+    - (foods?|eat|diet|fruits?) .. (interact\w*|interfer\w*|avoid|restrict\w*|stay away)|(avoid|not) (eat|eating)|(avoid|what|which|any) .. foods|diet|dietary
   words: *food-words
   notes: [food]
   places:
@@ -202,6 +233,7 @@ foods to avoid:
     - &with-food
       sections: *directions
       says: with or without (food|meals|a meal)|(take|taken|given?|administer|administered)\b.{0,90}(with (food|meals?|a meal|milk|breakfast|the \w+ meal)|empty stomach|(before|after) (a |the |each )?(meals?|eating|breakfast|food))|without regard to (food|meals)
+      prefer: ['^\D*$']
       unless: &for-children pediatric|children|infant|mg/kg|nasogastric
   lead: 'On food, the label for {drug} says:'
 
@@ -225,14 +257,13 @@ driving:
   places:
     - sections: [when_using, spl_medguide, spl_patient_package_insert, information_for_patients, warnings_and_cautions, warnings, precautions]
       says: driv(e|ing)\b
-      prefer: [do not|should not|caution|careful|until]
+      prefer: [do not|should not|caution|careful|until, '^.{0,30}driv']
   lead: 'On driving, the label for {drug} says:'
 
 time in the body:
   asks:
     - (stay|stays|remain|remains|last|lasts|be|is) in .. $body|(out of|leave|leaves|clear|clears|exit) .. $body|half ?life
   words: long completely
-  exact: true
   notes: [onset]
   noteSays: half-life|leaves? the body|stays? in
   places:
@@ -256,6 +287,38 @@ onset:
       unless: *special-groups
   lead: 'On how soon it works, the label for {drug} says:'
 
+peak:
+  asks: [peaks?|(when|how (long|fast|soon|quickly)) .. absorbed]
+  words: reach blood concentration
+  exact: true
+  places:
+    - sections: [pharmacokinetics, clinical_pharmacology]
+      says: (peak|maxim\w+) (\w+ ){0,2}(concentration|level|effect)s?.{0,120}\d.{0,20}(hours?|minutes)
+      unless: *special-groups
+  lead: 'On when its level is highest, the label for {drug} says:'
+
+way out of the body:
+  asks: [metaboli(s|z)\w*|excreted|excretion|eliminated|elimination|broken down|processed]
+  words: liver kidneys
+  places:
+    - sections: [pharmacokinetics, clinical_pharmacology]
+      says: metaboli[sz]ed|excreted|eliminated
+      prefer: [primarily|mainly|extensively|predominantly|entirely|unchanged]
+      unless: *special-groups
+      quotes: 2
+  lead: 'On how the body clears it, the label for {drug} says:'
+
+checkups:
+  asks: [monitor\w*|(blood|lab) (tests?|work)|what (tests|labs)|(tests|labs) .. (need|needed|required)]
+  words: required regular checked check
+  notes: [warnings, howToTake]
+  noteSays: blood tests?|checks? your|monitor
+  places:
+    - sections: [laboratory_tests, spl_medguide, warnings_and_cautions, dosage_and_administration, precautions]
+      says: blood tests|(monitor|obtain|measure|check) .{0,80}(periodic|regular|baseline|prior to|before|every \d)|periodic(ally)? (\w+ )?(monitor|determin|test)
+      quotes: 2
+  lead: 'On checkups, the label for {drug} says:'
+
 length of effect:
   asks: ['how long .. (last|lasts|good for|wear off|wears off)', when .. wears? off]
   words: effect effects
@@ -269,72 +332,58 @@ length of effect:
       unless: *special-groups
   lead: 'On how long it acts, the label for {drug} says:'
 
-length of use:
-  asks:
-    - how (long|many (days|weeks|months|years)) (can|should|do|does|will|must|may|to|is it (safe|ok) to)( (i|you|one|we|someone|a person))?( (safely|need to|have to))? ($take|be on|stay on|keep taking|continue)
-    - how long .. DRUG be (taken|used)
-    - $may .. $take .. (long term|forever|for life|for years|indefinitely|every (day|night))
-  words: row straight
-  exact: true
-  dosing: true
-  notes: [dose, howToTake, stopping, warnings]
-  noteSays: &length (more|longer) than \d+ (days|weeks|months)|for (up to )?\d+( to \d+)? (days|weeks|months)|for life|long.term|short.term|shortest
-  places:
-    - sections: [dosage_and_administration, stop_use, indications_and_usage, spl_medguide]
-      says: (more|longer) than \d+ (days|weeks|months)|duration of (treatment|therapy|use).{0,80}(days|weeks|months|years|not)|shortest (\w+ )?(duration|time)|short-term (use|treatment|relief)
-      unless: pediatric|mg/kg
-  lead: 'On how long to use it, the label for {drug} says:'
-  closing: For a prescription, the prescriber decides how long.
-
 strengths:
   asks:
-    - (come|comes|available|supplied|sold) in|strengths|what (strength|sizes?)|$dose .. available
+    - (come|comes|available|supplied|sold) in|strengths|what strength|what sizes? .. (bottle|$pill|DRUG come)|$dose .. available
     - how (many|much) ($unit|DRUG) (is |are )?in|^DRUG $unit$|what .. ($unit) .. (for|of|is|are) DRUG$
   words: size sizes bottle different
   exact: true
   places:
     - sections: [dosage_forms_and_strengths, active_ingredient]
-      says: &amount \d\s?(mg|mcg|g|%|units|mEq|mL)
-      quotes: 2
+      says: \d\s?(mg|mcg|g|%|units|mEq|mL)
+      opening: 700
     - sections: [description, how_supplied]
-      says: (contain|available|supplied).{0,120}\d\s?(mg|mcg|g|%|units|mEq)
+      says: (each .{0,90}contain|contain|available|supplied).{0,120}\d\s?(mg|mcg|g|%|units|mEq)
+      fromMatch: true
   lead: 'The label for {drug} lists these strengths:'
   closing: Other makers may sell other strengths.
 
 highest dose:
   asks:
-    - max|maximum|highest|upper limit|limit|the most .. $take|most DRUG|too (much|many|high)|how (much|many) .. (safely|in (a|one|24) (day|hours)|(a|per) day|at (once|a time|one time))
+    - max|maximum|highest|(high|large|largest|strongest) $dose|upper limit|limit|the most .. $take|most DRUG|too (much|many|high)|how (much|many) .. (safely|in (a|one|24) (day|hours)|(a|per) day|at (once|a time|one time))
     - (can|may) (i|you) $take $amount (DRUG|$pill|$unit|of)|$take (more|another|extra)
   words: amount allowed recommended
   exact: true
   dosing: true
   notes: [dose]
-  noteSays: &limit maximum|more than|exceed|at most|the most|up to|highest|limit
+  noteSays: maximum|more than|exceed|at most|the most|up to|highest|limit
   places:
     - sections: [dosage_and_administration]
       says: (maximum|not (to )?exceed|not (take|use) more than|no more than).{0,70}\d
-      prefer: [adult, daily|per day|a day|24 hours|/day]
-      unless: &not-usual pediatric|mg/kg|per kg|renal|hepatic|creatinine|dialysis|concomitant|co-?administ|inhibitor|children (\d|under)|elderly|geriatric|patients taking
-      quotes: 2
+      unless: &not-usual ^.{0,40}(pediatric|renal|hepatic|creatinine|dialysis|clean|wash|prim(e|ing))|\* (For|Dos)
+      opening: 900
   otherwise: dose
+  instead: The app found no highest dose to quote, so here is the usual one. Do not go above what was prescribed or what the package says.
   lead: 'On the highest dose, the label for {drug} says:'
-  closing: &own-directions If your own prescription or package says something else, follow that and ask a pharmacist.
+  closing: &own-directions Your own dose may differ. Follow your prescription or package, and ask a pharmacist if it is unclear.
 
 time of day:
   asks:
     - (what|which|best|right|good) time|time of (the )?day|(morning|night|evening|bedtime|am) or .. (morning|night|evening|bedtime|pm)
-    - when .. $take (my |the )?(DRUG|it)|when .. DRUG be (taken|given|used)|DRUG when to $take
+    - when (to|should (i|you|one)|do (i|you)|can i|am i supposed to|is (it )?best to) $take|when .. DRUG be (taken|given|used)|DRUG when to $take
     - $take .. (at night|in the morning|at bedtime|before bed|in the evening)
   words: bed bedtime matter
   exact: true
   dosing: true
   notes: [howToTake, dose, food]
-  noteSays: &time morning|evening|bedtime|night|time of (the )?day|same time|any time|breakfast|before (a |each )?meal
+  noteSays: morning|evening|bedtime|night|time of (the )?day|same time|any time|breakfast|before (a |each )?meal
   places:
     - sections: *directions
       says: (in the|each|every) (morning|evening)|at bedtime|any time of|same time (each|every)|before (breakfast|bed|going to bed)|evening meal
+      prefer: ['^\D*$']
       unless: *for-children
   otherwise: how often
+  instead: The app found no set time of day for it. Here is how often it is taken.
   lead: 'On when to take it, the label for {drug} says:'
   tool: schedule
 
@@ -344,22 +393,34 @@ how often:
   exact: true
   dosing: true
   notes: [dose, howToTake]
-  noteSays: &frequency once|twice|times (a|per|daily)|every (\d|day|morning|night)|daily|a day
+  noteSays: once|twice|times (a|per|daily)|every (\d|day|morning|night)|daily|a day
   places:
     - sections: [dosage_and_administration]
-      says: (once|twice|times) (a day|daily|per day|a week|weekly)|every \d.{0,12}(hours|minutes|days|weeks)|divided doses
-      prefer: [recommended|usual|adult]
+      says: (once|twice|times|tablets?|capsules?)[ -](a[ -]day|daily|per day|a week|weekly)|every \d.{0,12}(hours|minutes|days|weeks)|divided doses
       unless: *not-usual
-      quotes: 2
+      opening: 900
   otherwise: dose
   lead: 'On how often to take it, the label for {drug} says:'
   closing: *own-directions
   tool: schedule
 
+long use:
+  asks: ['long ?term|(for|over) (many )?years|prolonged']
+  words: effects effect side risks risk dangers cause causes harm
+  notes: [warnings, sideEffects]
+  noteSays: long.term|for (more than )?a year|years|long time|long use
+  places:
+    - sections: [warnings_and_cautions, warnings, spl_medguide, precautions]
+      says: long.?term (\w+ ){0,3}(use|therapy|treatment)|prolonged (use|therapy|treatment)|chronic (use|therapy)
+      prefer: [may|can|risk]
+      unless: \b(rats?|mice)\b|trial|pregnan|pediatric
+      quotes: 2
+  lead: 'On long use, the label for {drug} says:'
+
 common side effects:
   asks:
     - ^(?!.*(SYMPTOM|CONDITION)).*(side (effects?|affects?)|adverse (effects?|reactions?|events?))
-    - what .. expect
+    - what .. expect|^(?!.*(SYMPTOM|CONDITION)).*((bad|negative|ill|unwanted|harmful) effects|what are the effects of|reactions? (to|from) DRUG|what (problems|symptoms) .. cause)
   words: most possible potential list watch look expect know
   notes: [sideEffects]
   places:
@@ -383,16 +444,15 @@ dose:
     - (normal|usual|typical|recommended|standard|safe|right|correct|starting|start|average|daily|adult|lowest|low|minimum|proper|effective|therapeutic|what is the) ($dose|amount)
     - (normal|usual|lowest|right|correct|starting|recommended|daily) does
     - ^(DRUG )?$dose( (of|for) DRUG)?$|DRUG $dose|$dose (of|for) DRUG
-  words: amount treat recommended lowest standard average
+  words: amount treat recommended lowest smallest minimum standard average
   exact: true
   dosing: true
   notes: [dose]
   places:
     - sections: [dosage_and_administration]
-      says: (\d|one|two)\s?(mg|mcg|g\b|grams?|units|mEq|mL|tablets?|capsules?|caplets?|softgels?|drops?|sprays?|inhalations?|puffs?|teaspoon|tablespoon)|apply
-      prefer: [recommended|usual|starting|initial|adult]
+      says: (\d|one|two)\s?(mg|mcg|g\b|grams?|units|mEq|mL|tablets?|capsules?|caplets?|softgels?|drops?|sprays?|inhalations?|puffs?|teaspoon|tablespoon).{0,80}(daily|day|once|twice|times|every|bedtime|week|dose\b|maximum)|(dose|dosage|dosing)( \w+){0,5}:? \d[\d.,]*( to [\d.,]+)? ?(mg|mcg|g\b|units)|apply
       unless: *not-usual
-      quotes: 3
+      opening: 900
   lead: 'The dose depends on what it is taken for. The label for {drug} says:'
   closing: *own-directions
 
@@ -406,10 +466,10 @@ how to take:
   dosing: true
   notes: [howToTake, dose]
   places:
-    - sections: [spl_medguide, spl_patient_package_insert, dosage_and_administration, information_for_patients]
+    - sections: [dosage_and_administration, spl_medguide, spl_patient_package_insert, information_for_patients]
       says: (take|taken|swallow|administer|administered|apply|applied|inject|injected|instill|dissolve)\b.{0,90}(food|meal|water|daily|a day|hours|whole|skin|affected|thigh|abdomen|tongue|eye)
       prefer: [^(take|swallow|apply|inject|administer|instill)]
-      unless: pediatric|mg/kg|nasogastric|miss|too much|do not take|tell your|renal|side effect
+      unless: pediatric|\d ?mg|surgery|nasogastric|miss|too much|do not take|tell your|renal|side effect
       quotes: 2
   otherwise: dose
   lead: 'On how to use it, the label for {drug} says:'
@@ -419,10 +479,13 @@ appearance:
   asks: ['looks? like|what (color|colour|shape)|(color|colour|shape) (of|is)|imprint\w*|markings?|appearance']
   exact: true
   places:
-    - sections: [dosage_forms_and_strengths, how_supplied, description]
-      says: (white|yellow|blue|pink|orange|green|red|brown|peach|purple|gray|round|oval|oblong|clear|colorless)\b.{0,120}(tablet|capsule|debossed|imprint|engraved|solution|suspension)|debossed|imprinted
+    - sections: [dosage_forms_and_strengths, how_supplied]
+      says: &looks (white|yellow|blue|pink|orange|green|red|brown|peach|purple|gray|round|oval|oblong|clear|colorless)\b.{0,120}(tablet|capsule|debossed|imprint|engraved|solution|suspension)|debossed|imprinted
+      opening: 900
+    - sections: [how_supplied, description]
+      says: *looks
       unless: crystalline|soluble|inactive
-      quotes: 2
+      prefer: [debossed|imprint|engraved]
   lead: 'The label for {drug} describes one maker’s product:'
   closing: The same medicine from another maker looks different. If a pill does not look as you expect, ask the pharmacy before taking it.
 
@@ -438,13 +501,13 @@ ingredients:
       says: inactive ingredient|excipient|(each|also) .{0,60}contains?|following ingredients
       prefer: [inactive|excipient]
       unless: see the end|allergic
-      quotes: 2
-  lead: 'The label for {drug} lists:'
+      fromMatch: true
+  lead: 'The active ingredient is {generic}. The label for {drug} lists:'
   closing: Inactive ingredients differ between makers, so check your own package.
 
 who should not:
   asks:
-    - contra ?indicat\w*|who (should|can|must) not|who should avoid|when .. (should not|not to) .. $take|reasons? not to
+    - contra ?indicat\w*|who (should|can|must) not|who should avoid|when (should|can) (i|you) not $take|when not to $take|reasons? not to
   notes: [whoShouldNot]
   places:
     - sections: [do_not_use, ask_doctor]
@@ -466,14 +529,33 @@ class:
     - (what|which) (kind|type|class|sort|category|family) of|classification|(drug|what|which) class|class (of|is)
     - ^is DRUG (an?|considered an?) (CLASS|\w+( \w+)?)$
   words: belong belongs
+  by: class
+  otherwise: uses
   loose: true
   notes: [howItWorks, uses]
-  noteSays: &is-a \b(is|are) an? |belongs to
   places:
     - sections: [indications_and_usage, description, purpose, mechanism_of_action]
       says: (is|are|,) an? .{0,70}(inhibitor|blocker|agonist|antagonist|agent|antibiotic|antibacterial|steroid|diuretic|drug|analog|derivative|hormone|anti\w+|benzodiazepine|stimulant|relaxant)|class of
       unless: powder|crystalline
   lead: 'The label for {drug} says:'
+
+how it works:
+  asks:
+    - how (\w+ ){0,2}(DRUG|it) (\w+ )?(work|works|act|acts|help|helps|function|functions)|mechanism|mode of action|action of|therapeutic (effect|action)
+    - what (does|do) DRUG do (to|in) .. (body|brain)
+    - how (does |do )?DRUG (lowers?|reduces?|treats?|prevents?|thins?|controls?|relieves?|kills?|fights?)|how (does )?DRUG affects? (in )?the (body|brain|process)
+  words: brain action blood pain
+  notes: [howItWorks]
+  places:
+    - sections: [mechanism_of_action]
+      says: inhibit|block|bind|agonist|mechanism|acts?\b|stimulat|reduc|increas|action|activity
+    - sections: [clinical_pharmacology, pharmacodynamics, microbiology]
+      says: mechanism of action|mode of action|acts (by|on|as)|inhibit(s|or|ion)|blocks|blockade|agonist|stimulates
+      unless: CYP|\b(rats?|dogs?)\b|co-?administ
+    - sections: [clinical_pharmacology, purpose]
+      unless: absor|half-life|plasma|pharmacokinetic
+      opening: 450
+  lead: 'On how it works, the label for {drug} says:'
 
 use for:
   by: use
@@ -487,24 +569,10 @@ effect:
     - (DRUG|it) .. $causes .. (SYMPTOM|CONDITION)
     - (SYMPTOM|CONDITION) .. (side (effects?|affects?)|caused by|because of|due to|from|since|after)|side (effects?|affects?) .. (SYMPTOM|CONDITION)
     - ^(?!.*((can|may|should) (i|you|we|he|she) $take|safe|ok )).*SYMPTOM
+    - ^DRUG (and )?CONDITION$|^CONDITION (when |while )?(on|with|and|taking) DRUG$
     - (can|does|will|could|do|is|would) (DRUG|it) (\w+ )?$causes
   words: side effect effects symptom symptoms cause causes caused causing make makes making made reason related linked link associated experience experiencing experienced constantly always lots away problems problem issues trouble risk dry levels level
   tool: side-effects
-
-how it works:
-  asks:
-    - how (\w+ ){0,2}(DRUG|it) (\w+ )?(work|works|act|acts|help|helps|function|functions)|mechanism|mode of action|action of|therapeutic (effect|action)
-    - what (does|do) DRUG do (to|in) .. (body|brain)|how (does |do )?DRUG (affects?|lowers?|reduces?|treats?|prevents?)
-  words: body brain action
-  notes: [howItWorks]
-  places:
-    - sections: [mechanism_of_action]
-      says: inhibit|block|bind|agonist|mechanism|acts?\b|stimulat|reduc|increas|action|activity
-    - sections: [clinical_pharmacology, pharmacodynamics, microbiology]
-      says: mechanism of action|mode of action|acts (by|on|as)|inhibit(s|or|ion)|blocks|blockade|agonist|stimulates
-      unless: CYP|\b(rats?|dogs?)\b|co-?administ
-    - sections: [purpose]
-  lead: 'On how it works, the label for {drug} says:'
 
 warnings:
   asks:
@@ -524,19 +592,16 @@ uses:
   asks:
     - (used|prescribed|good|taken|given|indicated|meant|use|uses) (for|to treat)|what .. DRUG .. for$|what .. (it|this) for$|uses (of|for)|DRUG uses?$|purpose|indications?|benefits?
     - what (does|do|will|can|is) (DRUG|it) (do|treat|treating|help|cure|prevent)|what (conditions?|diseases?|illness) .. (treat|treats|for)
-    - why .. ($take|prescribe|prescribed|on|need) .. DRUG|why (is )?DRUG
-  words: condition conditions treat treats treatment
+    - why .. ($take|prescribe|prescribed|on|need) .. DRUG|why (is )?DRUG|who (should|needs to) $take|for what$
+  words: condition conditions treat treats treatment illness disease diseases
   loose: true
   notes: [uses]
   places: &uses
-    - sections: [spl_medguide, spl_patient_package_insert]
-      says: (is|are) (an? )?(\w+ ){0,2}prescription .{0,120}(used|to treat|that)
-      unless: not known|controlled substance
     - sections: [indications_and_usage]
-      says: indicated|used (for|to|in)|relie|treat|prevent|for the|helps|reduces|cures
-      unless: not (indicated|recommended|for)|limitations? of use|drug-resistant bacteria
+      unless: ^.{0,80}(not (indicated|recommended|for|been)|limitations? of use|drug-resistant bacteria)
+      opening: 350
     - sections: [indications_and_usage, purpose]
-  lead: 'The label for {drug} says what it is for:'
+  lead: '{use}The label for {drug} says:'
 
 suitability:
   by: suitability
@@ -555,12 +620,16 @@ children:
     - sections: [pediatric_use]
       says: establish|not recommended|contraindicated|approved|indicated|should not
     - sections: [do_not_use, dosage_and_administration]
-      says: children (under|less than|younger than|below) \d
+      says: children (under|less than|younger than|below) \d.{0,40}(doctor|physician|not use|not give)
+      fromMatch: true
   lead: 'On children, the label for {drug} says:'
 
 overview:
-  asks: ['^(what|tell me|info|information|explain|about|define)( \w+){0,4} DRUG( \w+){0,2}$', '^DRUG( \w+)?$']
+  asks:
+    - (what (exactly )?(is|are)|tell me( more)? about|(info|information|facts|details) (on|about|for)|explain|define|what (is|are) (the|this|a) ($medicine|$pill)( called)?) DRUG
+    - ^(about )?DRUG|DRUG what is it|^what is (it|this)$
+  words: blue white pink yellow orange green
   loose: true
   notes: [uses]
   places: *uses
-  lead: 'The label for {drug} says what it is for:'
+  lead: '{use}The label for {drug} says:'

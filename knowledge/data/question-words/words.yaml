@@ -59,7 +59,8 @@ fillers:
   - day days daily today tonight yesterday tomorrow morning evening night week weeks month months year years hour hours time times ago
   - new first last next recently lately usually usual normal normally typical typically common commonly general right correct proper properly best good
   - happen happens happened thing things way ways lot bit little few couple two three four once twice adult adults old man woman
-  - feel feels feeling felt keep keeps seem seems noticed notice bad well better main mild slight
+  - show video picture details fact facts level levels product body make makes made come comes look see find able often long away
+  - add feel feels feeling felt keep keeps seem seems noticed notice bad well better main mild slight
 
 # As typed > as read.
 rewrites:
@@ -100,8 +101,26 @@ rewrites:
 # Words that are recognized through one slip of the keys.
 spelled: [effects, dosage, maximum, interact, interaction, interactions, together, pregnant, pregnancy, breastfeeding, alcohol, grapefruit, ingredient, ingredients, overdose, withdrawal, discontinue, refrigerate, refrigerated, medication, medications, medicine, prescribed, tablet, tablets, allergic, stomach, stopping, contraindications, between, difference, recommended, symptoms, happens, system]
 
+# Parts and measures of the body: as it is asked > as labels name it > the condition of someone who has trouble with it.
+body-parts:
+  - kidneys > kidney, renal > kidney-disease
+  - liver > liver, hepatic, hepatotoxicity > liver-disease
+  - heart > heart, cardiac, cardiovascular > heart-disease
+  - lungs > lung, pulmonary, respiratory > lung-disease
+  - stomach > stomach, gastrointestinal
+  - bones > bone, fracture, osteoporosis
+  - eyes > vision, visual, ocular
+  - teeth > tooth, teeth
+  - blood pressure > blood pressure, hypertension, hypotension
+  - blood sugar > blood sugar, blood glucose, hyperglycemia, hypoglycemia
+  - weight > weight gain, weight loss, weight increased, weight decreased
+  - sleep > insomnia, somnolence, drowsiness
+  - mood > mood, depression
+  - periods > menstrual, menstruation, amenorrhea
+  - fertility > fertility, infertility, sperm
+
 # Words for a form, wherever in the question they stand.
-forms: [patch, patches, cream, ointment, gel, lotion, shampoo, injection, injections, inject, shot, shots, inhaler, inhalation, nebulizer, drops, eye, ear, nasal, spray, rinse, mouthwash, suppository, rectal, vaginal, topical, transdermal, liquid, syrup, er, xr, xl, sr]
+forms: [ophthalmic, patch, patches, cream, ointment, gel, lotion, shampoo, injection, injections, inject, shot, shots, inhaler, inhalation, nebulizer, drops, eye, ear, nasal, spray, rinse, mouthwash, suppository, rectal, vaginal, topical, transdermal, liquid, syrup, er, xr, xl, sr]
 
 # Brands whose uses and doses differ from those of other products with the same ingredient. Only their own label tells them.
 brands-apart: [Adcirca, Brisdelle, Gralise, Horizant, Korlym, Latisse, Mounjaro, Oracea, Ozempic, Periostat, Prolia, Propecia, Reclast, Revatio, Sarafem, Saxenda, Silenor, Uceris, Victoza, Wegovy, Xgeva, Zepbound, Zometa, Zyban]

@@ -4,7 +4,7 @@ import { summaryTopicSchema } from './summary';
 
 /**
  * A regular expression over the question's lower-case words. `$name` is any entry of that group in `question-words`,
- * and ` .. ` is up to six words. A medicine stands in the question as DRUG, a class of them as CLASS, and likewise
+ * and ` .. ` is up to eight words. A medicine stands in the question as DRUG, a class of them as CLASS, and likewise
  * SYMPTOM, CONDITION and FOOD.
  */
 const questionPatternSchema = text;
@@ -20,6 +20,13 @@ const placeSchema = z.strictObject({
   /** Each one that a sentence also says ranks it higher. */
   prefer: z.array(labelPatternSchema).optional(),
   unless: labelPatternSchema.optional(),
+  /**
+   * Up to this many characters are quoted unbroken from the start of the section's Highlights or, without those, of the
+   * section. A dose picked from further in is too often for one rare use.
+   */
+  opening: z.int().positive().optional(),
+  /** The quote begins where `says` does, since chemistry runs on before it. */
+  fromMatch: z.boolean().optional(),
   /** How many passages are quoted at most. */
   quotes: z.int().positive().optional(),
 });
@@ -33,7 +40,21 @@ const questionTopicSchema = z.strictObject({
   /** Further words that belong to such a question. */
   words: text.optional(),
   /** How it is answered, where that is not from `notes` and `places` alone. */
-  by: z.enum(['pharmacist', 'check', 'food', 'effect', 'use', 'suitability', 'sameness']).optional(),
+  by: z
+    .enum([
+      'pharmacist',
+      'check',
+      'food',
+      'effect',
+      'use',
+      'suitability',
+      'sameness',
+      'containing',
+      'contained',
+      'names',
+      'class',
+    ])
+    .optional(),
   /** Wherever it stands, even outside the sentence that asks, it is the whole question. */
   overrides: z.boolean().optional(),
   /** It is so loosely worded that one unexplained word may make it another question. */
@@ -49,7 +70,9 @@ const questionTopicSchema = z.strictObject({
   places: z.array(placeSchema).optional(),
   /** The topic that answers it when neither a note nor a place does. */
   otherwise: referenceTo('questionTopics').optional(),
-  /** Stands before a quote; {drug} is the label's product. */
+  /** Opens the reply of that other topic. */
+  instead: text.optional(),
+  /** Stands before a quote; {drug} is the label's product, {generic} its ingredients, {use} a sentence on its use. */
   lead: text.optional(),
   /** Closes every reply. */
   closing: text.optional(),
@@ -62,6 +85,8 @@ const questionFoodSchema = z.strictObject({
   says: z.array(text).min(1),
   /** How labels name it. */
   named: labelPatternSchema,
+  /** A label names it wherever it matters. */
+  alwaysNamed: z.boolean().optional(),
   /** The summary's topic that is all about it. */
   note: summaryTopicSchema.optional(),
   /** The safety check's food rule for it, and the ingredient that it is also checked as. */

@@ -5,10 +5,10 @@ import { perPack } from '../../pack/per-pack';
 import { states } from '../patterns';
 import type { Ailment } from '../types';
 import type { Draft } from './medicines';
-import { conditionsIn } from './phrases';
+import { bodyPartsIn, conditionsIn } from './phrases';
 import { mark, overlaps, wordsIn, type Token } from './tokens';
 
-/** A word that names the topic, for each symptom that is a topic rather than a complaint: "withdrawal". */
+/** The symptoms that name a topic rather than a complaint: "withdrawal". */
 const topicSymptoms = perPack(
   (pack) => new Set(Object.values(pack.questionTopics).flatMap(({ symptoms = [] }) => symptoms)),
 );
@@ -16,7 +16,7 @@ const topicSymptoms = perPack(
 /** These are read from the wording as facts about the person, and have topics of their own. */
 const NOT_AILMENTS = new Set(['pregnancy', 'planning-pregnancy', 'breastfeeding', 'addiction']);
 
-function conditionAilment(pack: Pack, conditionId: string): Ailment {
+export function conditionAilment(pack: Pack, conditionId: string): Ailment {
   const { name, labelWords = [] } = pack.conditions[conditionId]!;
   return { name: name.toLowerCase(), conditionId, terms: [name, ...labelWords] };
 }
@@ -49,6 +49,14 @@ export function markAilments({ knowledge: { pack }, text, tokens }: Draft): stri
     (one) => !tokens.some((token) => token.ailment && overlaps(token, one)),
   )) {
     mark(tokens, phrase, { word: 'CONDITION', ailment: conditionAilment(pack, phrase.entries[0]!) });
+  }
+  for (const phrase of bodyPartsIn(pack, tokens)) {
+    const before = tokens[tokens.findIndex((token) => overlaps(token, phrase)) - 1]?.word ?? '';
+    if (
+      !/^(empty|full|to|before|in|into)$/.test(before) &&
+      !/^eye$/i.test(text.slice(phrase.start, phrase.end))
+    )
+      mark(tokens, phrase, { word: 'CONDITION', ailment: phrase.entries[0] });
   }
   return found.map(({ id }) => id).filter((id) => topicSymptoms(pack).has(id));
 }
@@ -88,7 +96,9 @@ const HAVING =
 /** The conditions that the question says the person has, as against those that it asks whether a medicine causes. */
 export const statedConditions = (pack: Pack, tokens: readonly Token[]): string[] =>
   tokens.flatMap(({ ailment }, at) =>
-    ailment?.conditionId && HAVING.test(wordsIn(tokens.slice(Math.max(0, at - 6), at)))
+    ailment?.conditionId &&
+    !pack.symptoms[ailment.symptomId ?? '']?.mild &&
+    HAVING.test(wordsIn(tokens.slice(Math.max(0, at - 6), at)))
       ? pack.conditions[ailment.conditionId]!.name
       : [],
   );

@@ -50,7 +50,7 @@ function unexplained(pack: Pack, topic: QuestionTopic, tokens: readonly Token[])
     ...patterns.flatMap((one) => wordsMatched(pack, one, wordsIn(tokens))),
     ...(topic.words?.split(' ') ?? []),
   ]);
-  return [...new Set(left.filter((word) => !explained.has(word)))];
+  return [...new Set(left.filter((word) => !explained.has(word) && !matchesAny(pack, topic.asks, word)))];
 }
 
 /** What is asked, once for each sentence that asks something different. `symptoms` are those that name a topic. */

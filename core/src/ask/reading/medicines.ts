@@ -86,6 +86,15 @@ function withCombinations({ knowledge, text }: Draft, names: NameInText[]): Name
   }, []);
 }
 
+/** "Extra strength Tylenol" is another product than Tylenol. */
+function withStrengthWords({ knowledge, text }: Draft, name: NameInText): NameInText {
+  const words = /(?:extra|regular|maximum|max)[ -]strength $/i.exec(
+    text.slice(Math.max(0, name.start - 20), name.start),
+  )?.[0];
+  const resolution = words && recognised(knowledge, `${text.slice(name.start, name.end)} ${words}`);
+  return resolution ? { ...name, start: name.start - words.length, resolution } : name;
+}
+
 /** A form that stands apart from the only name, as in "how do I inject morphine". */
 function withFormWords({ knowledge, tokens }: Draft, name: NameInText, typed: string): string {
   const forms = tokens.filter(
@@ -103,7 +112,9 @@ function withFormWords({ knowledge, tokens }: Draft, name: NameInText, typed: st
 export function markNames(draft: Draft): void {
   const { knowledge, text, tokens, notes } = draft;
   const { pack } = knowledge;
-  const found = withCombinations(draft, knowledge.resolver.findIn(text));
+  const found = withCombinations(draft, knowledge.resolver.findIn(text)).map((name) =>
+    withStrengthWords(draft, name),
+  );
   const [foods, classes] = [foodsIn(pack, tokens), classesIn(pack, tokens)];
   const isWithin = (inner: NameInText) => (outer: { start: number; end: number }) =>
     outer.start <= inner.start && inner.end <= outer.end;

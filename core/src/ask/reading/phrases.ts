@@ -1,7 +1,8 @@
 import type { Pack } from '@medq/knowledge';
 import { termWords } from '../../check/term-index';
 import { perPack } from '../../pack/per-pack';
-import type { AskedFood } from '../types';
+import { questionWords, wordSetOf } from '../patterns';
+import type { Ailment, AskedFood } from '../types';
 import { isMarked, type Token } from './tokens';
 
 export interface Phrase<Entry> {
@@ -57,9 +58,22 @@ export const foodsIn = finderOf<AskedFood>((pack) =>
   Object.entries(pack.questionFoods).map(([name, food]) => [{ name, ...food }, food.says] as const),
 );
 
-/** Two-letter abbreviations, such as "ED" and "MS", are too easily other words. */
+export const bodyPartsIn = finderOf<Ailment>((pack) =>
+  questionWords(pack, 'body-parts').map((line) => {
+    const [name = '', terms = '', conditionId] = line.split(' > ');
+    return [{ name: `the ${name}`, terms: terms.split(', '), conditionId }, [name]] as const;
+  }),
+);
+
+/** Abbreviations such as "ED" and "ADD" are too easily other words. */
 export const conditionsIn = finderOf((pack) =>
   Object.entries(pack.conditions).map(
-    ([id, { name, aliases = [] }]) => [id, [name, ...aliases].filter(({ length }) => length > 2)] as const,
+    ([id, { name, aliases = [] }]) =>
+      [
+        id,
+        [name, ...aliases].filter(
+          (term) => term.length > 2 && !wordSetOf(pack, 'fillers').has(term.toLowerCase()),
+        ),
+      ] as const,
   ),
 );

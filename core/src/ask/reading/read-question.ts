@@ -4,7 +4,14 @@ import { questionWords, states, wordsMatched } from '../patterns';
 import type { ReadQuestion } from '../types';
 import { markAilments, markAllergies, markDrinking, statedConditions } from './ailments';
 import { medicinesIn, readAsks } from './asks';
-import { markClasses, markNames, markTheirMedicine, sameIngredients, type Draft } from './medicines';
+import {
+  fromRecord,
+  markClasses,
+  markNames,
+  markTheirMedicine,
+  sameIngredients,
+  type Draft,
+} from './medicines';
 import { readPatient } from './patient';
 import { mark, tokensOf, wordsIn, type Token } from './tokens';
 
@@ -61,19 +68,28 @@ export function readQuestion(
   markDrinking(draft);
 
   const asks = readAsks(pack, tokens, topicSymptoms);
+  const named = medicinesIn(tokens);
+  const meansAll = aboutWholeRecord && named.length === 0 && asks[0]?.topic.by === 'check';
+  const all = meansAll ? draft.taken.map((entry) => fromRecord(knowledge, entry)) : [];
+  const notes = allergies.map(
+    (name) =>
+      `The allergy to ${name} was checked as if it were in the record. Add it there if it is missing.`,
+  );
   const asksOfEffect = asks.some(({ topic }) => topic.by === 'effect');
   const conditions = asksOfEffect ? [] : statedConditions(pack, tokens);
   return {
     asks,
-    medicines: medicinesIn(tokens),
+    medicines: [...named, ...all.flat()],
     classes: tokens.flatMap(({ drugClass }) => drugClass ?? []),
     foods: tokens
       .flatMap(({ food }) => food ?? [])
       .filter((food, at, all) => all.findIndex(({ name }) => name === food.name) === at),
     ailments: tokens.flatMap(({ ailment }) => ailment ?? []),
-    ambiguous: tokens.some(({ medicines }) => medicines?.length === 0),
+    ambiguous: [...all, ...tokens.map(({ medicines }) => medicines)].some(
+      (medicines) => medicines?.length === 0,
+    ),
     aboutWholeRecord,
-    notes: draft.notes,
+    notes: [...draft.notes, ...notes],
     patient,
     person: {
       ...own,

@@ -23,10 +23,17 @@ export function childrenReply(setting: Setting, medicine: AskedMedicine): Reply 
     return { text, citations, confidence: CONFIDENCE.summary };
   }
   if (!imported) return undefined;
-  const quotes = (topicNamed(setting.knowledge.pack, 'children').places ?? [])
+  const quote = (topicNamed(setting.knowledge.pack, 'children').places ?? [])
     .flatMap((place) => findQuotes(imported.label, { ...place, quotes: 3 }))
-    .filter(({ citation }) => !statesAmount(citation.excerpt));
-  return quoting(`On children, the label for ${imported.label.info.drug} says:`, quotes.slice(0, 1));
+    .find(({ sentence }) => !statesAmount(sentence));
+  if (!quote) return undefined;
+  const citation = statesAmount(quote.citation.excerpt)
+    ? { ...quote.citation, excerpt: quote.sentence }
+    : quote.citation;
+  const text = statesAmount(quote.text) ? `“${quote.sentence}”` : quote.text;
+  return quoting(`On children, the label for ${imported.label.info.drug} says:`, [
+    { ...quote, text, citation },
+  ]);
 }
 
 /** A child's dose is the calculator's to work out. No amount is given here. */

@@ -1,11 +1,12 @@
 import type { LabelPlace, Pack, SummaryNote } from '@medq/knowledge';
-import { findSymptoms } from '../../emergency/symptoms/find-symptoms';
+import type { Label } from '../../labels/label';
+import { findSymptoms, withImplied } from '../../emergency/symptoms/find-symptoms';
 import { commonEffectsOf } from '../../side-effects/common-effects';
 import { capitalise } from '../../wording';
 import { anyTerm, labelPattern } from '../patterns';
 import { findQuotes, neverSays } from '../quotes';
 import { perLabel } from '../sources';
-import type { Ailment, AskedMedicine, Reply, Setting } from '../types';
+import type { Ailment, AskedMedicine, Quote, Reply, Setting, Source } from '../types';
 import { CONFIDENCE, fromNote, holdsAll, paragraphs, quoting, topicNamed, topicReply } from './topic';
 
 const EFFECTS: LabelPlace = {
@@ -23,6 +24,13 @@ const effectQuotes = perLabel((label, pattern: string) =>
   findQuotes(label, { ...EFFECTS, says: pattern }, { focus: labelPattern(pattern) }),
 );
 
+/** Where the label speaks of the ailment as an effect. A shelf product's label is brief, so the summarized one is tried too. */
+export function effectQuotesFor({ imported, summary }: Source, { terms }: Ailment): Quote[] {
+  return [imported?.label, summary?.label]
+    .flatMap((label) => (label ? effectQuotes(label, anyTerm(terms)) : []))
+    .slice(0, 1);
+}
+
 const symptomsOfNote = new WeakMap<SummaryNote, Set<string>>();
 
 /** Whether a note of a summary speaks of the ailment, in whatever words. */
@@ -32,8 +40,11 @@ export function noteNames(pack: Pack, note: SummaryNote, { symptomId, terms }: A
   return symptomsOfNote.get(note)!.has(symptomId ?? '') || labelPattern(anyTerm(terms)).test(note.text);
 }
 
-function whatToDo(pack: Pack, { symptomId }: Ailment): string {
-  return pack.symptoms[symptomId ?? '']?.mild
+function whatToDo(pack: Pack, ailments: readonly Ailment[]): string {
+  const symptoms = ailments.flatMap(({ symptomId = '' }) => pack.symptoms[symptomId] ?? []);
+  if (symptoms.length === 0)
+    return 'If this worries you, ask the prescriber or a pharmacist. Do not stop a prescription on your own.';
+  return symptoms.every(({ mild }) => mild)
     ? 'If you have it and it is severe, lasts or worries you, tell the prescriber or a pharmacist.'
     : 'If it is happening now, call the prescriber or a pharmacist today, or 911 if it is severe.';
 }
@@ -54,22 +65,37 @@ function listedReply(setting: Setting, medicine: AskedMedicine, ailment: Ailment
   }
   const lead = `The label for ${medicine.name} mentions ${ailment.name} among its side effects and warnings`;
   const note = [sideEffects, warnings].find((one) => one && noteNames(pack, one, ailment));
-  const quotes = imported ? effectQuotes(imported.label, anyTerm(ailment.terms)) : [];
+  const quotes = effectQuotesFor({ summary, imported }, ailment);
   if (!summary || !note) return quoting(`${lead}:`, quotes);
   const reply = fromNote(summary, note);
   const citations = [...quotes.map(({ citation }) => citation), ...reply.citations];
   return { ...reply, text: paragraphs(`${lead}.`, reply.text), citations };
 }
 
-/** Said only of a complete label that was searched whole, and cited by the effects that it does list. */
+const symptomsListed = perLabel(
+  (label, pack: Pack) =>
+    new Set(
+      label.passages('adverse_reactions').flatMap(({ text }) => findSymptoms(pack, text).map(({ id }) => id)),
+    ),
+);
+
+/**
+ * True only of a complete label that was searched whole. Labels name a serious problem in too many ways for a search to
+ * be trusted, and an over-the-counter label has no list of side effects to be missing from.
+ */
+function isUnlisted(pack: Pack, label: Label, { symptomId = '', terms }: Ailment): boolean {
+  const { mild, label: labelTerms } = pack.symptoms[symptomId] ?? {};
+  if (!mild || !labelTerms || !label.sections.includes('adverse_reactions')) return false;
+  const related = withImplied(pack, [symptomId]);
+  const allTerms = [...terms, ...related.flatMap((id) => pack.symptoms[id]?.label ?? [])];
+  return neverSays(label, anyTerm(allTerms)) && !related.some((id) => symptomsListed(label, pack).has(id));
+}
+
+/** It is cited by the effects that the label does list. */
 function unlistedReply(setting: Setting, medicine: AskedMedicine, ailment: Ailment): Reply | undefined {
   const { pack } = setting.knowledge;
-  const { imported } = setting.sourceOf(medicine);
-  // An over-the-counter label has no list of side effects to be missing from.
-  const hasList = imported?.label.sections.includes('adverse_reactions');
-  const hasLabelTerms = ailment.terms.length > 1;
-  if (!imported || !hasList || !hasLabelTerms || !neverSays(imported.label, anyTerm(ailment.terms)))
-    return undefined;
+  const label = setting.sourceOf(medicine).imported?.label;
+  if (!label || !isUnlisted(pack, label, ailment)) return undefined;
   const listed = topicReply(
     setting,
     { ...topicNamed(pack, 'common side effects'), closing: undefined },
@@ -106,10 +132,9 @@ export function effectReply(
     (one) => listedReply(setting, medicine, one) ?? unlistedReply(setting, medicine, one),
   );
   if (!replies.every((reply) => reply !== undefined)) return undefined;
-  const gravest = asked.find(({ symptomId }) => !pack.symptoms[symptomId ?? '']?.mild) ?? asked[0]!;
   const parts = new Set(replies.flatMap(({ text }) => text.split('\n\n')));
   return {
-    text: paragraphs(...parts, whatToDo(pack, gravest)),
+    text: paragraphs(...parts, whatToDo(pack, asked)),
     citations: replies.flatMap(({ citations }) => citations),
     confidence: Math.min(...replies.map(({ confidence }) => confidence)),
     tool: 'side-effects',

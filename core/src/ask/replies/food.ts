@@ -4,13 +4,14 @@ import { labelPattern } from '../patterns';
 import { findQuotes, neverSays } from '../quotes';
 import { perLabel } from '../sources';
 import type { AskedFood, AskedMedicine, Reply, Setting } from '../types';
-import { CONFIDENCE, fromNote, paragraphs, quoting, topicNamed, topicReply } from './topic';
+import { checkTogether } from './interaction';
+import { CONFIDENCE, fromNote, otherWarningsReply, paragraphs, quoting } from './topic';
 
 const CAUTIONS: LabelPlace = {
   // prettier-ignore
   sections: [
     'spl_medguide', 'spl_patient_package_insert', 'when_using', 'boxed_warning', 'drug_interactions', 'information_for_patients',
-    'warnings_and_cautions', 'warnings', 'precautions', 'dosage_and_administration',
+    'warnings_and_cautions', 'warnings', 'precautions', 'dosage_and_administration', 'pharmacokinetics', 'clinical_pharmacology',
   ],
   prefer: ['do not|avoid|should not|not recommended|limit', 'increas|decreas|reduc|wors|risk'],
   unless: 'inactive|swab|wipe|abused|history of|have or have had|breast|nursing|overdos|soluble',
@@ -20,7 +21,7 @@ const foodQuotes = perLabel((label, named: string) =>
   findQuotes(label, { ...CAUTIONS, says: named }, { focus: labelPattern(named) }),
 );
 
-function findingOn(
+export function findingOn(
   { knowledge, findingsOf }: Setting,
   medicine: AskedMedicine,
   food: AskedFood,
@@ -60,13 +61,18 @@ export function foodReply(setting: Setting, medicine: AskedMedicine, food: Asked
   if (ruled && citations.length > 0) return { text: ruled, citations, confidence: CONFIDENCE.check, told };
 
   const { imported } = setting.sourceOf(medicine);
-  if (finding || !imported || !neverSays(imported.label, food.named)) return undefined;
-  const warned = topicReply(setting, topicNamed(setting.knowledge.pack, 'interaction'), medicine);
+  // A label's silence means something only for what labels are expected to warn of.
+  const isSilent = food.alwaysNamed && imported && neverSays(imported.label, food.named);
+  const asMedicine = food.ingredient
+    ? checkTogether(setting, [medicine.entry, { name: food.ingredient }]).findings
+    : [];
+  if (finding || !isSilent || asMedicine.length > 0) return undefined;
+  const warned = otherWarningsReply(setting, medicine);
   const opening = `The label for ${medicine.name} does not mention ${food.name}, and the app’s check has no warning about it. That does not prove that the two go together, so ask a pharmacist if in doubt.`;
   return (
     warned && {
       ...warned,
-      text: paragraphs(opening, `What it does warn about: ${warned.text}`),
+      text: paragraphs(opening, warned.text),
       confidence: CONFIDENCE.absence,
     }
   );

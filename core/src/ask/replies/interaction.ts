@@ -3,6 +3,7 @@ import { checkSafety, inReadingOrder } from '../../check/check-safety';
 import { notFullyChecked } from '../../check/headline';
 import type { MedicineEntry } from '../../check/types';
 import type { Citation, Finding } from '../../contracts/check';
+import type { Label } from '../../labels/label';
 import { perPack } from '../../pack/per-pack';
 import { productMatches } from '../../pack/traits';
 import { capitalise, listOf } from '../../wording';
@@ -10,7 +11,7 @@ import { anyTerm } from '../patterns';
 import { findQuotes } from '../quotes';
 import { perLabel } from '../sources';
 import type { AskedClass, AskedMedicine, Reply, Setting } from '../types';
-import { CONFIDENCE, paragraphs, quoting, topicReply } from './topic';
+import { CONFIDENCE, otherWarningsReply, paragraphs, quoting, topicReply } from './topic';
 
 const FINDINGS_TOLD = 3;
 const CLASS_EXAMPLES = 6;
@@ -36,15 +37,33 @@ export function tell({ kind, severity, involves, mechanism, advice, watchFor }: 
   return [verdict, mechanism, advice, watchFor && `Watch for: ${watchFor}`].filter(Boolean).join(' ');
 }
 
+/** Two products with one ingredient need no warning in a label: its list of active ingredients shows it. */
+function withIngredientCited(
+  setting: Setting,
+  finding: Finding,
+  { product }: AskedMedicine,
+  label?: Label,
+): Finding {
+  if (finding.kind !== 'duplicate' || finding.citations.length > 0 || !label) return finding;
+  const others = setting.question.medicines.filter((other) => other.product !== product);
+  const shared = product.ingredients.filter((id) =>
+    others.some((other) => other.product.ingredients.includes(id)),
+  );
+  const passage = shared.length > 0 ? label.locate('active_ingredient', shared) : undefined;
+  return passage ? { ...finding, citations: [label.cite(passage)] } : finding;
+}
+
 /** The worst finding must rest on a label, or there is no answer. The label of `first` is cited first. */
 export function findingsReply(
   setting: Setting,
   findings: readonly Finding[],
   first: AskedMedicine,
 ): Reply | undefined {
-  if (!findings[0]?.citations.length) return undefined;
-  const told = findings.slice(0, FINDINGS_TOLD);
   const { summary, imported } = setting.sourceOf(first);
+  const told = findings
+    .slice(0, FINDINGS_TOLD)
+    .map((finding) => withIngredientCited(setting, finding, first, imported?.label));
+  if (!told[0]?.citations.length) return undefined;
   const isFirst = ({ setId }: Citation) =>
     Number([imported?.label.info.setId, summary?.summary.label.setId].includes(setId));
   return {
@@ -82,16 +101,7 @@ function nothingFoundReply(
       quoting(`The label for ${medicine.name} says:`, quotesNaming(label, anyTerm(names)));
     if (studied) return { ...studied, text: paragraphs(opening, studied.text), tool: topic.tool };
   }
-  const replies = medicines.flatMap((medicine) => {
-    const reply = topicReply(setting, topic, medicine);
-    const isPlain = reply?.confidence === CONFIDENCE.summary;
-    return reply
-      ? {
-          ...reply,
-          text: isPlain ? `What the label for ${medicine.name} does warn about: ${reply.text}` : reply.text,
-        }
-      : [];
-  });
+  const replies = medicines.flatMap((medicine) => otherWarningsReply(setting, medicine) ?? []);
   const [warned] = replies.sort((a, b) => b.confidence - a.confidence);
   return warned && { ...warned, text: paragraphs(opening, warned.text), confidence: CONFIDENCE.absence };
 }
@@ -136,7 +146,7 @@ export function findingsWithClass(
   return { examples, findings: inReadingOrder(findings) };
 }
 
-function classReply(setting: Setting, medicine: AskedMedicine, drugClass: AskedClass): Reply | undefined {
+function withClassReply(setting: Setting, medicine: AskedMedicine, drugClass: AskedClass): Reply | undefined {
   const { examples, findings } = findingsWithClass(setting, medicine, drugClass);
   const { summary, imported } = setting.sourceOf(medicine);
   const own = [imported?.label.info.setId, summary?.summary.label.setId];
@@ -147,7 +157,7 @@ function classReply(setting: Setting, medicine: AskedMedicine, drugClass: AskedC
   }));
   const reply = findingsReply(
     setting,
-    [...cited, ...worst].filter(({ citations }) => citations.length > 0).slice(0, 1),
+    cited.filter(({ citations }) => citations.length > 0).slice(0, 1),
     medicine,
   );
   const affected = examples.filter(({ name }) => findings.some(({ involves }) => involves.includes(name)));
@@ -191,7 +201,7 @@ export function interactionReply(setting: Setting, topic: QuestionTopic): Reply 
   const { medicines, classes, aboutWholeRecord } = setting.question;
   const [first] = medicines;
   if (!first || classes.length > 1) return undefined;
-  if (classes[0]) return medicines.length === 1 ? classReply(setting, first, classes[0]) : undefined;
+  if (classes[0]) return medicines.length === 1 ? withClassReply(setting, first, classes[0]) : undefined;
   if (medicines.length === 1)
     return aboutWholeRecord ? recordReply(setting, topic, first) : topicReply(setting, topic, first);
 

@@ -1,13 +1,16 @@
+import type { Label } from '../../labels/label';
+import { wholeText } from '../quotes';
 import type { Ask, AskedMedicine, Reply, Setting } from '../types';
 import { childDoseReply, childrenReply, statesAmount } from './child';
 import { effectReply, listedUseReply, useReply } from './effect';
 import { foodReply } from './food';
 import { interactionReply } from './interaction';
-import { samenessReply, suitabilityReply } from './suitability';
+import { classReply, containingReply, namesReply, samenessReply } from './identity';
+import { bodyPartReply, suitabilityReply } from './suitability';
 import { holdsAll, paragraphs, specificReply, topicNamed, topicReply } from './topic';
 
 /** What each unexplained word costs. After a loosely worded topic, one is enough to leave it to a pharmacist. */
-const DOUBT = { word: 0.12, looseWord: 0.3 };
+const DOUBT = { smallTalk: 0.06, word: 0.13, looseWord: 0.3 };
 
 const doubted = (reply: Reply | undefined, doubt: number): Reply | undefined =>
   reply && { ...reply, confidence: reply.confidence - doubt };
@@ -17,12 +20,23 @@ function withDoubts(reply: Reply | undefined, words: readonly string[], each: nu
   return doubted(reply, words.filter((word) => !holdsAll([word])(reply?.text ?? '')).length * each);
 }
 
+/** A word that the label uses may point to another part of it. One that it never uses is likelier small talk. */
+function withTopicDoubts(
+  reply: Reply | undefined,
+  words: readonly string[],
+  label?: Label,
+): Reply | undefined {
+  if (!label) return withDoubts(reply, words, DOUBT.word);
+  const used = words.filter((word) => holdsAll([word])(wholeText(label, undefined)));
+  const unused = words.filter((word) => !used.includes(word));
+  return withDoubts(withDoubts(reply, used, DOUBT.word), unused, DOUBT.smallTalk);
+}
+
 function plainReply(setting: Setting, { topic, specifics }: Ask, medicine: AskedMedicine): Reply | undefined {
-  const general = withDoubts(
-    topicReply(setting, topic, medicine),
-    specifics,
-    topic.loose ? DOUBT.looseWord : DOUBT.word,
-  );
+  const reply = topicReply(setting, topic, medicine);
+  const general = topic.loose
+    ? withDoubts(reply, specifics, DOUBT.looseWord)
+    : withTopicDoubts(reply, specifics, setting.sourceOf(medicine).imported?.label);
   const isCovered = general && holdsAll(specifics)(general.text);
   const specific =
     specifics.length > 0 && !isCovered && !topic.loose
@@ -56,7 +70,7 @@ function replyAbout(setting: Setting, ask: Ask, medicine: AskedMedicine): Reply 
   const { foods, ailments, patient } = setting.question;
   const asksOfChildren = topic === topicNamed(setting.knowledge.pack, 'children');
   if (patient.isChild && topic.dosing)
-    return withDoubts(childDoseReply(setting, medicine), specifics, DOUBT.word / 2);
+    return withDoubts(childDoseReply(setting, medicine), specifics, DOUBT.smallTalk);
   if (patient.isChild && (asksOfChildren || topic.by === 'suitability' || topic.by === 'use')) {
     return withDoubts(childReply(setting, medicine), specifics, DOUBT.looseWord);
   }
@@ -67,10 +81,14 @@ function replyAbout(setting: Setting, ask: Ask, medicine: AskedMedicine): Reply 
         : undefined;
     case 'effect':
       return withDoubts(
-        effectReply(setting, medicine, specifics),
+        effectReply(setting, medicine, specifics) ?? bodyPartReply(setting, medicine),
         ailments.length > 0 ? specifics : [],
-        DOUBT.word / 2,
+        DOUBT.smallTalk,
       );
+    case 'names':
+      return withDoubts(namesReply(setting, medicine), specifics, DOUBT.word);
+    case 'class':
+      return withDoubts(classReply(setting, topic, medicine), specifics, DOUBT.looseWord);
     case 'use':
       return withDoubts(useReply(setting, medicine), specifics, DOUBT.word);
     case 'suitability':
@@ -85,15 +103,16 @@ function anyReply(setting: Setting, ask: Ask): Reply | undefined {
   const { question, knowledge } = setting;
   if (topic.by === 'pharmacist' || question.ambiguous) return undefined;
   if (topic.by === 'sameness') return withDoubts(samenessReply(setting, medicines), specifics, DOUBT.word);
+  if (topic.by === 'containing' || topic.by === 'contained') {
+    return withDoubts(containingReply(setting, medicines, topic.by === 'contained'), specifics, DOUBT.word);
+  }
   const namesSeveral = question.medicines.length + question.classes.length > 1;
   if (topic.by === 'check' || (topic.by === 'suitability' && (namesSeveral || question.aboutWholeRecord))) {
     const reply = interactionReply(setting, topicNamed(knowledge.pack, 'interaction'));
     // An unexplained word may be a medicine that was not recognized, and so was not checked.
     return withDoubts(reply, specifics, reply?.told ? DOUBT.word : DOUBT.looseWord);
   }
-  const isAboutOne =
-    medicines.length === 1 &&
-    (question.classes.length === 0 || topic === topicNamed(knowledge.pack, 'class'));
+  const isAboutOne = medicines.length === 1 && (question.classes.length === 0 || topic.by === 'class');
   return isAboutOne ? replyAbout(setting, ask, medicines[0]!) : undefined;
 }
 

@@ -1,13 +1,12 @@
 import type { LabelPlace } from '@medq/knowledge';
-import type { Finding } from '../../contracts/check';
-import { genericNameOf } from '../../names/describe-product';
-import { capitalise } from '../../wording';
+import { resolveCondition } from '../../check/condition-names';
+import type { Citation, Finding } from '../../contracts/check';
 import { anyTerm, labelPattern } from '../patterns';
 import { findQuotes } from '../quotes';
-import { sameIngredients } from '../reading/medicines';
+import { conditionAilment } from '../reading/ailments';
 import { perLabel } from '../sources';
 import type { Ailment, AskedMedicine, Reply, Setting } from '../types';
-import { listedUseReply, noteNames } from './effect';
+import { effectQuotesFor, listedUseReply, noteNames } from './effect';
 import { findingsReply } from './interaction';
 import { fromNote, paragraphs, quoting, topicNamed, topicReply } from './topic';
 
@@ -50,25 +49,49 @@ function conditionReply(setting: Setting, medicine: AskedMedicine, ailment: Ailm
   return quoting(`On ${ailment.name}, the label for ${medicine.name} says:`, quotes);
 }
 
+/** "Is it bad for my kidneys?", of a label that only warns those who have kidney disease. */
+export function bodyPartReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
+  const [ailment, ...others] = setting.question.ailments;
+  return ailment && !ailment.symptomId && others.length === 0
+    ? conditionReply(setting, medicine, ailment)
+    : undefined;
+}
+
+/** Where the check cites no label for an allergy or a condition, the medicine's own label often speaks of it. */
+function supportFor(setting: Setting, medicine: AskedMedicine, { kind, concerns = [] }: Finding): Citation[] {
+  const { pack } = setting.knowledge;
+  if (kind === 'allergy') {
+    const barred = topicReply(setting, topicNamed(pack, 'who should not'), medicine)?.citations ?? [];
+    return barred.filter(({ excerpt }) => /allerg|hypersensitiv/i.test(excerpt));
+  }
+  const condition = kind === 'condition' ? resolveCondition(pack, concerns[0] ?? '') : undefined;
+  if (!condition) return [];
+  const ailment = conditionAilment(pack, condition.id);
+  const asEffect = effectQuotesFor(setting.sourceOf(medicine), ailment).map(({ citation }) => citation);
+  return conditionReply(setting, medicine, ailment)?.citations ?? asEffect;
+}
+
 const matters = ({ kind, severity }: Finding) =>
-  kind !== 'food' && (severity !== 'minor' || kind === 'allergy');
+  kind !== 'food' && (severity !== 'minor' || kind === 'allergy' || kind === 'condition');
 
 /** "Can I take it?": what the check finds for this person, or else what the label says about who should not. */
 export function suitabilityReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
-  const { pack } = setting.knowledge;
   const { ailments } = setting.question;
-  const whoShouldNot = topicReply(setting, topicNamed(pack, 'who should not'), medicine);
-  const findings = setting.findingsOf(medicine).filter(matters);
-  if (findings.length > 0) {
-    const isAllergy = findings[0]!.kind === 'allergy';
-    const aboutAllergy =
-      whoShouldNot?.citations.filter(({ excerpt }) => /allerg|hypersensitiv/i.test(excerpt)) ?? [];
-    const [worst, ...rest] = findings as [Finding, ...Finding[]];
-    const cited = isAllergy && worst.citations.length === 0 ? { ...worst, citations: aboutAllergy } : worst;
-    const reply = findingsReply(setting, [cited, ...rest], medicine);
-    return reply && { ...reply, told: findings.slice(0, reply.told?.length), tool: undefined };
+  const [worst, ...rest] = setting.findingsOf(medicine).filter(matters);
+  if (worst) {
+    const citations = worst.citations.length > 0 ? worst.citations : supportFor(setting, medicine, worst);
+    const reply = findingsReply(setting, [{ ...worst, citations }, ...rest], medicine);
+    return reply && { ...reply, tool: undefined };
   }
-  if (ailments.length === 0) return whoShouldNot;
+  if (ailments.length === 0) {
+    const reply = topicReply(setting, topicNamed(setting.knowledge.pack, 'who should not'), medicine);
+    return (
+      reply && {
+        ...reply,
+        text: paragraphs(`That depends on the person. Check whether any of this applies.`, reply.text),
+      }
+    );
+  }
   const replies = ailments.map(
     (one) => listedUseReply(setting, medicine, one) ?? conditionReply(setting, medicine, one),
   );
@@ -78,12 +101,4 @@ export function suitabilityReply(setting: Setting, medicine: AskedMedicine): Rep
     citations: replies.flatMap(({ citations }) => citations),
     confidence: Math.min(...replies.map(({ confidence }) => confidence)),
   };
-}
-
-/** Whether two names are the same medicine. How two different ones compare is for a pharmacist. */
-export function samenessReply(setting: Setting, [first, second]: AskedMedicine[]): Reply | undefined {
-  if (!first || !second || !sameIngredients(first.product, second.product)) return undefined;
-  const uses = topicReply(setting, topicNamed(setting.knowledge.pack, 'uses'), first);
-  const opening = `${capitalise(first.name)} and ${second.name} have the same active ingredient: ${genericNameOf(first.product)}. Strengths, forms and directions can differ. Do not take both.`;
-  return uses && { ...uses, text: paragraphs(opening, uses.text) };
 }

@@ -1,10 +1,12 @@
 import type { Pack, QuestionTopic, SummaryNote } from '@medq/knowledge';
 import { stemmer } from 'stemmer';
 import type { Label } from '../../labels/label';
+import { describeProduct } from '../../names/describe-product';
+import { capitalise, listOf } from '../../wording';
 import { labelPattern } from '../patterns';
-import { findQuotes, quotesAt, type Quote } from '../quotes';
+import { findQuotes, quotesAt } from '../quotes';
 import { citeNote, otherFormNote } from '../sources';
-import type { AskedMedicine, Reply, Setting, Source } from '../types';
+import type { AskedMedicine, Quote, Reply, Setting, Source } from '../types';
 
 /** How far each kind of reply is trusted, before doubts about the question's wording. */
 export const CONFIDENCE = { summary: 0.95, check: 0.95, quote: 0.85, absence: 0.8 };
@@ -27,31 +29,55 @@ export function fromNote(summary: NonNullable<Source['summary']>, note: SummaryN
   return { text: note.text, citations: [citeNote(summary, note)], confidence: CONFIDENCE.summary };
 }
 
-/** The label's own name for the product, with the strength that over-the-counter directions count in. */
+/** Whose label it is, with the strength that over-the-counter directions count in. */
 function productOf(label: Label, medicine: AskedMedicine, { dosing }: QuestionTopic): string {
-  const { drug, type, form } = label.info;
-  const name = drug.toLowerCase() === medicine.name.toLowerCase() ? medicine.name : drug;
-  const strengths = label.text('active_ingredient').match(/\d[\d.,]* ?(?:mg|mcg|%)/g);
-  return dosing && type === 'otc' && strengths?.length === 1 ? `${name} (${strengths[0]} ${form})` : name;
+  const { drug, genericName, type, form, product } = label.info;
+  const isNamed = (name: string) => drug.toLowerCase().includes(name.toLowerCase());
+  const name = isNamed(medicine.name)
+    ? medicine.name
+    : isNamed(product.ingredients[0]!)
+      ? genericName
+      : `${genericName} (${drug})`;
+  const strengths =
+    dosing && type === 'otc' ? label.text('active_ingredient').match(/\d[\d.,]* ?(?:mg|mcg|%)/g) : null;
+  return strengths?.length === 1 ? `${name} ${strengths[0]} (${form})` : name;
 }
 
-const leadOf = (topic: QuestionTopic, label: Label, medicine: AskedMedicine) =>
-  (topic.lead ?? 'The label for {drug} says:').replace('{drug}', () => productOf(label, medicine, topic));
+function leadOf({ knowledge }: Setting, topic: QuestionTopic, label: Label, medicine: AskedMedicine): string {
+  const slots: Record<string, () => string> = {
+    '{drug}': () => productOf(label, medicine, topic),
+    '{generic}': () => listOf(medicine.product.ingredients),
+    '{use}'() {
+      const { use, genericName } = describeProduct(knowledge.pack, medicine.product);
+      return use ? `${capitalise(genericName)} is used for ${use}. ` : '';
+    },
+  };
+  return (topic.lead ?? 'The label for {drug} says:').replace(/\{\w+\}/g, (slot) => slots[slot]!());
+}
 
-function fromSummary({ summary }: Source, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
+function fromSummary(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
+  const { summary } = setting.sourceOf(medicine);
   if (!summary || (topic.exact && !summary.exact)) return undefined;
   const note = (topic.notes ?? [])
     .flatMap((name) => summary.summary.topics[name] ?? [])
     .find(({ text }) => !topic.noteSays || labelPattern(topic.noteSays).test(text));
-  const notes = summary.exact ? [] : [otherFormNote(medicine, summary.summary.label.name)];
+  const notes = summary.exact
+    ? []
+    : [otherFormNote(medicine, summary.summary.label.name, summary.summary.release)];
   return note && { ...fromNote(summary, note), notes };
 }
 
-function fromLabel({ imported }: Source, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
+function fromLabel(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
+  const { imported } = setting.sourceOf(medicine);
   if (!imported || !topic.places || (topic.exact && !imported.exact)) return undefined;
   const { label, exact } = imported;
-  const reply = quoting(leadOf(topic, label, medicine), quotesAt(label, topic.places));
-  return reply && { ...reply, notes: exact ? [] : [otherFormNote(medicine, label.info.drug)] };
+  const reply = quoting(leadOf(setting, topic, label, medicine), quotesAt(label, topic.places));
+  return (
+    reply && {
+      ...reply,
+      notes: exact ? [] : [otherFormNote(medicine, label.info.drug, label.info.product.release)],
+    }
+  );
 }
 
 const closed = (reply: Reply | undefined, { closing, tool }: QuestionTopic): Reply | undefined =>
@@ -66,10 +92,12 @@ export function topicReply(
   const source = setting.sourceOf(medicine);
   const attempts =
     source.imported?.exact && !source.summary?.exact ? [fromLabel, fromSummary] : [fromSummary, fromLabel];
-  const reply = attempts[0]!(source, topic, medicine) ?? attempts[1]!(source, topic, medicine);
+  const reply = attempts[0]!(setting, topic, medicine) ?? attempts[1]!(setting, topic, medicine);
   if (reply || !topic.otherwise) return closed(reply, topic);
   const wider = topicReply(setting, topicNamed(setting.knowledge.pack, topic.otherwise), medicine);
-  return wider && { ...wider, confidence: wider.confidence - 0.05 };
+  return (
+    wider && { ...wider, text: paragraphs(topic.instead, wider.text), confidence: wider.confidence - 0.05 }
+  );
 }
 
 /** A test for text that holds every one of the words, whatever their endings. */
@@ -93,5 +121,14 @@ export function specificReply(
   const quotes = (topic.places ?? []).flatMap((place) =>
     findQuotes(imported.label, { ...place, quotes: 1 }, { also: holdsAll(words) }),
   );
-  return closed(quoting(leadOf(topic, imported.label, medicine), quotes.slice(0, 1)), topic);
+  return closed(quoting(leadOf(setting, topic, imported.label, medicine), quotes.slice(0, 1)), topic);
+}
+
+/** What the label warns about taking with the medicine, to stand after the news that it names no such thing as was asked. */
+export function otherWarningsReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
+  const reply = topicReply(setting, topicNamed(setting.knowledge.pack, 'interaction'), medicine);
+  const isPlain = reply?.confidence === CONFIDENCE.summary;
+  return isPlain
+    ? { ...reply, text: `What the label for ${medicine.name} does warn about: ${reply.text}` }
+    : reply;
 }
