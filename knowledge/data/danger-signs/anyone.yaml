@@ -122,7 +122,7 @@ lower-right-belly:
   reason: Pain low on the right with these signs can come from the appendix.
 dehydration:
   signs: [constant-vomiting, dehydration]
-  with: [near-fainting, confusion, no-urine]
+  with: [near-fainting, confusion, no-urine, dizziness, weakness]
   reason: Together these can mean severe dehydration.
 liver: {signs: [jaundice], reason: Yellow skin or eyes can mean serious liver damage.}
 no-urine: {signs: [no-urine], reason: Being unable to pass urine can damage the kidneys.}
@@ -161,3 +161,29 @@ low-platelets:
   signs: [red-dots]
   with: [bleeding, bleeding-gums, nosebleed, bruising]
   reason: Together these can mean that the blood is not clotting.
+headache-and-stiff-neck:
+  signs: [severe-headache]
+  with: [stiff-neck, confusion, double-vision]
+  reason: A severe headache with these signs can be bleeding or an infection around the brain.
+shock:
+  signs: [pale-skin, sweating, weak-pulse, dizziness, low-blood-pressure]
+  atLeast: 3
+  reason: Together these can mean that the body is not getting enough blood.
+too-weak-to-stand: {signs: [cannot-stand], reason: Being unable to stand or walk can mean a serious illness.}
+black-stools-and-pain:
+  signs: [black-stools]
+  with: [stomach-pain, vomiting]
+  reason: Together these can mean bleeding in the stomach.
+peeling-with-fever:
+  signs: [peeling-skin, blisters]
+  with: [fever]
+  reason: Blistering or peeling skin with a fever can be a life-threatening drug reaction.
+overheated:
+  signs: [muscle-jerks, rigid-muscles, agitation]
+  atLeast: 2
+  with: [fever]
+  reason: Together these can be a life-threatening drug reaction.
+rigid-with-fever:
+  signs: [rigid-muscles]
+  with: [fever]
+  reason: Together these can be a life-threatening drug reaction.

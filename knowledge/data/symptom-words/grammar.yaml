@@ -16,15 +16,16 @@ rewrites: [cant > cannot, cnt > cannot, cannt > cannot, cnat > cannot, couldnt >
   heard > hear, began > start, begun > start, eaten > ate, taken > took, tooke > took, given > gave, tried > try,
   pian > pain, pane > pain, pein > pain, payn > pain, chst > chest, cest > chest, ches > chest, brth > breath,
   breth > breath, brethe > breath, breeth > breath, breethe > breath, tung > tongue, toung > tongue, tounge > tongue,
-  thoat > throat, troat > throat, hart > heart, hert > hurt, hed > head, numm > numb, num > numb, rach > rash,
-  kil > kill, blak > black, blck > black, fevr > fever, feaver > fever, stoll > stool, od > overdose, oded > overdose,
+  thoat > throat, troat > throat, hart > heart, hed > head, numm > numb, num > numb, rach > rash, kil > kill,
+  blak > black, blck > black, fevr > fever, feaver > fever, stoll > stool, od > overdose, oded > overdose,
   sob > short of breath, bp > blood pressure, meds > medicine, med > medicine, medication > medicine,
   medications > medicine, myslef > myself, mysef > myself, diarea > diarrhea, chess > chest, feint > faint,
   feinted > fainted, stoke > stroke, breadth > breath, peed > pee, peeing > pee, inability > cannot, awoke > wake,
   drinking > drink, shaken > shake, blew > blow, blown > blow, pissed > piss, doesn > do not, couldn > cannot,
   hurtin > hurt, breathin > breath, bleedin > bleed, trubble > trouble, herts > hurt, ovrdose > overdose,
   sewerslide > suicide, awaken > wake, shouldn > should not, wouldn > wont, died > die, cried > cry, mum > mom,
-  mums > mom, moms > mom, dads > dad, grandmas > grandma, grandpas > grandpa, slurry > slur, chewing > chewed]
+  mums > mom, moms > mom, dads > dad, grandmas > grandma, grandpas > grandpa, slurry > slur, chewing > chewed,
+  barley > barely, tok > took, pils > pill, rsh > rash, nek > neck]
 
 # Words whose ending changes the meaning, so it is kept: "swallowed pills" is not "swallow pills".
 exact: [swallowed, chewed, fainted, causing, caused, confusing, responsible, response, fitting, having, helping,

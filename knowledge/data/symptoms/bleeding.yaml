@@ -24,6 +24,7 @@ heavy-bleeding:
     - bleed + will not + stop
     - nose + gush|pour|stream + $unstoppable|blood
     - cut|wound|gash + gush|spurt|pour|$unstoppable
+    - bleed|nosebleed + all day|all night|all morning|constantly|continuously
   implies: [bleeding]
 bleeding: {label: [bleeding], says: [ooze blood, blood + come out|come from|drip|leak]}
 vomiting-blood:

@@ -84,6 +84,10 @@ seizure:
     - convulsiones
     - twitch|jerk|shake|stiff + drool|foam|bit tongue|wet himself|wet herself
     - shake|jerk + violently|uncontrollably + $someone-else|whole body|all over
+    - kind of fit
+    - sort of fit
+    - having fit
+    - epileptic fit
 unresponsive:
   label: [coma, unresponsive, stupor]
   says:
@@ -192,3 +196,12 @@ fall:
   says: [fall down, fall over, had a fall, took a fall, $person fall, slipped, tripped, car accident, car crash]
   unless: [asleep]
 meningitis: {label: [meningitis, sepsis, septic]}
+cannot-stand:
+  says:
+    - weak|weakness + $cannot + stand|walk|get up|get out of bed
+    - too weak to stand
+    - too weak to walk
+    - too weak to get up
+    - cannot stand up
+    - cannot walk at all
+  implies: [weakness]

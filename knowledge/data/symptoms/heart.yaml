@@ -80,3 +80,4 @@ one-swollen-leg:
 blood-clot: {label: [thrombosis, pulmonary embolism, thromboembolism], says: [blood clot]}
 cold-limb: {says: [$one-limb + cold + blue|pale|white|numb|$pain]}
 tearing-pain: {says: [tearing|ripping + back|chest|$belly|shoulder blade|$pain]}
+weak-pulse: {says: [pulse + weak|faint|thready]}

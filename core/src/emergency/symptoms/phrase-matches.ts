@@ -13,6 +13,7 @@ export interface PhraseMatch {
 /** How many tokens away a part may stand, and how many of those between the parts may carry meaning. */
 const REACH = 12;
 const MOST_WORDS_BETWEEN = 4;
+const MOST_SEGMENTS = 2;
 
 function nearestPart(
   tokens: readonly Token[],
@@ -50,7 +51,7 @@ function matchAt(pack: Pack, tokens: readonly Token[], phrase: Phrase, anchor: T
     (index) =>
       !indexes.includes(index) && !filler.has(tokens[index]!.stem) && !/^\d/.test(tokens[index]!.stem),
   );
-  if (between.length > MOST_WORDS_BETWEEN) return undefined;
+  if (between.length > MOST_WORDS_BETWEEN || segments.size > MOST_SEGMENTS) return undefined;
   const meansOther =
     phrase.unless &&
     tokens
