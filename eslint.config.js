@@ -15,7 +15,11 @@ export default defineConfig(
     ignores: ['app/**'],
     extends: [js.configs.recommended, typescript.configs.recommended],
   },
-  { files: ['app/**/*.{js,ts,tsx}'], extends: [expo] },
+  {
+    files: ['app/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.json' } } },
+  },
   { files: ['app/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: ['scripts/**'],

@@ -1,7 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-/* global __dirname */
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './style/global.css',
   configPath: './tailwind.config.ts',

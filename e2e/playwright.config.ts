@@ -17,6 +17,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // The offline worker would hide requests from `page.route`. The test of a cold start allows it.
+    serviceWorkers: 'block',
     locale: 'en-US',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { prepareOfflineStart } from '@/data/device/offline-start';
 import { useAppSelector } from '@/data/hooks';
 import { resumeSession } from '@/data/session/actions';
 import { createStore } from '@/data/store';
@@ -20,6 +21,9 @@ function Pages() {
   const isStarting = useAppSelector(({ session }) => session.status === 'starting');
   // A font that fails to load leaves the system's in its place.
   const [hasFont, fontError] = useFonts({ [TITLE_FONT]: VarelaRound_400Regular });
+  useEffect(() => {
+    if (hasFont) void prepareOfflineStart();
+  }, [hasFont]);
   return isStarting || !(hasFont || fontError) ? <Launch /> : <Navigation />;
 }
 

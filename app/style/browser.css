@@ -21,3 +21,8 @@
 nav {
   --color-focus: white;
 }
+
+/* Otherwise a scroll area takes a sideways swipe for itself, and the tools do not turn. */
+[role='region'] {
+  touch-action: pan-y pinch-zoom;
+}

@@ -4,6 +4,7 @@ import { startTestServer, type TestServer } from './server';
 
 export * from './accounts';
 export * from './pages';
+export * from './record';
 export { expect };
 
 export const test = base.extend<{ patient: Account }, { server: TestServer }>({

@@ -27,7 +27,8 @@ const { useCheckQuery } = api.injectEndpoints({
 
 /** How far the server's search of the labels has got. Until it is `done`, the result is the phone's own. */
 export type LabelSearch =
-  { status: 'done' | 'searching' | 'offline' } | { status: 'failed'; error: ApiError; retry(): void };
+  | { status: 'done' | 'searching' | 'unsent' | 'offline' }
+  | { status: 'failed'; error: ApiError; retry(): void };
 
 /** The one safety check: at once on the phone, then again on the server, which has the labels. */
 export function useCheck(
@@ -53,6 +54,7 @@ export function useCheck(
 
   if (currentData) return { result, labels: { status: 'done' } };
   if (!isOnline) return { result, labels: { status: 'offline' } };
-  if (!error || isFetching || isPending) return { result, labels: { status: 'searching' } };
+  if (isPending) return { result, labels: { status: 'unsent' } };
+  if (!error || isFetching) return { result, labels: { status: 'searching' } };
   return { result, labels: { status: 'failed', error: apiErrorOf(error), retry: refetch } };
 }

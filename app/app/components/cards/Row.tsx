@@ -12,12 +12,14 @@ interface RowProps {
   detail?: string;
   pills?: readonly PillProps[];
   leading?: ReactNode;
+  /** Any letters that `leading` shows. Voice control needs a button's name to hold all its visible text. */
+  leadingText?: string;
   /** Takes the chevron's place. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function Row({ title, detail, pills = [], leading, trailing, onPress }: RowProps) {
+export function Row({ title, detail, pills = [], leading, leadingText, trailing, onPress }: RowProps) {
   const className = 'flex-row items-center gap-3 rounded-card px-inset py-3';
   const content = (
     <>
@@ -42,7 +44,7 @@ export function Row({ title, detail, pills = [], leading, trailing, onPress }: R
   );
   if (!onPress) return <View className={className}>{content}</View>;
 
-  const label = [title, detail, ...pills.map((pill) => pill.label)].filter(Boolean).join(', ');
+  const label = [leadingText, title, detail, ...pills.map((pill) => pill.label)].filter(Boolean).join(', ');
   return (
     <Touchable label={label} onPress={() => onPress()} className={className}>
       {content}

@@ -18,12 +18,16 @@ export function LabelSearchNotice({ labels, result }: { labels: LabelSearch; res
       />
     );
   }
-  const done = result.labelsSearched
-    ? 'Checked by our rules, and against the official labels that this server holds.'
-    : 'Checked by our rules. Labels were not searched: this server holds none for these medicines.';
+  const progress = {
+    unsent: 'Labels will be searched once your changes have reached the server.',
+    searching: 'Searching the labels…',
+    done: result.labelsSearched
+      ? 'The official labels that this server holds were searched too.'
+      : 'Labels were not searched: this server holds none for these medicines.',
+  };
   return (
     <Text variant="caption" tone="muted" role="status">
-      {labels.status === 'searching' ? 'Checked by our rules. Searching the labels…' : done}
+      Checked by our rules. {progress[labels.status]}
     </Text>
   );
 }

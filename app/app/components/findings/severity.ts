@@ -29,7 +29,7 @@ export const toneOf = ({ kind, severity }: Finding): Severity => (kind === 'alle
 /** The word and the icon always go with the color. */
 export const pillOf = (finding: Finding) => ({
   label: finding.kind === 'allergy' ? 'Allergy' : SEVERITIES[finding.severity].word,
-  tone: toneOf(finding),
+  tone: finding.kind === 'allergy' ? ('allergy' as const) : finding.severity,
   icon: SEVERITIES[toneOf(finding)].icon,
 });
 

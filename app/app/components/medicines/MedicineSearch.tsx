@@ -21,7 +21,10 @@ function useHits(query: string): SearchHit[] {
   const isWorthAsking = useIsOnline() && query.length >= LETTERS_TO_ASK_SERVER;
   const { currentData } = useLabelSearchQuery(isWorthAsking ? query : skipToken);
   return useMemo(() => {
-    const hits = [...resolver.search(query, MOST_ROWS), ...(currentData ?? [])];
+    const imported = currentData?.filter(
+      ({ displayName }) => resolver.resolve(displayName).status !== 'recognised',
+    );
+    const hits = [...resolver.search(query, MOST_ROWS), ...(imported ?? [])];
     const names = hits.map(({ displayName }) => displayName.toLowerCase());
     return hits
       .filter((hit, index) => names.indexOf(hit.displayName.toLowerCase()) === index)

@@ -32,6 +32,6 @@ export const ROUTE_NAMES: Record<Route, string> = {
 
 const squeezed = (text: string) => text.replace(/\s/g, '').toLowerCase();
 
-/** The name with its strength, unless the name already says it. */
+/** The name with its strength, unless the name already says it. A line never breaks between a number and its unit. */
 export const medicineTitle = ({ name, strength }: Pick<Medication, 'name' | 'strength'>) =>
-  squeezed(name).includes(squeezed(strength)) ? name : `${name} ${strength}`;
+  squeezed(name).includes(squeezed(strength)) ? name : `${name} ${strength.replace(/(\d) /g, '$1\u00A0')}`;

@@ -3,11 +3,7 @@ import { Text } from '../text/Text';
 
 const FILLS = ['bg-sky', 'bg-butter', 'bg-orange'];
 
-/** A person keeps one color, which helps a caregiver see whose record is open. */
-export const fillFor = (name: string) =>
-  FILLS[[...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % FILLS.length];
-
-const initialsOf = (name: string) =>
+export const initialsOf = (name: string) =>
   name
     .trim()
     .split(/\s+/, 2)
@@ -15,12 +11,12 @@ const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-/** `onBand` is for an avatar that stands on the person's own color. */
-export function Avatar({ name, onBand }: { name: string; onBand?: boolean }) {
+/** `position` is the person's place among the profiles. It picks their color, so that two in a row never share one. */
+export function Avatar({ name, position = 0 }: { name: string; position?: number }) {
   return (
     <View
       aria-hidden
-      className={`h-[45px] w-[45px] items-center justify-center rounded-full ${onBand ? 'bg-white' : fillFor(name)}`}
+      className={`h-[45px] w-[45px] items-center justify-center rounded-full ${FILLS[position % FILLS.length]}`}
     >
       <Text variant="strong" tone="coal" allowFontScaling={false}>
         {initialsOf(name)}

@@ -1,5 +1,5 @@
 import type { ProfileRecord } from '@medq/core';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ChevronDown, UserPlus } from 'react-native-feather';
 import { useAppDispatch } from '@/data/hooks';
@@ -11,17 +11,11 @@ import { Touchable } from '../buttons/Touchable';
 import { Row, RowGroup } from '../cards/Row';
 import { Sheet } from '../layout/Sheet';
 import { Icon } from '../text/Icon';
-import { Avatar } from './Avatar';
+import { Text } from '../text/Text';
+import { Avatar, initialsOf } from './Avatar';
 
-interface ProfileSwitcherProps {
-  record: ProfileRecord;
-  onBand?: boolean;
-  /** The words beside the avatar. */
-  children: ReactNode;
-}
-
-/** The active person's avatar, which opens into the list of everyone. */
-export function ProfileSwitcher({ record, onBand, children }: ProfileSwitcherProps) {
+/** The active person's avatar and name, which open into the list of everyone. */
+export function ProfileSwitcher({ record, greeting }: { record: ProfileRecord; greeting?: string }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const records = useRecords() ?? [];
@@ -34,21 +28,33 @@ export function ProfileSwitcher({ record, onBand, children }: ProfileSwitcherPro
   return (
     <>
       <Touchable
-        label={`Switch profile. ${record.name} is open`}
+        label={[`${initialsOf(record.name)},`, greeting, `${record.name}.`, 'Switch profile']
+          .filter(Boolean)
+          .join(' ')}
         onPress={() => setOpen(true)}
-        className="shrink flex-row items-center gap-3 rounded-card"
+        className="shrink flex-row items-center gap-item rounded-card"
       >
-        <Avatar name={record.name} onBand={onBand} />
-        <View className="shrink">{children}</View>
-        <Icon glyph={ChevronDown} color={onBand ? 'coal' : 'accent'} />
+        <Avatar name={record.name} position={records.findIndex(({ id }) => id === record.id)} />
+        <View className="shrink">
+          {greeting ? (
+            <Text variant="caption" tone="muted">
+              {greeting}
+            </Text>
+          ) : null}
+          <Text variant={greeting ? 'subtitle' : 'heading'} numberOfLines={2}>
+            {record.name}
+          </Text>
+        </View>
+        <Icon glyph={ChevronDown} color="accent" />
       </Touchable>
       {isOpen && (
         <Sheet title="Whose record?" onClose={() => setOpen(false)}>
           <RowGroup>
-            {records.map(({ id, name, dob, isDependant }) => (
+            {records.map(({ id, name, dob, isDependant }, position) => (
               <Row
                 key={id}
-                leading={<Avatar name={name} />}
+                leading={<Avatar name={name} position={position} />}
+                leadingText={initialsOf(name)}
                 title={name}
                 detail={`${shownAge(dob)} · ${isDependant ? 'In your care' : 'You'}`}
                 pills={id === record.id ? [{ label: 'Open now', tone: 'lime' }] : []}

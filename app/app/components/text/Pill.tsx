@@ -6,6 +6,7 @@ const LOOKS = {
   lime: ['bg-lime', 'coal'],
   tint: ['bg-tint', 'accent'],
   neutral: ['bg-hairline', 'ink'],
+  allergy: ['bg-emergency', 'white'],
   major: ['bg-major-fill', 'major'],
   moderate: ['bg-moderate-fill', 'moderate'],
   minor: ['bg-minor-fill', 'minor'],

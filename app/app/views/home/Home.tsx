@@ -1,4 +1,3 @@
-import type { ProfileRecord } from '@medq/core';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Camera, Search } from 'react-native-feather';
@@ -17,19 +16,6 @@ import { useAppNavigation } from '@/app/hooks/navigation';
 import { useActiveRecord } from '@/data/record/records';
 import { AREAS } from '../areas';
 import { ToolCarousel } from './ToolCarousel';
-
-function Greeting({ record }: { record: ProfileRecord }) {
-  return (
-    <ProfileSwitcher record={record}>
-      <Text variant="caption" tone="muted">
-        {record.isDependant ? 'Caring for' : 'Hello,'}
-      </Text>
-      <Text variant="subtitle" numberOfLines={2}>
-        {record.name}
-      </Text>
-    </ProfileSwitcher>
-  );
-}
 
 function AskBox() {
   const navigation = useAppNavigation();
@@ -64,7 +50,9 @@ export function Home() {
         <View role="heading" aria-level={1} className="pt-item">
           <Wordmark />
         </View>
-        {record && <Greeting record={record} />}
+        {record && (
+          <ProfileSwitcher record={record} greeting={record.isDependant ? 'Caring for' : 'Hello,'} />
+        )}
         <EmergencyBanner />
         <OutboxNotice profileId={record?.id} />
         {record ? (

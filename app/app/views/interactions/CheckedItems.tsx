@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { Chip, Wrap } from '@/app/components/buttons/Chip';
 import { MedicineSearch } from '@/app/components/medicines/MedicineSearch';
 import { nameFor } from '@/app/components/medicines/naming';
-import { medicineTitle } from '@/app/components/medicines/vocabulary';
+
 import { Text } from '@/app/components/text/Text';
 import type { ExtraItems } from '@/data/check/use-check';
 import { useKnowledge } from '@/data/knowledge';
@@ -24,7 +24,7 @@ export function CheckedItems({ record, extras, onChange, result }: CheckedItemsP
   const recorded = result.items.slice(0, result.items.length - extras.length).map(({ name }) => name);
 
   function add(typed: string, hit?: SearchHit) {
-    const name = hit ? medicineTitle({ name: nameFor(resolver, hit), strength: hit.strength ?? '' }) : typed;
+    const name = hit ? `${nameFor(resolver, hit)} ${hit.strength ?? ''}`.trim() : typed;
     const isFull = result.items.length >= MAX_CHECK_ITEMS;
     const isThere = result.items.some((item) => item.name.toLowerCase() === name.toLowerCase());
     setRefusal(

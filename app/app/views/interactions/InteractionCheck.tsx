@@ -1,4 +1,12 @@
-import { type Headline, headline, notFullyChecked } from '@medq/core';
+import {
+  type CheckResult,
+  doseWarnings,
+  type Headline,
+  headline,
+  listOf,
+  type MedicineEntry,
+  notFullyChecked,
+} from '@medq/core';
 import { useState } from 'react';
 import { MessageCircle } from 'react-native-feather';
 import { Button } from '@/app/components/buttons/Button';
@@ -14,6 +22,7 @@ import { useAppNavigation } from '@/app/hooks/navigation';
 import { questionAbout } from '@/app/hooks/useAskPharmacist';
 import { ToolPicture } from '@/assets/ToolPicture';
 import { type ExtraItems, useCheck } from '@/data/check/use-check';
+import { useKnowledge } from '@/data/knowledge';
 import type { ToolProps } from '@/types/area';
 import { CheckedItems } from './CheckedItems';
 import { FindingGroups } from './FindingGroups';
@@ -27,15 +36,29 @@ const LEAD_TONES: Record<Headline['level'], NoticeTone> = {
   clear: 'success',
 };
 
+/** The check's own sentence, unless a doubtful dose is more pressing than anything it found. */
+function leadOf(result: CheckResult, doubtedDoses: MedicineEntry[]): Headline {
+  const lead = headline(result);
+  if (doubtedDoses.length === 0 || LEAD_TONES[lead.level] === 'major') return lead;
+  return {
+    level: 'major',
+    text: `Check the dose of ${listOf(doubtedDoses.map(({ name }) => name))} before taking the next one.`,
+  };
+}
+
 export function InteractionCheck({ record, params: { medicine } }: ToolProps) {
   const navigation = useAppNavigation();
+  const knowledge = useKnowledge();
   const isRecorded = record.medications.some(
     ({ name, active }) => active && name.toLowerCase() === medicine?.toLowerCase(),
   );
   const [extras, setExtras] = useState<ExtraItems>(medicine && !isRecorded ? [{ name: medicine }] : []);
   const check = useCheck(record, extras);
   const { result, labels } = check;
-  const lead = headline(result);
+  const doubtedDoses = [...record.medications.filter(({ active }) => active), ...extras].filter(
+    (entry) => doseWarnings(knowledge, entry).length > 0,
+  );
+  const lead = leadOf(result, doubtedDoses);
   const hasItems = result.items.length > 0;
   const isIncomplete = labels.status === 'offline' || labels.status === 'failed';
 
@@ -64,7 +87,7 @@ export function InteractionCheck({ record, params: { medicine } }: ToolProps) {
       <UnsavedNotice profileId={record.id} />
       {hasItems && <NotCheckedNotice result={result} />}
       {hasItems && isIncomplete && <LabelSearchNotice {...check} />}
-      {[...record.medications.filter(({ active }) => active), ...extras].map((entry, index) => (
+      {doubtedDoses.map((entry, index) => (
         <DoseWarnings key={index} entry={entry} />
       ))}
       <CheckedItems record={record} extras={extras} onChange={setExtras} result={result} />

@@ -52,10 +52,21 @@ export function InteractionMap({ result }: { result: CheckResult }) {
     return `M${DOT + 2} ${heightOf(from)}C${reach} ${heightOf(from)} ${reach} ${heightOf(to)} ${DOT + 2} ${heightOf(to)}`;
   };
   const isLinked = (name: string) => links.some(({ from, to }) => from === name || to === name);
+  const unchecked = result.items.filter(({ coverage }) => coverage !== 'rules').map(({ name }) => name);
+  const dotOf = (name: string) => {
+    if (unchecked.includes(name))
+      return { fill: colors['moderate-fill'], stroke: colors.moderate, strokeDasharray: '3 2' };
+    return isLinked(name)
+      ? { fill: colors.ink, stroke: colors.card }
+      : { fill: colors.card, stroke: colors.outline };
+  };
   const spoken = [...links].reverse().map(({ from, to, severity }) => `${from} with ${to}, ${severity}`);
 
   return (
     <Card>
+      <Text variant="label" tone="muted">
+        Between the medicines
+      </Text>
       <View
         accessible
         role="img"
@@ -90,15 +101,7 @@ export function InteractionMap({ result }: { result: CheckResult }) {
                 />
               ))}
             {names.map((name) => (
-              <Circle
-                key={name}
-                cx={DOT + 2}
-                cy={heightOf(name)}
-                r={DOT}
-                fill={isLinked(name) ? colors.ink : colors.card}
-                stroke={isLinked(name) ? colors.card : colors.outline}
-                strokeWidth={2}
-              />
+              <Circle key={name} cx={DOT + 2} cy={heightOf(name)} r={DOT} {...dotOf(name)} strokeWidth={2} />
             ))}
           </Svg>
         </View>
@@ -117,6 +120,16 @@ export function InteractionMap({ result }: { result: CheckResult }) {
                 </Text>
               </View>
             ))}
+          {unchecked[0] !== undefined && (
+            <View className="flex-row items-center gap-1.5">
+              <Svg width={16} height={16}>
+                <Circle cx={8} cy={8} r={DOT} strokeWidth={2} {...dotOf(unchecked[0])} />
+              </Svg>
+              <Text variant="caption" tone="muted">
+                Not fully checked
+              </Text>
+            </View>
+          )}
         </Wrap>
       </View>
     </Card>

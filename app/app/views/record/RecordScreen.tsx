@@ -6,7 +6,7 @@ import { AlertOctagon, Edit2, Share } from 'react-native-feather';
 import { IconButton } from '@/app/components/buttons/IconButton';
 import { Frame, Screen } from '@/app/components/layout/Screen';
 import { WhileFocused } from '@/app/components/layout/WhileFocused';
-import { fillFor } from '@/app/components/profile/Avatar';
+
 import { NoProfile } from '@/app/components/profile/NoProfile';
 import { ProfileSwitcher } from '@/app/components/profile/ProfileSwitcher';
 import { Icon } from '@/app/components/text/Icon';
@@ -36,32 +36,26 @@ function Band({ record }: { record: ProfileRecord }) {
   const [isExporting, setExporting] = useState(false);
   const allergies = record.allergies.map(({ substance }) => substance).join(', ');
   return (
-    <View className={`mx-item mt-item gap-1.5 rounded-tile px-inset py-3 ${fillFor(record.name)}`}>
-      <View className="flex-row items-center">
-        <View className="flex-1 flex-row">
-          <ProfileSwitcher record={record} onBand>
-            <Text variant="heading" tone="coal" numberOfLines={2}>
-              {record.name}
-            </Text>
-          </ProfileSwitcher>
-        </View>
+    <View className="mx-item mt-item gap-1 rounded-tile bg-tint px-inset py-item">
+      <View className="flex-row">
+        <ProfileSwitcher record={record} />
+      </View>
+      <View className="-my-2 flex-row items-center">
+        <Text variant="caption" className="flex-1">
+          {factsOf(record)}
+        </Text>
         <IconButton
           label="Edit profile"
           icon={Edit2}
-          color="coal"
           onPress={() => navigation.navigate('ProfileEditor', { profileId: record.id })}
         />
         <IconButton
           label="Export this record"
           icon={Share}
-          color="coal"
           onPress={() => setExporting(true)}
           className="-mr-2 rounded-full"
         />
       </View>
-      <Text variant="caption" tone="coal">
-        {factsOf(record)}
-      </Text>
       {allergies !== '' && (
         <View className="flex-row items-center gap-2 rounded-list bg-major-fill px-item py-1.5">
           <Icon glyph={AlertOctagon} color="major" size={16} />

@@ -1,6 +1,7 @@
 import { findingsAddedBy, notFullyChecked, type PersonRecord, type ProfileRecord } from '@medq/core';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/app/components/buttons/Button';
 import { StepButtons } from '@/app/components/buttons/StepButtons';
 import { Notice } from '@/app/components/feedback/Notice';
 import { AddedFindings } from '@/app/components/findings/AddedFindings';
@@ -28,7 +29,6 @@ import { Gone } from '../Gone';
 import { ImportRowCard } from './ImportRowCard';
 import { PasteStep } from './PasteStep';
 
-const STEPS = ['List', 'Confirm', 'Review'];
 const NOTHING_READ: ImportReading = { rows: [], skipped: [] };
 
 function Review({ person, rows }: { person: PersonRecord; rows: ImportRow[] }) {
@@ -58,6 +58,7 @@ function ImportForm({ record: current }: { record: ProfileRecord }) {
   const [readText, setReadText] = useState<string>();
   const [isNewProfile, setNewProfile] = useState(false);
   const [refusal, setRefusal] = useState<string>();
+  const [narrowedTo, setNarrowedTo] = useState<string[]>();
   const [isSaving, setSaving] = useState(false);
   const guard = useDiscardGuard(text !== '' || rows.length > 0);
 
@@ -85,6 +86,7 @@ function ImportForm({ record: current }: { record: ProfileRecord }) {
     if (typeof reading === 'string') return reading;
     setReading(reading);
     setReadText(contents);
+    setNarrowedTo(undefined);
     setNewProfile(
       reading.profile !== undefined &&
         (reading.profile.name !== record.name || reading.profile.dob !== record.dob),
@@ -94,13 +96,17 @@ function ImportForm({ record: current }: { record: ProfileRecord }) {
   }
 
   function confirm() {
-    if (undecided.length > 0)
-      setRefusal(
-        `Choose Add or Leave out for ${undecided.slice(0, 3).map(nameOfRow).join(', ')}${undecided.length > 3 ? ' and the rest' : ''}.`,
-      );
-    else if (accepted.length === 0 && !newProfile)
-      setRefusal('Every row is left out, so there is nothing to add.');
-    else goTo(2);
+    if (undecided.length === 0 && (accepted.length > 0 || newProfile)) return goTo(2);
+    if (undecided.length === 0) return setRefusal('Every row is left out, so there is nothing to add.');
+    setRefusal('Choose Add or Leave out for each of these.');
+    setNarrowedTo(undecided.map(({ id }) => id));
+    goTo(1);
+  }
+
+  function back() {
+    setRefusal(undefined);
+    setNarrowedTo(undefined);
+    goTo(step - 1);
   }
 
   async function save() {
@@ -113,7 +119,7 @@ function ImportForm({ record: current }: { record: ProfileRecord }) {
   return (
     <Screen
       title="Import a list"
-      subtitle={`For ${(newProfile ?? record).name} · ${STEPS[step]}, step ${step + 1} of ${STEPS.length}`}
+      subtitle={`For ${(newProfile ?? record).name} · Step ${step + 1} of 3`}
       scrollRef={scrollRef}
       footer={
         <>
@@ -121,7 +127,7 @@ function ImportForm({ record: current }: { record: ProfileRecord }) {
           <StepButtons
             nextLabel={step === 2 ? 'Save' : 'Next'}
             onNext={[() => setRefusal(read(text)), confirm][step] ?? save}
-            onBack={step > 0 ? () => (setRefusal(undefined), goTo(step - 1)) : undefined}
+            onBack={step > 0 ? back : undefined}
             busy={isSaving}
           />
         </>
@@ -142,15 +148,20 @@ function ImportForm({ record: current }: { record: ProfileRecord }) {
             />
           )}
           <Text tone="muted">
-            Compare each of the {countOf(rows.length, 'row')} with your list.
+            {countOf(rows.length, 'row')} found. Compare each with your list.
             {undecided.length > 0 && ` ${countOf(undecided.length, 'needs', 'need')} your choice.`}
           </Text>
           {skipped.length > 0 && <Notice tone="moderate" title="Not imported" message={skipped.join('\n')} />}
           <View className="gap-item">
-            {rows.map((row) => (
-              <ImportRowCard key={row.id} row={row} person={person} onChange={changeRow} />
-            ))}
+            {rows
+              .filter(({ id }) => narrowedTo?.includes(id) ?? true)
+              .map((row) => (
+                <ImportRowCard key={row.id} row={row} person={person} onChange={changeRow} />
+              ))}
           </View>
+          {narrowedTo && (
+            <Button label="Show every row" variant="plain" small onPress={() => setNarrowedTo(undefined)} />
+          )}
         </>
       )}
       {step === 2 && <Review person={person} rows={accepted} />}

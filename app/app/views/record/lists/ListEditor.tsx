@@ -6,9 +6,12 @@ import { Button } from '@/app/components/buttons/Button';
 import { AddedFindings } from '@/app/components/findings/AddedFindings';
 import { NotCheckedNotice } from '@/app/components/findings/NotCheckedNotice';
 import { Screen } from '@/app/components/layout/Screen';
+import { Pill } from '@/app/components/text/Pill';
 import { useAppNavigation } from '@/app/hooks/navigation';
 import { useDiscardGuard } from '@/app/hooks/useDiscardGuard';
+import { countOf } from '@/app/wording';
 import { DeleteButton } from '../DeleteButton';
+import { worstPill } from '../entry-pills';
 import { isAmong, type Term, TermPicker } from './TermPicker';
 
 interface ListEditorProps {
@@ -42,6 +45,7 @@ export function ListEditor({ record, noun, saved, chosen, added, ...props }: Lis
   const guard = useDiscardGuard(props.isDirty || query !== '');
   const taken = [...props.recorded, ...chosen];
   const typed = props.nameSchema.safeParse(query);
+  const worst = worstPill(added.findings);
   const isTyping = query.trim() !== '';
 
   function pick(text: string) {
@@ -67,11 +71,19 @@ export function ListEditor({ record, noun, saved, chosen, added, ...props }: Lis
       title={`${saved ? 'Edit' : 'Add'} ${noun}`}
       subtitle={`For ${record.name}`}
       footer={
-        <Button
-          label={isReady ? 'Save' : 'Next'}
-          onPress={isReady ? save : () => pick(query)}
-          busy={props.isSaving}
-        />
+        <>
+          {isReady && worst && (
+            <Pill
+              {...worst}
+              label={`Adds ${countOf(added.findings.length, 'finding')}. Worst: ${worst.label}`}
+            />
+          )}
+          <Button
+            label={isReady ? 'Save' : 'Next'}
+            onPress={isReady ? save : () => pick(query)}
+            busy={props.isSaving}
+          />
+        </>
       }
     >
       <TermPicker

@@ -4,7 +4,7 @@ import { Chip, Wrap } from '@/app/components/buttons/Chip';
 import { FindingList } from '@/app/components/findings/FindingCard';
 import { Choices } from '@/app/components/inputs/Choices';
 import { Input } from '@/app/components/inputs/Input';
-import { DirectionsReadBack, DoseWarnings } from '@/app/components/medicines/DoseNotes';
+import { DirectionsReadBack, DoseWarnings, hasDoubts } from '@/app/components/medicines/DoseNotes';
 import { NameDoubt } from '@/app/components/medicines/NameDoubt';
 import { ROUTE_NAMES } from '@/app/components/medicines/vocabulary';
 import { Text } from '@/app/components/text/Text';
@@ -12,8 +12,8 @@ import { DoseFormIcon } from '@/assets/DoseFormIcon';
 import { useKnowledge } from '@/data/knowledge';
 import { type MedicationDraft, saysHowOften } from './useMedicationDraft';
 
-const USUAL_TIMINGS = ['once a day', 'twice a day', 'at bedtime', 'as needed'];
-const TIMES_A_DAY = [null, 1, 2, 3, 4, 6].map((value) => ({ value, label: String(value ?? 'Not set') }));
+const USUAL_TIMINGS = ['once a day', 'twice a day', '3 times a day', 'at bedtime', 'as needed'];
+const TIMES_A_DAY = [null, 1, 2, 3, 4].map((value) => ({ value, label: String(value ?? 'Not set') }));
 
 export function DirectionsStep({ editor, person }: { editor: MedicationDraft; person: PersonRecord }) {
   const knowledge = useKnowledge();
@@ -81,9 +81,9 @@ export function DirectionsStep({ editor, person }: { editor: MedicationDraft; pe
           </Wrap>
         )}
       </View>
-      {!saysHowOften(doseText) && (
+      {!saysHowOften(doseText) && (hasDoubts(draft.timing) || Boolean(draft.frequencyPerDay)) && (
         <Choices
-          label="Or times a day"
+          label="Times a day"
           options={TIMES_A_DAY}
           value={draft.frequencyPerDay || null}
           onChange={(frequencyPerDay) => enter({ frequencyPerDay })}

@@ -17,8 +17,6 @@ import { DirectionsStep } from './DirectionsStep';
 import { ReviewStep } from './ReviewStep';
 import { useMedicationDraft } from './useMedicationDraft';
 
-const STEPS = ['Name', 'Directions', 'Review'];
-
 function MedicationForm({ record, ...props }: { record: ProfileRecord; saved?: Medication }) {
   const [saved] = useState(props.saved);
   const dispatch = useAppDispatch();
@@ -60,7 +58,7 @@ function MedicationForm({ record, ...props }: { record: ProfileRecord; saved?: M
   return (
     <Screen
       title={saved ? 'Edit medication' : 'Add medication'}
-      subtitle={`For ${record.name} · ${STEPS[step]}, step ${step + 1} of ${STEPS.length}`}
+      subtitle={`For ${record.name} · Step ${step + 1} of 3`}
       scrollRef={scrollRef}
       footer={
         <StepButtons

@@ -8,7 +8,7 @@ import {
   summaryFor,
 } from '@medq/core';
 import { View } from 'react-native';
-import { Edit2 } from 'react-native-feather';
+import { Edit2, MessageCircle } from 'react-native-feather';
 import { Button } from '@/app/components/buttons/Button';
 import { Wrap } from '@/app/components/buttons/Chip';
 import { Card, Rail } from '@/app/components/cards/Card';
@@ -154,6 +154,13 @@ export function Medicine() {
       <DoseWarnings entry={medication} />
       <Uses medication={medication} />
       <Findings record={record} medication={medication} />
+      <Button
+        label={`Ask about ${medication.name}`}
+        icon={MessageCircle}
+        variant="secondary"
+        small
+        onPress={() => navigation.navigate('Ask', { text: `About ${medication.name}: ` })}
+      />
       <Section title="Its label">
         <MedicineLabel medication={medication} />
       </Section>

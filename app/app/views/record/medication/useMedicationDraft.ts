@@ -9,6 +9,7 @@ import {
   partsOfName,
   readDirections,
   type Recognised,
+  routeOf,
 } from '@medq/core';
 import type { Route } from '@medq/knowledge';
 import { useState } from 'react';
@@ -74,9 +75,19 @@ export function useMedicationDraft(profileId: string, saved?: Medication) {
     if (!usual) return;
     const product = { ...usual.product, route };
     const byRoute = resolver.resolve(nameFor(resolver, { ...usual, product }));
+    enter({ strength: draft.strength });
     enterProduct(
       byRoute.status === 'recognised' && byRoute.product.route === route ? byRoute : { ...usual, product },
     );
+  }
+
+  /** "1 drop in each eye" settles a route that was only assumed. */
+  function typeDirections(doseText: string) {
+    enterDirections(doseText);
+    const route = routeOf(readDirections(doseText));
+    const isAssumed = draft.product?.route === usual?.product.route;
+    if (route && route !== routeOf(draft.timing) && isAssumed && usual?.otherRoutes.includes(route))
+      enterRoute(route);
   }
 
   return {
@@ -88,7 +99,7 @@ export function useMedicationDraft(profileId: string, saved?: Medication) {
     enter,
     enterName,
     enterRoute,
-    enterDirections,
+    enterDirections: typeDirections,
   };
 }
 

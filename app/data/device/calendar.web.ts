@@ -1,0 +1,5 @@
+import type * as Native from './calendar';
+
+export const hasDeviceCalendar: typeof Native.hasDeviceCalendar = false;
+
+export const replaceDoseEvents: typeof Native.replaceDoseEvents = async () => undefined;
