@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
-import { createInterface } from 'node:readline';
+import { addressOf } from './steps/address.mjs';
 import { buildPack, buildServer, SERVER_BUNDLE } from './steps/build.mjs';
 import { install } from './steps/install.mjs';
 import { commandOf, EXPO_ENV, fail, inRoot, node, say } from './steps/run.mjs';
@@ -24,13 +24,7 @@ async function serveOnThisNetwork() {
   });
   process.on('exit', () => server.kill());
   server.on('exit', (code) => code && fail('The server stopped.'));
-  const url = await new Promise((resolve) =>
-    createInterface(server.stdout).on('line', (line) => {
-      const ready = /ready at (\S+)/.exec(line);
-      if (ready) resolve(ready[1]);
-      else say(line);
-    }),
-  );
+  const url = await addressOf(server).catch(({ message }) => fail(message));
   say(`The server is at ${url}, open to this network without encryption. Set HOST to use another address.`);
   return url;
 }
