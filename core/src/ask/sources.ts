@@ -1,4 +1,4 @@
-import type { Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
+import type { MedicineType, Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import type { Label } from '../labels/label';
 import { genericNameOf } from '../names/describe-product';
@@ -27,13 +27,13 @@ function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statemen
 const fitsType = (medicine: AskedMedicine, type: string) =>
   type === medicine.type || medicine.properName === genericNameOf(medicine.product);
 
-/** Opens the summary and the label of a medicine. One that is not `exact` is of another form, strength or age group. */
-export async function openSource(
+async function openAs(
   pack: Pack,
   library: LabelLibrary,
   medicine: AskedMedicine,
+  type: MedicineType,
 ): Promise<Source> {
-  const { product, properName: name, type, form } = medicine;
+  const { product, properName: name, form } = medicine;
   const source: Source = {};
 
   const found = library.find(product, { name, type, form });
@@ -53,6 +53,20 @@ export async function openSource(
     source.summary = { summary, exact, label: await library.open(summary.label.setId) };
   }
   return source;
+}
+
+/** Opens the summary and the label of a medicine. One that is not `exact` is of another form, strength or age group. */
+export async function openSource(
+  pack: Pack,
+  library: LabelLibrary,
+  medicine: AskedMedicine,
+): Promise<Source> {
+  const isExact = ({ summary, imported }: Source) => summary?.exact || imported?.exact;
+  const usual = await openAs(pack, library, medicine, medicine.type);
+  if (isExact(usual) || medicine.type !== 'otc' || !medicine.strength) return usual;
+  // A strength that is not on the shelf, such as ibuprofen 800 mg, is the prescription product's.
+  const prescribed = await openAs(pack, library, medicine, 'rx');
+  return isExact(prescribed) ? prescribed : usual;
 }
 
 /** Keeps what was worked out about a label for as long as the label is open. */

@@ -1,4 +1,5 @@
 import { summaryCitation } from '../../pack/summaries';
+import { childMedicineFor } from '../../paediatric/regimens';
 import { findQuotes } from '../quotes';
 import { citeNote } from '../sources';
 import type { AskedMedicine, Reply, Setting } from '../types';
@@ -36,9 +37,22 @@ export function childrenReply(setting: Setting, medicine: AskedMedicine): Reply 
   ]);
 }
 
-/** A child's dose is the calculator's to work out. No amount is given here. */
+export const hasCalculator = ({ knowledge }: Setting, { product }: AskedMedicine): boolean =>
+  childMedicineFor(knowledge.pack, product) !== undefined;
+
+/** What the calculator's own rule takes from a label, for a medicine whose usual label is silent on children. */
+function ruleReply({ knowledge }: Setting, { product }: AskedMedicine): Reply | undefined {
+  const source = childMedicineFor(knowledge.pack, product)?.regimens[0]?.label;
+  if (!source || statesAmount(source.text)) return undefined;
+  const { setId, section, text, name } = source;
+  const citations = [{ setId, section, excerpt: text, verbatim: false, drug: name }];
+  return { text: `From the label for ${name}: ${text}`, citations, confidence: CONFIDENCE.quote };
+}
+
+/** A child's dose is the calculator's to work out, or else a pharmacist's. No amount is given here. */
 export function childDoseReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
-  const reply = childrenReply(setting, medicine);
+  if (!hasCalculator(setting, medicine)) return undefined;
+  const reply = childrenReply(setting, medicine) ?? ruleReply(setting, medicine);
   const opening = `A child’s dose of ${medicine.name} depends on weight and age, so do not go by an adult dose. Use the children’s dose calculator, or follow the prescriber’s directions.`;
   return reply && { ...reply, text: paragraphs(opening, reply.text), tool: 'paediatric' };
 }

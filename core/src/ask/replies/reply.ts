@@ -1,7 +1,7 @@
 import type { Label } from '../../labels/label';
 import { wholeText } from '../quotes';
 import type { Ask, AskedMedicine, Reply, Setting } from '../types';
-import { childDoseReply, childrenReply, statesAmount } from './child';
+import { childDoseReply, childrenReply, hasCalculator, statesAmount } from './child';
 import { effectReply, listedUseReply, useReply } from './effect';
 import { foodReply } from './food';
 import { interactionReply } from './interaction';
@@ -56,6 +56,7 @@ function plainReply(setting: Setting, { topic, specifics }: Ask, medicine: Asked
 function childReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
   const [children, own] = [childrenReply(setting, medicine), suitabilityReply(setting, medicine)];
   if (own?.told) return own;
+  if (!hasCalculator(setting, medicine)) return children;
   return (
     children && {
       ...children,
