@@ -122,11 +122,16 @@ function rowsIn(text: string, tables: readonly string[]): Row[] {
 }
 
 /** A section as subsections and table rows, each split into statements. */
-export function blocksOf(label: LabelText, section: string): Block[] {
+export function blocksOf(
+  label: LabelText,
+  section: string,
+  leaveOut?: (heading: string) => boolean,
+): Block[] {
   return (label[section] ?? []).flatMap((raw) => {
     const text = singleSpaced(raw);
     const rows = rowsIn(text, label[`${section}_table`] ?? []);
     return subsectionsOf(text).flatMap(({ start, end, heading }) => {
+      if (heading && leaveOut?.(text.slice(heading.start, heading.end))) return [];
       const blocks: Block[] = [];
       const add = (spans: Span[], row?: Row) => {
         const statements = spans.flatMap((span) => statementsIn(text, span));

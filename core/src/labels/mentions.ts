@@ -26,6 +26,11 @@ const INTENDED_REGIMEN = /^combination therapy with/i;
 const INTERACTIONS_START = /^(drug[- ]){1,2}interactions?\b/i;
 const INTERACTIONS_END =
   /^(carcinogen|pregnancy|nursing|pediatric|geriatric|(drug.{1,8})?laborator|information for)/i;
+const REPEATED_POPULATIONS = [
+  [/^pregnancy/i, 'pregnancy'],
+  [/^pediatric/i, 'pediatric_use'],
+  [/^geriatric/i, 'geriatric_use'],
+] as const;
 const SHORTEST_REPEAT = 60;
 const USES_LENGTH = 500;
 const CONTEXT_LENGTH = 260;
@@ -34,6 +39,10 @@ const JUDGES = { allergen: warnsOfAllergen, condition: isAboutHaving } as Record
   string,
   (naming: Naming) => boolean
 >;
+
+/** The fields that `findEvidence` reads, for a label that no summary cites. */
+export const isWarningField = (field: string): boolean =>
+  field === 'indications_and_usage' || WARNING_SECTIONS.has(field.replace(/_table$/, ''));
 
 /** Finds what a label's warnings say about each drug, class, property, condition and allergen that they name. */
 export function findEvidence(
@@ -123,8 +132,11 @@ export function findEvidence(
   }
 
   for (const section of WARNING_SECTIONS.keys()) {
+    const isReadElsewhere = (heading: string) =>
+      section === 'use_in_specific_populations' &&
+      REPEATED_POPULATIONS.some(([pattern, field]) => field in text && pattern.test(heading));
     let underInteractions = section === 'drug_interactions';
-    for (const block of blocksOf(text, section)) {
+    for (const block of blocksOf(text, section, isReadElsewhere)) {
       const title = `${block.heading ? block.text.slice(block.heading.start, block.heading.end) : ''} ${block.context ?? ''}`;
       if (HARMLESS_HEADING.test(title)) continue;
       const statements = scan(block, section);

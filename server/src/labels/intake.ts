@@ -2,7 +2,7 @@ import { citedSetIds, isLabelRecord, labelTextOf, readLabelEdition, type LabelSk
 import type { Pack } from '@medq/knowledge';
 import type { Database } from '../db/tables';
 import { bestByProduct, identityColumns, isBetter, writeState, type SetSummary } from './catalogue';
-import { compress, expandNow, inBatches } from './packing';
+import { compress, compressText, expandNow, inBatches } from './packing';
 import type { LabelSetsTable, LabelTextsTable } from './tables';
 
 export type IntakeOutcome = LabelSkipReason | 'no ingredient' | 'unchanged' | 'older version' | 'taken';
@@ -131,7 +131,7 @@ export class Intake {
     const isBest = isBetter(row, this.document.best.get(key) ?? this.best.get(key));
     if (isBest) this.document.best.set(key, set);
     if (isBest || this.missing.has(setId) || citedSetIds(this.pack).has(setId)) {
-      this.texts.push(compress(text).then((body) => ({ set_id: setId, rank, body })));
+      this.texts.push(compressText(text).then((body) => ({ set_id: setId, rank, body })));
     }
     return 'taken';
   }

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { buildLabelVocabulary, entryOf, findEvidence, labelInfoOf } from '@medq/core';
-import type { LabelIdentity, LabelText } from '@medq/core';
+import { buildLabelVocabulary, entryOf, findEvidence, labelInfoOf, summariesBySetId } from '@medq/core';
+import type { LabelIdentity } from '@medq/core';
 import type { Pack } from '@medq/knowledge';
 import type { Database } from '../db/tables';
 import {
@@ -12,7 +12,7 @@ import {
   worthKeeping,
   writeState,
 } from './catalogue';
-import { compress, expand, inBatches } from './packing';
+import { compress, expandText, inBatches } from './packing';
 
 const ROWS_PER_PAGE = 2000;
 const LABELS_PER_PAGE = 64;
@@ -118,7 +118,8 @@ async function findMentions(
     const found = await Promise.all(
       labels.map(async ({ set_id, rank, identity, body }) => {
         const info = labelInfoOf({ setId: set_id, rank, identity: JSON.parse(identity!) });
-        const evidence = findEvidence(pack, vocabulary, info, await expand<LabelText>(body));
+        const text = await expandText(body, summariesBySetId(pack).has(set_id) ? 'all' : 'warnings');
+        const evidence = findEvidence(pack, vocabulary, info, text);
         return { set_id, rank, basis, body: await compress(evidence) };
       }),
     );

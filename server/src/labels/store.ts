@@ -1,10 +1,10 @@
 import { createLabel } from '@medq/core';
-import type { Citation, Label, LabelHint, LabelMatch, LabelText, Product } from '@medq/core';
+import type { Citation, Label, LabelHint, LabelMatch, Product } from '@medq/core';
 import type { LabelLocator, Pack } from '@medq/knowledge';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/tables';
 import { readState } from './catalogue';
-import { expand } from './packing';
+import { expandText } from './packing';
 import { isSettled, settle } from './settle';
 import { loadSnapshot, type LabelKnowledge } from './snapshot';
 
@@ -51,7 +51,7 @@ export async function openLabelStore(
         .where('set_id', '=', setId)
         .where('rank', '=', rank)
         .executeTakeFirst();
-      return row && createLabel(info, await expand<LabelText>(row.body));
+      return row && createLabel(info, await expandText(row.body, 'all'));
     },
   });
 
