@@ -109,6 +109,14 @@ describe('a warning about another drug', () => {
     expect(warning('nsaids', WARNINGS, 'Avoid taking it with other NSAIDs.', 'naproxen')?.tone).toBe('avoid');
   });
 
+  it('counts its own ingredient only in other products', () => {
+    const twice = 'Do not use with any other product containing naproxen.';
+    expect(warning('naproxen', 'do_not_use', twice, 'naproxen')?.tone).toBe('contraindicated');
+    expect(
+      warning('naproxen', INTERACTIONS, 'Monitor other patients treated with naproxen.', 'naproxen'),
+    ).toBeUndefined();
+  });
+
   it('reads a list of enzymes and roles as every property in it', () => {
     const { mentions } = evidenceOf(
       INTERACTIONS,

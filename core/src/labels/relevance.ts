@@ -24,7 +24,7 @@ const TAKING =
   /\b(taking|takes?|receiving|receive|using|(patients|those|are|while) on|maintained on|being treated with|(drugs|medications|medicines|agents|products) (that|which|known|such|associated|with)|avoid)\b[^;]*$/;
 const OTHER = /\b(other|another|additional|more than one|second)\b[^;]{0,70}$/;
 const OTHER_PRODUCT =
-  /\b(other|another|more than one) ([\w-]+ ){0,2}(drug|product|medic|formulation|preparation)\w* (that )?(containing|contains?|with)  (\w+ (or |and )?)?$|\b(other|another) $/;
+  /\b(other|another|more than one) ([\w-]+ ){0,2}(drug|product|medic|formulation|preparation)\w* (that )?(containing|contains?|with) (\w+ (or |and )?)?$|\b(other|another) $/;
 const LIKE_OTHERS =
   /\b(as with|like|similar to|as for|in common with|(reported|observed|seen|occurred|associated)( \w+){0,4} with) (all |some |many |most )?other\b[^.;]{0,50}$/;
 const ALLERGY = /hypersensitiv|allerg|cross-?(sensitiv|react)|anaphyla|sensitivity to/;
