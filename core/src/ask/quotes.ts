@@ -110,6 +110,9 @@ export interface QuoteOptions {
 /** The best sentences of one place in a label, each from a passage of its own. */
 export function findQuotes(label: Label, place: LabelPlace, { also, focus }: QuoteOptions = {}): Quote[] {
   if (place.opening) return openingQuotes(label, place).filter(({ text }) => !also || also(text));
+  const isSaid = (pattern: string) =>
+    place.sections.some((section) => labelPattern(pattern).test(label.text(section)));
+  if (place.disputed?.every(isSaid)) return [];
   const ranked = rank(label, place, also);
   const quotes: Quote[] = [];
   for (const sentence of ranked) {

@@ -69,6 +69,9 @@ export async function openSource(
   return isExact(prescribed) ? prescribed : usual;
 }
 
+export const setIdsOf = ({ imported, summary }: Source): string[] =>
+  [imported?.label.info.setId, summary?.summary.label.setId].filter((setId) => setId !== undefined);
+
 /** Keeps what was worked out about a label for as long as the label is open. */
 export function perLabel<Key, Value>(
   work: (label: Label, key: Key) => Value,

@@ -15,6 +15,7 @@ judgment:
   by: pharmacist
   asks:
     - (should|can|could|may|do) (i|we|he|she) (need to |have to |just )?(increase|raise|up|lower|reduce|decrease|change|adjust|switch|halve)
+    - ^(?!.*(miss|forg)).*(can|could|should|to) (i )?double
     - switch\w*|instead of|in place of|alternatives?|substitute for|replace\w*|besides|other than|equivalent|convert\w*
     - (which|what) .. (better|best|stronger|safer|safest|strongest) (for|than|DRUG)|(better|stronger|safer|worse) than|which is (better|best|stronger|safer)
     - (not|stopped|stops|never|no longer) (seem to |seem to be )?(work|working|help|helping)
@@ -38,12 +39,14 @@ missed dose:
       prefer: [as soon as|skip|next, ^if]
       unless: do not (miss|skip)|without missing|not to miss
   lead: 'On a missed dose, the label for {drug} says:'
+  closing: Do not take two doses at once unless the label or a pharmacist says to.
 
 extra dose:
   overrides: true
   by: pharmacist
   asks:
     - (took|taken|gave|given|had) .. (double|twice|extra|too (much|many)|two doses|wrong)
+    - SYMPTOM (right |soon |just )?after .. (another|again|retake)
     - doubled|(accidentally|mistakenly) (took|gave)|(took|gave) .. by (mistake|accident)
 
 overdose:
@@ -233,6 +236,7 @@ foods to avoid:
     - &with-food
       sections: *directions
       says: with or without (food|meals|a meal)|(take|taken|given?|administer|administered)\b.{0,90}(with (food|meals?|a meal|milk|breakfast|the \w+ meal)|empty stomach|(before|after) (a |the |each )?(meals?|eating|breakfast|food))|without regard to (food|meals)
+      disputed: [with or without food, '(take|taken|mg|daily|day),? (\w+ ){0,3}with (food|the evening meal)']
       prefer: ['^\D*$']
       unless: &for-children pediatric|children|infant|mg/kg|nasogastric
   lead: 'On food, the label for {drug} says:'
@@ -382,8 +386,8 @@ time of day:
       says: (in the|each|every) (morning|evening)|at bedtime|any time of|same time (each|every)|before (breakfast|bed|going to bed)|evening meal
       prefer: ['^\D*$']
       unless: *for-children
-  otherwise: how often
-  instead: The app found no set time of day for it. Here is how often it is taken.
+  otherwise: how to take
+  instead: The app found no set time of day for it. This is how it is taken.
   lead: 'On when to take it, the label for {drug} says:'
   tool: schedule
 

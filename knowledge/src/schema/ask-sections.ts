@@ -25,6 +25,8 @@ const placeSchema = z.strictObject({
    * section. A dose picked from further in is too often for one rare use.
    */
   opening: z.int().positive().optional(),
+  /** Two things of which a label may say each for some uses. If these sections say both, nothing is quoted. */
+  disputed: z.tuple([labelPatternSchema, labelPatternSchema]).optional(),
   /** The quote begins where `says` does, since chemistry runs on before it. */
   fromMatch: z.boolean().optional(),
   /** How many passages are quoted at most. */

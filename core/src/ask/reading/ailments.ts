@@ -82,6 +82,9 @@ export function markAllergies({ knowledge, text, tokens }: Draft): string[] {
     token.medicines && !tokens.some((other) => other !== token && other.medicines);
   return tokens.flatMap((token, at) => {
     const typed = text.slice(token.start, token.end);
+    if (wordsIn(tokens.slice(Math.max(0, at - 3), at)) === 'not allergic to' && !isOnlyMedicine(token)) {
+      Object.assign(token, { word: 'it', medicines: undefined, drugClass: undefined });
+    }
     if (!isStated(at) || !(token.medicines || resolveAllergy(knowledge, typed).certain)) return [];
     if (isOnlyMedicine(token))
       return /\b(am|is|have|has|had)\b/.test(wordsIn(tokens.slice(0, at))) ? [typed] : [];

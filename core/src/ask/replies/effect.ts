@@ -2,7 +2,6 @@ import type { LabelPlace, Pack, SummaryNote } from '@medq/knowledge';
 import type { Label } from '../../labels/label';
 import { findSymptoms, withImplied } from '../../emergency/symptoms/find-symptoms';
 import { commonEffectsOf } from '../../side-effects/common-effects';
-import { capitalise } from '../../wording';
 import { anyTerm, labelPattern } from '../patterns';
 import { findQuotes, neverSays } from '../quotes';
 import { perLabel } from '../sources';
@@ -164,6 +163,8 @@ export function useReply(setting: Setting, medicine: AskedMedicine): Reply | und
   const listed = ailment && listedUseReply(setting, medicine, ailment);
   if (!ailment || listed) return listed;
   const uses = topicReply(setting, topicNamed(setting.knowledge.pack, 'uses'), medicine);
-  const doubt = `${capitalise(ailment.name)} is not named in that. A prescriber or pharmacist can say whether it suits.`;
+  if (uses && findSymptoms(setting.knowledge.pack, uses.text).some(({ id }) => id === ailment.symptomId))
+    return uses;
+  const doubt = `The app did not find ${ailment.name} among these uses. A prescriber or pharmacist can say whether it suits.`;
   return uses && { ...uses, text: paragraphs(uses.text, doubt), confidence: uses.confidence - 0.15 };
 }

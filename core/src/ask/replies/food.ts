@@ -11,14 +11,27 @@ const CAUTIONS: LabelPlace = {
   // prettier-ignore
   sections: [
     'spl_medguide', 'spl_patient_package_insert', 'when_using', 'boxed_warning', 'drug_interactions', 'information_for_patients',
-    'warnings_and_cautions', 'warnings', 'precautions', 'dosage_and_administration', 'pharmacokinetics', 'clinical_pharmacology',
+    'warnings_and_cautions', 'warnings', 'precautions', 'dosage_and_administration', 
   ],
   prefer: ['do not|avoid|should not|not recommended|limit', 'increas|decreas|reduc|wors|risk'],
   unless: 'inactive|swab|wipe|abused|history of|have or have had|breast|nursing|overdos|soluble',
 };
 
+const STUDIES: LabelPlace = {
+  sections: ['pharmacokinetics', 'clinical_pharmacology'],
+  unless: 'table \\d|figure \\d',
+};
+const COMBINED = /co-?administ|concomitant|no (\w+ ){0,3}(effect|impact)/i;
+
 const foodQuotes = perLabel((label, named: string) =>
-  findQuotes(label, { ...CAUTIONS, says: named }, { focus: labelPattern(named) }),
+  [
+    ...findQuotes(label, { ...CAUTIONS, says: named }, { focus: labelPattern(named) }),
+    ...findQuotes(
+      label,
+      { ...STUDIES, says: named },
+      { focus: labelPattern(named), also: (text) => COMBINED.test(text) },
+    ),
+  ].slice(0, 1),
 );
 
 export function findingOn(

@@ -33,9 +33,12 @@ export function classReply(
   );
   if (!reply || others.length > 0 || classes.length === 0) return reply;
   const names = classes.reverse().map(({ name }) => `the ${name}`);
+  // A class that the medicine belongs to was read as describing it, so one that is left over is not its own.
+  const [other] = setting.question.classes.flatMap(({ classIds }) => classIds);
+  const denial = other ? `No, it is not one of the ${pack.classes[other]!.name}. ` : '';
   return {
     ...reply,
-    text: paragraphs(`${capitalise(medicine.name)} belongs to ${listOf(names)}.`, reply.text),
+    text: paragraphs(`${denial}${capitalise(medicine.name)} belongs to ${listOf(names)}.`, reply.text),
   };
 }
 
@@ -76,9 +79,9 @@ export function containingReply(
   if (!whole || !part) return undefined;
   const { ingredients } = whole.product;
   const holds = part.product.ingredients.every((id) => ingredients.includes(id));
-  const actives = `${ingredients.length > 1 ? 'ingredients' : 'ingredient'} of ${whole.name} ${ingredients.length > 1 ? 'are' : 'is'} ${listOf(ingredients)}`;
+  if (!holds && part.product.ingredients.some((id) => ingredients.includes(id))) return undefined;
   const opening = holds
-    ? `Yes. The active ${actives}, so count it with any ${part.name} that is taken.`
-    : `No. The active ${actives}. A related medicine can still set off the same allergy, so keep allergies in the record.`;
+    ? `Yes, ${whole.name} contains ${listOf(part.product.ingredients)}, so count it with any ${part.name} that is taken.`
+    : `No, ${whole.name} does not contain ${listOf(part.product.ingredients)}. A related medicine can still set off the same allergy, so keep allergies in the record.`;
   return opened(opening, setting, 'ingredients', whole);
 }

@@ -1,20 +1,17 @@
-import type { LabelPlace, Pack, QuestionTopic } from '@medq/knowledge';
-import { checkSafety, inReadingOrder } from '../../check/check-safety';
+import type { LabelPlace, QuestionTopic } from '@medq/knowledge';
+import { checkSafety } from '../../check/check-safety';
 import { notFullyChecked } from '../../check/headline';
 import type { MedicineEntry } from '../../check/types';
 import type { Citation, Finding } from '../../contracts/check';
 import type { Label } from '../../labels/label';
-import { perPack } from '../../pack/per-pack';
-import { productMatches } from '../../pack/traits';
 import { capitalise, listOf } from '../../wording';
 import { anyTerm } from '../patterns';
 import { findQuotes } from '../quotes';
-import { perLabel } from '../sources';
-import type { AskedClass, AskedMedicine, Reply, Setting } from '../types';
+import { perLabel, setIdsOf } from '../sources';
+import type { AskedMedicine, Reply, Setting } from '../types';
 import { CONFIDENCE, otherWarningsReply, paragraphs, quoting, topicReply } from './topic';
 
 const FINDINGS_TOLD = 3;
-const CLASS_EXAMPLES = 6;
 
 export const isBetweenMedicines = ({ kind }: Finding): boolean =>
   kind === 'interaction' || kind === 'duplicate' || kind === 'regimen';
@@ -59,13 +56,12 @@ export function findingsReply(
   findings: readonly Finding[],
   first: AskedMedicine,
 ): Reply | undefined {
-  const { summary, imported } = setting.sourceOf(first);
+  const source = setting.sourceOf(first);
   const told = findings
     .slice(0, FINDINGS_TOLD)
-    .map((finding) => withIngredientCited(setting, finding, first, imported?.label));
+    .map((finding) => withIngredientCited(setting, finding, first, source.imported?.label));
   if (!told[0]?.citations.length) return undefined;
-  const isFirst = ({ setId }: Citation) =>
-    Number([imported?.label.info.setId, summary?.summary.label.setId].includes(setId));
+  const isFirst = ({ setId }: Citation) => Number(setIdsOf(source).includes(setId));
   return {
     text: paragraphs(...told.map(tell)),
     citations: told.flatMap(({ citations }) => [...citations].sort((a, b) => isFirst(b) - isFirst(a))),
@@ -106,68 +102,6 @@ function nothingFoundReply(
   return warned && { ...warned, text: paragraphs(opening, warned.text), confidence: CONFIDENCE.absence };
 }
 
-const commonestFirst = perPack((pack: Pack) =>
-  Object.values(pack.popularity)
-    .sort((a, b) => a.tier - b.tier)
-    .flatMap(({ ingredients }) => ingredients),
-);
-const examplesByClass = perPack(() => new Map<string, MedicineEntry[]>());
-
-function examplesOf(
-  { knowledge: { pack, resolver } }: Pick<Setting, 'knowledge'>,
-  { classIds }: AskedClass,
-): MedicineEntry[] {
-  const kept = examplesByClass(pack);
-  const key = classIds.join();
-  if (!kept.has(key)) {
-    const members = commonestFirst(pack).flatMap((name) => {
-      const read = resolver.resolve(name);
-      return read.status === 'recognised' && productMatches(pack, read.product, classIds)
-        ? { name, product: read.product }
-        : [];
-    });
-    kept.set(key, members.slice(0, CLASS_EXAMPLES));
-  }
-  return kept.get(key)!;
-}
-
-/** What the check finds between a medicine and the commonest members of a class, worst first. */
-export function findingsWithClass(
-  setting: Pick<Setting, 'knowledge' | 'now'>,
-  medicine: AskedMedicine,
-  drugClass: AskedClass,
-) {
-  const examples = examplesOf(setting, drugClass).filter(
-    ({ name }) => !medicine.product.ingredients.includes(name),
-  );
-  const findings = examples.flatMap((example) =>
-    checkTogether(setting, [medicine.entry, example]).findings.slice(0, 1),
-  );
-  return { examples, findings: inReadingOrder(findings) };
-}
-
-function withClassReply(setting: Setting, medicine: AskedMedicine, drugClass: AskedClass): Reply | undefined {
-  const { examples, findings } = findingsWithClass(setting, medicine, drugClass);
-  const { summary, imported } = setting.sourceOf(medicine);
-  const own = [imported?.label.info.setId, summary?.summary.label.setId];
-  const worst = findings.filter(({ severity }) => severity === findings[0]!.severity);
-  const cited = worst.map((one) => ({
-    ...one,
-    citations: one.citations.filter(({ setId }) => own.includes(setId)),
-  }));
-  const reply = findingsReply(
-    setting,
-    cited.filter(({ citations }) => citations.length > 0).slice(0, 1),
-    medicine,
-  );
-  const affected = examples.filter(({ name }) => findings.some(({ involves }) => involves.includes(name)));
-  const opening = `It depends on which one you mean by “${drugClass.name}”. Among common ones, the check finds an interaction with ${listOf(affected.map(({ name }) => name))}. For example:`;
-  const closing = 'Ask again with its name, or add it to the record, for an exact answer.';
-  return (
-    reply && { ...reply, text: paragraphs(opening, reply.text, closing), confidence: CONFIDENCE.absence }
-  );
-}
-
 /** One medicine against all the others in the record. */
 function recordReply(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
   const others = setting.question.person.medications.filter(
@@ -198,10 +132,9 @@ function recordReply(setting: Setting, topic: QuestionTopic, medicine: AskedMedi
 
 /** Whether medicines can be taken together, by the one safety check. */
 export function interactionReply(setting: Setting, topic: QuestionTopic): Reply | undefined {
-  const { medicines, classes, aboutWholeRecord } = setting.question;
+  const { medicines, aboutWholeRecord } = setting.question;
   const [first] = medicines;
-  if (!first || classes.length > 1) return undefined;
-  if (classes[0]) return medicines.length === 1 ? withClassReply(setting, first, classes[0]) : undefined;
+  if (!first) return undefined;
   if (medicines.length === 1)
     return aboutWholeRecord ? recordReply(setting, topic, first) : topicReply(setting, topic, first);
 

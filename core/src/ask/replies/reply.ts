@@ -2,6 +2,7 @@ import type { Label } from '../../labels/label';
 import { wholeText } from '../quotes';
 import type { Ask, AskedMedicine, Reply, Setting } from '../types';
 import { childDoseReply, childrenReply, hasCalculator, statesAmount } from './child';
+import { withClassReply } from './drug-class';
 import { effectReply, listedUseReply, useReply } from './effect';
 import { foodReply } from './food';
 import { interactionReply } from './interaction';
@@ -109,7 +110,10 @@ function anyReply(setting: Setting, ask: Ask): Reply | undefined {
   }
   const namesSeveral = question.medicines.length + question.classes.length > 1;
   if (topic.by === 'check' || (topic.by === 'suitability' && (namesSeveral || question.aboutWholeRecord))) {
-    const reply = interactionReply(setting, topicNamed(knowledge.pack, 'interaction'));
+    const reply =
+      question.classes.length > 0
+        ? withClassReply(setting)
+        : interactionReply(setting, topicNamed(knowledge.pack, 'interaction'));
     // An unexplained word may be a medicine that was not recognized, and so was not checked.
     return withDoubts(reply, specifics, reply?.told ? DOUBT.word : DOUBT.looseWord);
   }

@@ -55,6 +55,9 @@ function leadOf({ knowledge }: Setting, topic: QuestionTopic, label: Label, medi
   return (topic.lead ?? 'The label for {drug} says:').replace(/\{\w+\}/g, (slot) => slots[slot]!());
 }
 
+const closed = (reply: Reply | undefined, { closing, tool }: QuestionTopic): Reply | undefined =>
+  reply && { ...reply, text: paragraphs(reply.text, closing), tool };
+
 function fromSummary(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
   const { summary } = setting.sourceOf(medicine);
   if (!summary || (topic.exact && !summary.exact)) return undefined;
@@ -64,14 +67,23 @@ function fromSummary(setting: Setting, topic: QuestionTopic, medicine: AskedMedi
   const notes = summary.exact
     ? []
     : [otherFormNote(medicine, summary.summary.label.name, summary.summary.release)];
-  return note && { ...fromNote(summary, note), notes };
+  if (!note) return undefined;
+  // A summary's directions say for themselves to follow the prescription, but not always which strength they count in.
+  const { type, label } = summary.summary;
+  const strength = `These directions are for ${label.name}. Check that your package has the same strength.`;
+  const closing =
+    topic.dosing && type === 'otc' ? strength : !/your (own )?prescription/.test(note.text) && topic.closing;
+  return { ...fromNote(summary, note), text: paragraphs(note.text, closing), notes, tool: topic.tool };
 }
 
 function fromLabel(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
   const { imported } = setting.sourceOf(medicine);
   if (!imported || !topic.places || (topic.exact && !imported.exact)) return undefined;
   const { label, exact } = imported;
-  const reply = quoting(leadOf(setting, topic, label, medicine), quotesAt(label, topic.places));
+  const reply = closed(
+    quoting(leadOf(setting, topic, label, medicine), quotesAt(label, topic.places)),
+    topic,
+  );
   return (
     reply && {
       ...reply,
@@ -79,9 +91,6 @@ function fromLabel(setting: Setting, topic: QuestionTopic, medicine: AskedMedici
     }
   );
 }
-
-const closed = (reply: Reply | undefined, { closing, tool }: QuestionTopic): Reply | undefined =>
-  reply && { ...reply, text: paragraphs(reply.text, closing), tool };
 
 /** A topic in our plain words where the summary covers it, and otherwise in the label's own. */
 export function topicReply(
@@ -93,7 +102,7 @@ export function topicReply(
   const attempts =
     source.imported?.exact && !source.summary?.exact ? [fromLabel, fromSummary] : [fromSummary, fromLabel];
   const reply = attempts[0]!(setting, topic, medicine) ?? attempts[1]!(setting, topic, medicine);
-  if (reply || !topic.otherwise) return closed(reply, topic);
+  if (reply || !topic.otherwise) return reply;
   const wider = topicReply(setting, topicNamed(setting.knowledge.pack, topic.otherwise), medicine);
   return (
     wider && { ...wider, text: paragraphs(topic.instead, wider.text), confidence: wider.confidence - 0.05 }
