@@ -177,3 +177,85 @@ ibuprofen:
       section: drug_interactions
       find: ["methotrexate", "competitively"]
       text: "Ibuprofen may make methotrexate more toxic."
+
+acetaminophen:
+  ingredients: [acetaminophen]
+  type: otc
+  label:
+    setId: ee50c5ee-1a61-4efc-aca9-42d897d6a3b8
+    name: Acetaminophen 325 mg tablets
+    date: 2026-04-22
+  topics:
+    uses:
+      section: indications_and_usage
+      find: ["arthritis", "headache"]
+      text: "Acetaminophen brings down fever and eases minor pain for a while. That includes headaches, tooth pain, back and muscle aches, period cramps, aches from a cold and mild arthritis pain."
+    dose:
+      section: dosage_and_administration
+      find: ["every", "hours"]
+      text: "With regular-strength acetaminophen, an adult takes 2 tablets every 4 to 6 hours as needed, and no more than 10 tablets in 24 hours. Extra-strength and extended-release products have lower tablet limits, so check your package. Ask a doctor before taking it for over 10 days."
+    howToTake:
+      section: dosage_and_administration
+      find: ["symptoms", "adults"]
+      text: "Take acetaminophen only while you have symptoms, and never more than the package says. Adults should check with a doctor before going past 10 days."
+    sideEffects:
+      section: warnings
+      find: ["reactions", "blisters"]
+      text: "Acetaminophen can cause severe skin reactions. If you get red skin, blisters or a rash, stop taking it and get medical help now. Taking too much can badly damage the liver."
+    warnings:
+      section: warnings
+      find: ["containing", "contains"]
+      text: "Acetaminophen can badly damage the liver. The risk comes with more than 4,000 mg in 24 hours, with a second product that contains it, or with 3 or more drinks a day. The adult limit for these regular-strength tablets is 3,250 mg a day."
+    interactions:
+      section: warnings
+      find: ["warfarin", "pharmacist"]
+      text: "Check with a doctor or pharmacist before taking acetaminophen with warfarin. Never combine it with another medicine that contains acetaminophen, whether prescription or over the counter."
+    alcohol:
+      section: warnings
+      find: ["damage", "drinks"]
+      text: "Having 3 or more drinks a day while you take acetaminophen can badly damage your liver."
+    whoShouldNot:
+      section: warnings
+      find: ["allergic", "containing"]
+      text: "Do not take acetaminophen if you are allergic to it, or if you already take another medicine that contains it. With liver disease, ask a doctor first."
+    stopping:
+      section: stop_use
+      find: ["symptoms", "swelling"]
+      text: "Stop acetaminophen and ask a doctor if an adult's pain worsens or goes past 10 days, or a fever worsens or goes past 3 days. Do the same for new symptoms, redness or swelling."
+    storage:
+      section: other_safety_information
+      find: ["information", "store"]
+      text: "Keep acetaminophen somewhere dry, between 59°F and 86°F."
+    pregnancy:
+      section: pregnancy_or_breast_feeding
+      find: ["professional", "pregnant"]
+      text: "The acetaminophen label says to check with a health professional before taking it in pregnancy."
+    breastfeeding:
+      section: pregnancy_or_breast_feeding
+      find: ["professional", "feeding"]
+      text: "The acetaminophen label says to check with a health professional first if you are breastfeeding."
+    children:
+      section: dosage_and_administration
+      find: ["directed", "overdose"]
+      text: "These regular-strength acetaminophen tablets have directions for ages 6 and up. Ask a doctor about a younger child."
+    overdose:
+      section: overdosage
+      find: ["medical", "control"]
+      text: "If someone has taken too much acetaminophen, get medical help or call Poison Control at 1-800-222-1222 now. Do not wait, even if the person feels fine."
+  cautions:
+    - about: [warfarin]
+      section: ask_doctor_or_pharmacist
+      find: ["pharmacist", "warfarin"]
+      text: "Check with a doctor or pharmacist before taking acetaminophen with warfarin."
+    - about: [alcohol, heavy-drinking]
+      section: warnings
+      find: ["damage", "drinks"]
+      text: "Having 3 or more drinks a day while you take acetaminophen can badly damage your liver."
+    - about: [acetaminophen]
+      section: do_not_use
+      find: ["containing", "contains"]
+      text: "Never take two medicines that both contain acetaminophen."
+    - about: [liver-disease]
+      section: ask_doctor
+      find: ["disease", "liver"]
+      text: "People with liver disease should ask a doctor before taking acetaminophen."
