@@ -25,7 +25,7 @@ test('acceptance 12: chest pain and trouble breathing is urgent, with the emerge
 });
 
 test('offline, a symptom is still judged by the whole record', async ({ page, context, patient }) => {
-  await patient.addProfile({ medications: ['apixaban', 'sertraline'] });
+  await patient.addProfile({ medications: ['apixaban', 'lisinopril'] });
   await signIn(page, patient);
   await openTool(page, 'Side effect check');
   await expect(button(page, 'Use apixaban')).toBeVisible();
@@ -35,7 +35,7 @@ test('offline, a symptom is still judged by the whole record', async ({ page, co
   await expect(banner(page)).toContainText('blood thinner');
 
   await button(page, 'Change or check another').click();
-  await check(page, 'sertraline', 'a little nausea, no chest pain');
+  await check(page, 'lisinopril', 'a slight dry cough, no chest pain');
   await expect(shown(page, /^Expected$/)).toBeVisible();
   await expect(shown(page, 'Our summary of the label')).toBeVisible();
   await expect(shown(page, /checked on this device/)).toBeVisible();
