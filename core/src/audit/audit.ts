@@ -69,11 +69,13 @@ export function auditRecord(knowledge: Knowledge, record: ProfileRecord, now: Da
       continue;
     }
     const replaced = criterion.replaces ? match.medicines.map(({ entry }) => entry) : [];
-    const person = {
-      ...record,
-      medications: record.medications.filter((entry) => !replaced.includes(entry)),
-    };
-    const { isWithheld, ...suggestion } = suggestionFrom(knowledge, person, criterion.examples ?? [], now);
+    const { isWithheld, ...suggestion } = suggestionFrom(
+      knowledge,
+      record,
+      replaced,
+      criterion.examples ?? [],
+      now,
+    );
     (isWithheld ? audit.withheld : shown).push({ ...flag, ...suggestion });
   }
   audit.notChecked = [

@@ -1,4 +1,4 @@
-import { findingsAbout, type Knowledge, type PersonRecord } from '../check';
+import { findingsAbout, type Knowledge, type MedicineEntry, type PersonRecord } from '../check';
 import type { Finding } from '../contracts/check';
 import { listOf } from '../wording';
 import type { AuditFlag } from './contract';
@@ -19,10 +19,13 @@ const describe = ({ title, involves, concerns = [], kind }: Finding, example: st
 /** Names the first example that passes the safety check. If none does, the suggestion is withheld. */
 export function suggestionFrom(
   knowledge: Knowledge,
-  person: PersonRecord,
+  record: PersonRecord,
+  replaced: readonly MedicineEntry[],
   examples: readonly string[],
   now: Date,
 ): Pick<AuditFlag, 'advice' | 'suggestion'> & { isWithheld: boolean } {
+  const person = { ...record, medications: record.medications.filter((entry) => !replaced.includes(entry)) };
+  const instead = replaced.length > 0 ? `, in place of ${listOf(replaced.map(({ name }) => name))},` : '';
   let obstacle: string | undefined;
   for (const example of examples) {
     const { findings } = findingsAbout(knowledge, person, { name: example }, now);
@@ -39,7 +42,7 @@ export function suggestionFrom(
     return {
       isWithheld: false,
       suggestion: example,
-      advice: `One option is ${example}.${care} ${ASK_FIRST}`,
+      advice: `One option${instead} is ${example}.${care} ${ASK_FIRST}`,
     };
   }
   if (!obstacle) return { isWithheld: false, advice: ASK_FIRST };

@@ -135,13 +135,16 @@ export function childDose(
     );
   const split =
     regimen.per === 'day' && regimen.dosesPerDay > 1 ? `, split into ${regimen.dosesPerDay} doses` : '';
+  const lowered = amounts.capped
+    ? `, which is too much, so it is capped at ${plainNumber(amounts.doseMg)} mg`
+    : '';
   const dose: ChildDose = {
     ...amounts,
     drug: genericNameOf(medicine),
     indication: regimen.indication,
     weightKg: weightIn(weightKg, 'kg'),
     mgPerKg: Number(plainNumber(mgPerKg, 2)),
-    working: `${formatWeight(weightKg, 'kg')} × ${describeRule(regimen)}${split} = ${plainNumber(byWeightMg)} mg`,
+    working: `${formatWeight(weightKg, 'kg')} × ${describeRule(regimen)}${split} = ${plainNumber(byWeightMg)} mg${lowered}`,
     interval: describeInterval(regimen, amounts.dosesPerDay),
     maxSingleMg: regimen.maxSingleMg,
     maxDailyMg: regimen.maxDailyMg,

@@ -8,11 +8,15 @@ import { clockTimeOf, isAfterMidnight, minutesAfter, wakingDayOf, type WakingDay
 import { doseSetOf, type DoseSet } from './doses';
 import { describeGap, gapFinder, type GapFinder } from './gaps';
 import { orderOf, stagesOf, type Obstacle, type Order } from './order';
-import { Placement } from './placement';
+import { Placement, type Partner } from './placement';
 import { misfitOf, reasonsFor } from './reasons';
 import { isTakenAsNeeded } from './rhythm';
 
 const COURSE_ENDED = 'Its course has ended.';
+const TOO_TANGLED: Obstacle = {
+  kind: 'timing',
+  message: 'This list has too many rules for us to work out. Ask a pharmacist.',
+};
 const DAY_UNKNOWN =
   'Not every day: only on the days that are prescribed, such as once a week. Name the weekday in the directions, or set the start date, to put it in the calendar.';
 
@@ -27,6 +31,13 @@ const conflictOf = (order: Order, { kind, message }: Obstacle, others: string[] 
   kind,
   involves: [order.medication.name, ...others],
 });
+
+function clashOf(order: Order, partners: Partner[]): ScheduleConflict {
+  const nameOf = ({ set }: Partner) => set.order.medication.name;
+  const gaps = listOf(partners.map((partner) => describeGap(partner.gap, nameOf(partner))));
+  const message = `We found no times that keep it ${gaps}, within each one's other rules. Ask a pharmacist.`;
+  return conflictOf(order, { kind: 'spacing', message }, partners.map(nameOf));
+}
 
 function slotsOf(day: WakingDay, placement: Placement, set: DoseSet, now: Date): DoseSlot[] {
   const { medication, directions } = set.order;
@@ -68,11 +79,12 @@ function asNeededNote(order: Order, orders: Order[], gapBetween: GapFinder, hasS
   return gaps.length > 0 ? `${lead} Take it at least ${listOf(gaps)}.` : lead;
 }
 
-/** Prescriptions get their times first, and among equals the medicine with the least choice. */
+/** What must start the day goes first, then prescriptions, and among equals the medicine with the least choice. */
 function inPlacingOrder(sets: DoseSet[]): DoseSet[] {
-  const isOptional = ({ order }: DoseSet) => Number((order.medication.type ?? 'rx') !== 'rx');
+  const rank = ({ order: { usual, medication } }: DoseSet) =>
+    usual.timing?.minutesBeforeAnythingElse ? 0 : (medication.type ?? 'rx') === 'rx' ? 1 : 2;
   const choice = ({ doses }: DoseSet) => Math.min(...doses.map(({ times }) => times.length));
-  return sets.sort((a, b) => isOptional(a) - isOptional(b) || choice(a) - choice(b));
+  return sets.sort((a, b) => rank(a) - rank(b) || choice(a) - choice(b));
 }
 
 /** Gives every dose of the active medicines a time that keeps all of its rules, or names the medicine as a conflict. */
@@ -91,6 +103,7 @@ export function buildSchedule(
   const conflicts: ScheduleConflict[] = [];
   const unscheduled: LeftOutMedicine[] = [];
   const sets: DoseSet[] = [];
+  const fallbacks = new Map<DoseSet, DoseSet>();
 
   for (const order of orders) {
     const stages = stagesOf(knowledge, order, now);
@@ -103,8 +116,12 @@ export function buildSchedule(
     else if (stages.length === 0) unscheduled.push(leftOut(order, COURSE_ENDED));
     if (stages.length === 0) continue;
     const strict = doseSetOf(day, order, stages, false);
-    const set = [strict, doseSetOf(day, order, stages, true)].find(placement.fitsAlone);
+    const bent = doseSetOf(day, order, stages, true);
+    // To make room for another medicine, a dose that is prescribed before a meal may come closer to it.
+    if (stages.every(({ step }) => step.food?.relation === 'before')) fallbacks.set(strict, bent);
+    const set = [strict, bent].find(placement.fitsAlone);
     if (set) sets.push(set);
+    else if (placement.isExhausted) conflicts.push(conflictOf(order, TOO_TANGLED));
     else
       conflicts.push(
         conflictOf(order, { kind: 'timing', message: `${misfitOf(day, strict)} Ask a pharmacist.` }),
@@ -112,18 +129,12 @@ export function buildSchedule(
   }
 
   for (const set of inPlacingOrder(sets)) {
-    if (placement.add(set)) continue;
-    const partners = placement
-      .partnersOf(set)
-      .map(({ set: other, gap }) => ({ name: other.order.medication.name, gap }));
-    const gaps = listOf(partners.map(({ name, gap }) => describeGap(gap, name)));
-    const message = `We found no times that keep it ${gaps}, within each one's other rules. Ask a pharmacist.`;
+    const closerToMeals = fallbacks.get(set);
+    if (placement.add(set) || (closerToMeals && placement.add(closerToMeals))) continue;
     conflicts.push(
-      conflictOf(
-        set.order,
-        { kind: 'spacing', message },
-        partners.map(({ name }) => name),
-      ),
+      placement.isExhausted
+        ? conflictOf(set.order, TOO_TANGLED)
+        : clashOf(set.order, placement.partnersOf(set)),
     );
   }
 

@@ -1,6 +1,8 @@
 import type { DailyRoutine } from './contract';
 
 export const MINUTES_A_DAY = 24 * 60;
+export const MINUTES_BEFORE_FOOD = 60;
+export const MINUTES_AFTER_FOOD = 120;
 const STEP_MINUTES = 15;
 
 /** Every time in it is counted in minutes after waking, so that midnight is nothing special. */
@@ -31,16 +33,16 @@ export const isOnTheQuarter = ({ wake }: WakingDay, minutes: number) =>
 export function wakingDayOf({ wake, meals, sleep }: DailyRoutine): WakingDay {
   const length = minutesAfter(wake, sleep);
   const mealTimes = [...new Set(meals.map((meal) => minutesAfter(wake, meal)))].sort((a, b) => a - b);
-  // Quarter hours by the clock and from each fixed point, so that "2 hours after an 8:10 breakfast" is there.
-  const anchors = [minutesAfter(wake, '00:00'), 0, length, ...mealTimes];
-  const offsets = new Set(anchors.map((anchor) => anchor % STEP_MINUTES));
-  const grid = Array.from({ length: length + 1 }, (_, minutes) => minutes);
-  return {
-    wake,
+  // Quarter hours by the clock and from waking, and the edges of the food rules, such as 2 hours after an 8:10 meal.
+  const offsets = [0, minutesAfter(wake, '00:00') % STEP_MINUTES];
+  const edges = [
     length,
-    meals: mealTimes,
-    grid: grid.filter((minutes) => offsets.has(minutes % STEP_MINUTES)),
-  };
+    ...mealTimes.flatMap((meal) => [meal - MINUTES_BEFORE_FOOD, meal, meal + MINUTES_AFTER_FOOD]),
+  ];
+  const grid = Array.from({ length: length + 1 }, (_, minutes) => minutes).filter(
+    (minutes) => offsets.includes(minutes % STEP_MINUTES) || edges.includes(minutes),
+  );
+  return { wake, length, meals: mealTimes, grid };
 }
 
 /** The times of a stretch that lie in the waking day, with its two ends. */
@@ -55,9 +57,6 @@ export function timesBetween({ grid, length }: WakingDay, from: number, to: numb
 export const waitBetween = (from: number, to: number): number => (to - from + MINUTES_A_DAY) % MINUTES_A_DAY;
 
 export const isAtMeal = ({ meals }: WakingDay, minutes: number) => meals.includes(minutes);
-
-export const MINUTES_BEFORE_FOOD = 60;
-export const MINUTES_AFTER_FOOD = 120;
 
 export const isStomachEmpty = ({ meals }: WakingDay, minutes: number) =>
   meals.every(

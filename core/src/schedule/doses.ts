@@ -1,6 +1,14 @@
 import type { FoodRule } from '@medq/knowledge';
 import { isMeal } from '../directions/units';
-import { isAtMeal, isStomachEmpty, MINUTES_A_DAY, minutesAfter, timesBetween, type WakingDay } from './day';
+import {
+  isAtMeal,
+  isStomachEmpty,
+  MINUTES_A_DAY,
+  MINUTES_BEFORE_FOOD,
+  minutesAfter,
+  timesBetween,
+  type WakingDay,
+} from './day';
 import type { Order, Stage } from './order';
 import type { Link } from './search';
 import { aroundMeal, partOfDay, type Window } from './windows';
@@ -81,7 +89,8 @@ function openWindows(day: WakingDay, order: Order, stage: Stage): { windows: Win
   const interval = (rhythm.hoursApart ?? 24) * 60;
   const count = rhythm.doses ?? Math.floor(end / interval) + 1;
   const evenGap = rhythm.doses ? Math.min(MINUTES_A_DAY / count, end / Math.max(1, count - 1)) : interval;
-  const first = Math.min(day.meals[0] ?? 0, end - (count - 1) * evenGap);
+  const usualFirst = Math.max(0, (day.meals[0] ?? 0) - (fasting ? MINUTES_BEFORE_FOOD : 0));
+  const first = Math.min(usualFirst, end - (count - 1) * evenGap);
   const times = [...new Set([...day.grid, ...nearMeals])].filter((time) => time <= end);
   const windows = Array.from({ length: count }, (_, index) => ({ times, target: first + index * evenGap }));
   return { windows, evenGap: count > 1 ? evenGap : undefined };
@@ -105,8 +114,8 @@ export function doseSetOf(day: WakingDay, order: Order, stages: Stage[], bending
     const bends = bending && isPrescribedTiming(stage);
     const foodRule = order.own.foodRule ?? (bends ? 'none' : usualFoodRule(order, stage));
     const suitsDirections = statedFoodTest(day, order, stage);
-    const comesFirst = order.usual.timing?.minutesBeforeAnythingElse !== undefined && !bends;
-    const latest = comesFirst ? (day.meals[0] ?? day.length) : day.length;
+    const headStart = order.usual.timing?.minutesBeforeAnythingElse;
+    const latest = headStart && day.meals.length > 0 ? day.meals[0]! - headStart : day.length;
 
     const start = doses.length;
     const gap = leastGap(order, stage, evenGap);
@@ -114,7 +123,7 @@ export function doseSetOf(day: WakingDay, order: Order, stages: Stage[], bending
       const allowed = times.filter(
         (time) => time <= latest && suitsDirections(time) && suitsFoodRule(day, foodRule, time),
       );
-      doses.push({ stage, index, evenGap, times: allowed, target: comesFirst ? 0 : target });
+      doses.push({ stage, index, evenGap, times: allowed, target: headStart ? 0 : target });
       if (index > 0)
         links.push({ first: start + index - 1, second: start + index, allows: (a, b) => b - a >= gap });
     });

@@ -6,6 +6,8 @@ import { findTimes, type Cost, type Link } from './search';
 /** How many minutes from its best time a dose moves to share a time with another medicine. */
 const PULL_OF_A_SHARED_TIME = { single: 90, spread: 45 };
 const COST_OF_AN_ODD_TIME = 10;
+/** Bounds on the work, far above what a real list needs, so that no list can hold up a phone or the server. */
+const COMPARISONS = { oneSearch: 1_000_000, wholeDay: 20_000_000, settingUpALink: 20 };
 
 export interface Partner {
   set: DoseSet;
@@ -17,10 +19,16 @@ export class Placement {
   readonly times = new Map<DoseSet, number[]>();
   private readonly partners = new Map<DoseSet, Partner[]>();
 
+  private comparisonsLeft = COMPARISONS.wholeDay;
+
   constructor(
     private readonly day: WakingDay,
     private readonly gapBetween: GapFinder,
   ) {}
+
+  get isExhausted(): boolean {
+    return this.comparisonsLeft < 0;
+  }
 
   /** The placed medicines that this one must be kept apart from. */
   partnersOf = (set: DoseSet): Partner[] => this.partners.get(set) ?? [];
@@ -29,6 +37,7 @@ export class Placement {
 
   /** Fits a medicine around the others, or failing that moves them too. If that fails, they stay as they were. */
   add(set: DoseSet): boolean {
+    if (this.isExhausted) return false;
     const partners = [...this.times.keys()].flatMap((other) => {
       const gap = this.gapBetween(set.order, other.order);
       return gap ? [{ set: other, gap }] : [];
@@ -53,6 +62,7 @@ export class Placement {
   }
 
   private solve(moving: DoseSet[], fixed: DoseSet[]): Map<DoseSet, number[]> | undefined {
+    if (this.isExhausted) return undefined;
     const sets = [...moving, ...fixed];
     const doses = sets.flatMap((set) => set.doses);
     const starts = new Map(sets.map((set) => [set, doses.indexOf(set.doses[0]!)]));
@@ -88,7 +98,9 @@ export class Placement {
       ...moving.flatMap((set) => set.doses.map(({ times }) => times)),
       ...fixed.flatMap((set) => this.times.get(set)!.map((time) => [time])),
     ];
-    const times = findTimes(choices, links, cost);
+    const budget = { comparisons: COMPARISONS.oneSearch - links.length * COMPARISONS.settingUpALink };
+    const times = findTimes(choices, links, cost, budget);
+    this.comparisonsLeft -= COMPARISONS.oneSearch - budget.comparisons;
     return (
       times && new Map(moving.map((set) => [set, times.slice(starts.get(set)).slice(0, set.doses.length)]))
     );

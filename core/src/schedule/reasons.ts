@@ -58,9 +58,13 @@ export function reasonsFor(
   time: number,
   partners: Partner[],
 ): string[] {
-  const { own } = order;
+  const { own, usual } = order;
+  const headStart = usual.timing?.minutesBeforeAnythingElse;
   const gaps = [
-    ...partners.map(({ set, gap }) => describeGap(gap, set.order.medication.name)),
+    ...(headStart ? [`${describeMinutes(headStart)} before any other medicine`] : []),
+    ...partners
+      .filter(({ gap }) => !headStart || Math.max(gap.afterFirst, gap.afterSecond) > headStart)
+      .map(({ set, gap }) => describeGap(gap, set.order.medication.name)),
     ...own.spacingRules.map(({ from, hours }) => `${describeMinutes(hours * 60)} apart from ${from}`),
   ];
   const { times } = dose.stage.step.frequency ?? {};
@@ -70,7 +74,7 @@ export function reasonsFor(
     gaps.length > 0 ? `At least ${listOf([...new Set(gaps)])}.` : '',
   ].filter(Boolean);
   return [
-    ...(reasons.length > 0 ? reasons : ['It has no set time, so it goes with the start of the day.']),
+    ...(reasons.length > 0 ? reasons : ['The directions name no time.']),
     times && times.min < times.max ? 'Only the doses that are always due are shown.' : '',
   ];
 }
@@ -86,7 +90,7 @@ export function misfitOf(day: WakingDay, { order, doses }: DoseSet): string {
   if (stages.some(({ step }) => step.clockTimes.length > 0))
     return 'Its prescribed time falls during sleep, or breaks its food rule.';
   if (order.usual.timing?.minutesBeforeAnythingElse)
-    return 'It needs an hour between waking and the first meal.';
+    return 'It must be taken on getting up, an hour before the first meal, and this day or its directions do not allow that.';
   if (order.medication.foodRule === 'with_food')
     return 'It is taken with food, and these meals do not give a time for every dose.';
   if (order.medication.foodRule === 'empty_stomach')

@@ -8,8 +8,10 @@ export interface Link {
 /** Lower is better. `options` holds one time for each dose that is settled so far. */
 export type Cost = (dose: number, time: number, options: readonly number[][]) => number;
 
-/** Keeps a hopeless search to a few frames on a phone. */
-const MAX_TRIES = 1500;
+/** How many more pairs of times a search may compare. It counts down. */
+export interface Budget {
+  comparisons: number;
+}
 
 function linksByDose(count: number, links: readonly Link[]): Link[][] {
   const byDose = Array.from({ length: count }, (): Link[] => []);
@@ -20,15 +22,21 @@ function linksByDose(count: number, links: readonly Link[]): Link[][] {
   return byDose;
 }
 
-/** Drops the times that no time of a linked dose goes with. False when a dose is left with none. */
-function narrow(options: number[][], links: Link[][], changed: Iterable<number>): boolean {
+/** Drops the times that no time of a linked dose goes with. False when a dose is left with none, or the budget is spent. */
+function narrow(options: number[][], links: Link[][], changed: Iterable<number>, budget: Budget): boolean {
   const pending = new Set(changed);
   for (const dose of pending) {
     pending.delete(dose);
     const own = options[dose]!;
     if (own.length === 0) return false;
     for (const { second, allows } of links[dose]!) {
-      const kept = options[second]!.filter((time) => own.some((ownTime) => allows(ownTime, time)));
+      if (budget.comparisons < 0) return false;
+      const kept = options[second]!.filter((time) =>
+        own.some((ownTime) => {
+          budget.comparisons--;
+          return allows(ownTime, time);
+        }),
+      );
       if (kept.length === options[second]!.length) continue;
       options[second] = kept;
       pending.add(second);
@@ -39,15 +47,15 @@ function narrow(options: number[][], links: Link[][], changed: Iterable<number>)
 
 /**
  * One time for each dose that keeps every link, by backtracking: the dose with the fewest options goes first, and tries
- * its cheapest time first. Undefined if there is none, or none was found in time.
+ * its cheapest time first. Undefined if there is none, or none was found within the budget.
  */
 export function findTimes(
   choices: readonly number[][],
   links: readonly Link[],
   cost: Cost,
+  budget: Budget,
 ): number[] | undefined {
   const byDose = linksByDose(choices.length, links);
-  let tries = 0;
 
   function settle(options: number[][]): number[] | undefined {
     const fewest = Math.min(...options.map(({ length }) => (length > 1 ? length : Infinity)));
@@ -55,14 +63,14 @@ export function findTimes(
     if (dose < 0) return options.flat();
     const ranked = options[dose]!.map((time) => ({ time, cost: cost(dose, time, options) }));
     for (const { time } of ranked.sort((a, b) => a.cost - b.cost)) {
-      if (++tries > MAX_TRIES) return undefined;
+      if (budget.comparisons < 0) return undefined;
       const next = options.map((times, index) => (index === dose ? [time] : times));
-      const found = narrow(next, byDose, [dose]) && settle(next);
+      const found = narrow(next, byDose, [dose], budget) && settle(next);
       if (found) return found;
     }
     return undefined;
   }
 
   const options = [...choices];
-  return narrow(options, byDose, options.keys()) ? settle(options) : undefined;
+  return narrow(options, byDose, options.keys(), budget) ? settle(options) : undefined;
 }

@@ -38,7 +38,8 @@ export function aroundMeal(
   if (relation === 'after')
     return minutes ? between(minutes.min, minutes.max, minutes.min) : between(SHORTLY, 2 * SHORTLY, SHORTLY);
   if (relation === 'before' && minutes) return between(-minutes.max, -minutes.min, -minutes.max);
-  if (relation === 'before' && !fasting) return between(-SHORTLY, 0, -SHORTLY);
+  const lead = Math.min(SHORTLY, meal);
+  if (relation === 'before' && !fasting) return between(-lead, -lead, -lead);
   if (relation === 'before' || relation === 'empty_stomach')
     return between(-MINUTES_AFTER_FOOD, -SHORTLY, -MINUTES_BEFORE_FOOD);
   return between(0, 0, 0);

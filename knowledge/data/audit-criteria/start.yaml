@@ -50,7 +50,10 @@ START-B11:
 START-C1:
   why: In atrial fibrillation, a blood thinner prevents most strokes.
   examples: [apixaban, warfarin]
-  when: [{conditions: [atrial-fibrillation], unlessDrugs: [anticoagulants]}]
+  replaces: true
+  when:
+    - {conditions: [atrial-fibrillation], unlessDrugs: [anticoagulants]}
+    - {drugs: [antiplatelets], conditions: [atrial-fibrillation], unlessDrugs: [anticoagulants], unlessConditions: [coronary-stent]}
 START-C2:
   why: With diseased arteries, an antiplatelet prevents heart attacks and strokes.
   examples: [aspirin, clopidogrel]

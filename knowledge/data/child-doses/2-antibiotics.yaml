@@ -14,6 +14,12 @@ amoxicillin:
       fromMonths: 3
       note: This guideline dose is twice the one on the FDA label. Prescribers use both.
       source: The American Academy of Pediatrics' guideline on acute otitis media (2013), and the PIDS and IDSA guideline on pneumonia in children (2011).
+      label: &amoxicillin-label
+        setId: 50fff2b8-8bf1-ff46-e063-6394a90a9213
+        name: Amoxicillin
+        section: dosage_and_administration
+        find: [20 to 45 mg/kg/day]
+        text: A child over 3 months gets from 20 to 45 mg/kg a day, split into doses.
     - indication: Strep throat
       words: [strep, throat, pharyngitis, tonsillitis]
       mgPerKg: 50
@@ -24,6 +30,10 @@ amoxicillin:
       fromMonths: 3
       note: The course is 10 days. Some prescribers give the whole day's amount at once.
       source: The Infectious Diseases Society of America's guideline on strep throat (2012).
+      label:
+        <<: *amoxicillin-label
+        find: [10 days, Streptococcus pyogenes]
+        text: A strep infection is treated for at least 10 days.
     - indication: Sinus, skin or urinary infection
       words: [sinus, sinusitis, skin, urinary, uti, bronchitis]
       mgPerKg: 45
@@ -34,12 +44,7 @@ amoxicillin:
       fromMonths: 3
       note: For a mild infection the label gives a lower dose, 25 mg/kg a day.
       source: FDA labeling of amoxicillin.
-      label:
-        setId: 50fff2b8-8bf1-ff46-e063-6394a90a9213
-        name: Amoxicillin
-        section: dosage_and_administration
-        find: [20 to 45 mg/kg/day]
-        text: A child over 3 months gets from 20 to 45 mg/kg a day, split into doses.
+      label: *amoxicillin-label
 
 amoxicillin-clavulanate:
   ingredients: [amoxicillin, clavulanate]
@@ -336,7 +341,7 @@ nitrofurantoin:
       maxSingleMg: 100
       maxDailyMg: 400
       fromMonths: 1
-      note: Give it with food.
+      note: Give it with food. This is not the dose of Macrobid, which is a twice-daily capsule for age 12 and over.
       source: FDA labeling of nitrofurantoin suspension.
       label:
         setId: 00af0dea-ac7b-43f2-9f51-2a9f9e7f7d21

@@ -1,0 +1,88 @@
+import { childMedicineFor, childMedicineNames } from '@medq/core';
+import { useEffect } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip, Wrap } from '@/app/components/buttons/Chip';
+import { optionsOf } from '@/app/components/inputs/Choices';
+import { CheckboxField, ChoiceField, TextField } from '@/app/components/inputs/Fields';
+import { useKnowledge } from '@/data/knowledge';
+import type { ChildDoseForm } from './form';
+
+const MOST_CHIPS = 3;
+const UNITS = optionsOf({ kg: 'kg', lb: 'lb' });
+const BASES = optionsOf({ dose: 'Each dose', day: 'A whole day' });
+
+export function DoseFields<Output>({ form }: { form: UseFormReturn<ChildDoseForm, unknown, Output> }) {
+  const { control, getValues, setValue } = form;
+  const { pack, resolver } = useKnowledge();
+  const [drug, hasPrescription] = useWatch({ control, name: ['drug', 'hasPrescription'] });
+  const resolution = resolver.resolve(drug);
+  const medicine =
+    resolution.status === 'recognised' ? childMedicineFor(pack, resolution.product) : undefined;
+  useEffect(() => {
+    const indications = medicine?.regimens.map(({ indication }) => indication) ?? [];
+    if (!indications.includes(getValues('indication'))) setValue('indication', indications[0] ?? '');
+  }, [medicine, getValues, setValue]);
+
+  const typed = drug.trim().toLowerCase();
+  const offered = childMedicineNames(pack).filter((name) => name.includes(typed) && name !== typed);
+  const uses = medicine?.regimens.map(({ indication }) => ({ value: indication, label: indication }));
+  const number = { control, inputMode: 'decimal', maxLength: 12 } as const;
+
+  return (
+    <>
+      <View className="gap-item">
+        <TextField
+          control={control}
+          name="drug"
+          label="Medicine"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={200}
+        />
+        {offered.length > 0 && (
+          <Wrap>
+            {offered.slice(0, MOST_CHIPS).map((name) => (
+              <Chip
+                key={name}
+                label={name}
+                action="use"
+                onPress={() => setValue('drug', name, { shouldValidate: form.formState.isSubmitted })}
+              />
+            ))}
+          </Wrap>
+        )}
+      </View>
+      {uses && <ChoiceField control={control} name="indication" label="What it is for" options={uses} />}
+      <View className="flex-row gap-item">
+        <View className="flex-1">
+          <TextField {...number} name="weight" label="Weight" />
+        </View>
+        <View className="flex-1">
+          <ChoiceField control={control} name="unit" label="Unit" options={UNITS} />
+        </View>
+      </View>
+      <View className="flex-row gap-item">
+        <View className="flex-1">
+          <TextField {...number} name="years" label="Age in years" />
+        </View>
+        <View className="flex-1">
+          <TextField {...number} name="months" label="and months" />
+        </View>
+      </View>
+      <CheckboxField control={control} name="hasPrescription" label="Use the prescriber's mg/kg" />
+      {hasPrescription && (
+        <>
+          <TextField {...number} name="mgPerKg" label="Prescribed mg/kg" />
+          <ChoiceField control={control} name="per" label="That amount is for" options={BASES} />
+          <TextField
+            {...number}
+            name="maxSingleMg"
+            label="Single maximum in mg"
+            hint="Leave it empty to use ours."
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { doseEventsToIcs, scheduleFingerprint, type DoseEvent, type ProfileRecord } from '@medq/core';
+import { useState } from 'react';
+import { cacheDropped, cacheSaved } from '@/data/cache';
+import { hasDeviceCalendar, replaceDoseEvents } from '@/data/device/calendar';
+import { shareFile } from '@/data/device/files';
+import { useAppDispatch, useCached } from '@/data/hooks';
+import { profileKey } from '@/data/record/records';
+import { MOMENTS, useDayTimes } from './routine';
+
+interface CalendarExport {
+  fingerprint: string;
+  /** Events that went out in a file are beyond our reach. */
+  via: 'calendar' | 'file';
+  calendarEventIds: string[];
+}
+
+export type CalendarOutcome = 'written' | 'removed' | 'shared' | 'denied' | 'failed';
+
+/** What was last put in a calendar for this person, and the ways to put the schedule there. */
+export function useDoseCalendar(record: ProfileRecord) {
+  const dispatch = useAppDispatch();
+  const key = profileKey(record.id, 'calendar-export');
+  const exported = useCached<CalendarExport>(key);
+  const [times] = useDayTimes(record.id);
+  const fingerprint = scheduleFingerprint(record) + MOMENTS.map((moment) => times[moment]).join();
+  const [last, setLast] = useState<{ outcome: CalendarOutcome; fingerprint: string }>();
+  const [isBusy, setBusy] = useState(false);
+
+  const remember = (via: CalendarExport['via'], calendarEventIds: string[]) =>
+    dispatch(cacheSaved({ key, value: { fingerprint, via, calendarEventIds } satisfies CalendarExport }));
+  const forget = () => dispatch(cacheDropped(key));
+
+  async function toFile(events: DoseEvent[]): Promise<CalendarOutcome> {
+    const text = doseEventsToIcs(events, new Date());
+    await shareFile({ name: `${record.name} medicines.ics`, mimeType: 'text/calendar', text });
+    remember('file', []);
+    return 'shared';
+  }
+
+  async function toCalendar(events: DoseEvent[]): Promise<CalendarOutcome> {
+    const eventIds = await replaceDoseEvents(record, events);
+    if (!eventIds) return 'denied';
+    if (eventIds.length > 0) remember('calendar', eventIds);
+    else forget();
+    return eventIds.length > 0 ? 'written' : 'removed';
+  }
+
+  const running = (action: typeof toFile) => async (events: DoseEvent[]) => {
+    setBusy(true);
+    setLast({ outcome: await action(events).catch(() => 'failed' as const), fingerprint });
+    setBusy(false);
+  };
+
+  return {
+    exportedVia: exported?.via,
+    isOutOfDate: exported !== undefined && exported.fingerprint !== fingerprint,
+    outcome: last?.fingerprint === fingerprint ? last.outcome : undefined,
+    isBusy,
+    add: running(hasDeviceCalendar ? toCalendar : toFile),
+    share: running(toFile),
+    forget,
+  };
+}
+
+export type DoseCalendar = ReturnType<typeof useDoseCalendar>;
