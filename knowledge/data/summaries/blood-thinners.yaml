@@ -247,6 +247,10 @@ rivaroxaban:
       section: mechanism_of_action
       find: ["prothrombinase", "aggregation"]
       text: "Rivaroxaban blocks factor Xa, a protein that blood needs to form a clot."
+    storage:
+      section: how_supplied
+      find: ["temperature", "room"]
+      text: "Keep rivaroxaban at room temperature, 68°F to 77°F."
     pregnancy:
       section: pregnancy
       find: ["pregnancy", "pregnant"]
