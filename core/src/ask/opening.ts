@@ -21,13 +21,16 @@ function openingOf(
   { says, unless, opening = 0 }: LabelPlace,
 ): Quote[] {
   const isUnfit = ({ text, table }: LabelPassage) =>
-    table || /\bTable \d/.test(text) || (unless !== undefined && labelPattern(unless).test(text));
+    (table && label.info.type !== 'otc') ||
+    /\bTable \d/.test(text) ||
+    (unless !== undefined && labelPattern(unless).test(text));
+  const isSaid = (text: string) => !says || labelPattern(says).test(text);
   const first = candidates.findIndex(
-    (passage) => !isUnfit(passage) && (!says || labelPattern(says).test(passage.text)),
+    (passage) => !isUnfit(passage) && (isSaid(passage.text) || /\d ?mg/.test(passage.text)),
   );
   const passage = candidates[first];
   // What follows a table only adds to it.
-  if (!passage || candidates.slice(0, first).some(({ table }) => table)) return [];
+  if (!passage || candidates.slice(0, first).some((one) => one.table && isUnfit(one))) return [];
 
   // The fragment or heading before a dose names the use that it is for.
   const { section } = passage;
@@ -44,7 +47,7 @@ function openingOf(
     end = nextEnd;
   }
   const text = whole.slice(start, end);
-  if (!label.holds(section, text)) return [];
+  if (!isSaid(text) || !label.holds(section, text)) return [];
   const withoutSectionNumbers = text.replace(
     / ?\( ?\d{1,2}(?:\.\d{1,2})?(?: ?, ?\d{1,2}(?:\.\d{1,2})?){0,9} ?\)/g,
     ' …',

@@ -71,7 +71,9 @@ function wordsOf(label: Label, sentence: Sentence, place: LabelPlace, focus?: Re
 function scoreOf({ text, passage }: Sentence, place: LabelPlace, order: number): number {
   const preferred = (place.prefer ?? []).filter((pattern) => labelPattern(pattern).test(text)).length;
   const isCluttered =
-    passage.table || text.length > USUAL_QUOTE * 1.5 || (text.match(/\d+/g)?.length ?? 0) > 25;
+    passage.table ||
+    text.length > USUAL_QUOTE * 1.5 ||
+    (text.match(/\d+/g)?.length ?? 0) > Math.min(25, text.length / 15);
   const later = place.sections.indexOf(passage.section) * 0.4 + Math.min(order, 50) * 0.01;
   return (
     preferred + (passage.highlights ? 0.6 : 0) - (isCluttered ? 2 : 0) - (text.length < 25 ? 1 : 0) - later

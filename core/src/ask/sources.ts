@@ -11,8 +11,8 @@ const brandApart = (pack: Pack, name: string) =>
   questionWords(pack, 'brands-apart').find((brand) => name.toLowerCase().includes(brand.toLowerCase()));
 
 /** Ozempic's label is not Wegovy's, nor is generic finasteride's Propecia's. */
-const isOtherBrand = (pack: Pack, { properName }: AskedMedicine, labelName: string) =>
-  brandApart(pack, properName) !== undefined && brandApart(pack, properName) !== brandApart(pack, labelName);
+const isOtherBrand = (pack: Pack, medicine: AskedMedicine, labelName: string) =>
+  brandApart(pack, medicine.properName) !== undefined && !fitsBrand(pack, medicine, labelName);
 
 /** Over-the-counter directions count tablets, so they hold for one strength only. */
 function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statement: string): boolean {
@@ -26,6 +26,10 @@ function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statemen
 /** A bare generic name may mean the prescription product or the one on the shelf. Anything more says which. */
 const fitsType = (medicine: AskedMedicine, type: string) =>
   type === medicine.type || medicine.properName === genericNameOf(medicine.product);
+
+/** Silenor's doses are not those of doxepin in general. */
+const fitsBrand = (pack: Pack, { properName }: AskedMedicine, labelName: string) =>
+  brandApart(pack, properName) === brandApart(pack, labelName);
 
 async function openAs(
   pack: Pack,
@@ -41,7 +45,10 @@ async function openAs(
     found && !isOtherBrand(pack, medicine, found.drug) ? await library.open(found.setId) : undefined;
   if (found && label) {
     const fits = found.type !== 'otc' || fitsStrength(pack, medicine, label.text('active_ingredient'));
-    source.imported = { label, exact: found.exact && fits && fitsType(medicine, found.type) };
+    source.imported = {
+      label,
+      exact: found.exact && fits && fitsBrand(pack, medicine, found.drug) && fitsType(medicine, found.type),
+    };
   }
 
   const match = summaryFor(pack, product, type);
@@ -49,7 +56,11 @@ async function openAs(
     const { summary } = match;
     const directions = `${summary.label.name} ${summary.topics.dose?.text ?? ''}`;
     const fits = summary.type !== 'otc' || fitsStrength(pack, medicine, directions);
-    const exact = match.exact && fits && fitsType(medicine, summary.type);
+    const exact =
+      match.exact &&
+      fits &&
+      fitsBrand(pack, medicine, summary.label.name) &&
+      fitsType(medicine, summary.type);
     source.summary = { summary, exact, label: await library.open(summary.label.setId) };
   }
   return source;

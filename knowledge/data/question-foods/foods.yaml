@@ -1,6 +1,6 @@
 alcohol:
   says: [alcohol, alcoholic, alcoholic drink, alcoholic beverage, beer, wine, glass of wine, liquor, booze, cocktail, vodka, whiskey, tequila, champagne, have a drink, few drinks, couple of drinks, couple drinks, get drunk]
-  named: (?<!benzyl |polyvinyl |cetyl |stearyl |isopropyl )alcohol(?!s|ism|ics|ic patient| (abuse|withdrawal|dependence))|ethanol
+  named: (?<!benzyl |polyvinyl |cetyl |stearyl |isopropyl )alcohol(?!s|ism|ic(?! (drink|bever))| (abuse|withdrawal|dependence))|ethanol
   alwaysNamed: true
   note: alcohol
   rule: drinking

@@ -59,7 +59,7 @@ fillers:
   - day days daily today tonight yesterday tomorrow morning evening night week weeks month months year years hour hours time times ago
   - new first last next recently lately usually usual normal normally typical typically common commonly general right correct proper properly best good
   - happen happens happened thing things way ways lot bit little few couple two three four once twice adult adults old man woman
-  - show video picture details fact facts level levels product body make makes made come comes look see find able often long away
+  - show demonstration video picture details fact facts level levels product body make makes made come comes look see find able often long away
   - add feel feels feeling felt keep keeps seem seems noticed notice bad well better main mild slight
 
 # As typed > as read.

@@ -34,7 +34,7 @@ const placeSchema = z.strictObject({
 });
 export type LabelPlace = z.infer<typeof placeSchema>;
 
-/** One thing that people ask about a medicine. Of the topics that a sentence matches, the first in the file wins. */
+/** One thing that people ask about a medicine. Of the topics that a sentence matches, the first wins. */
 const questionTopicSchema = z.strictObject({
   asks: z.array(questionPatternSchema).min(1),
   /** Symptoms whose wording names this topic rather than a complaint. */

@@ -1,5 +1,6 @@
 import type { LabelPlace } from '@medq/knowledge';
 import type { Finding } from '../../contracts/check';
+import { productMatches } from '../../pack/traits';
 import { labelPattern } from '../patterns';
 import { findQuotes, neverSays } from '../quotes';
 import { perLabel } from '../sources';
@@ -21,11 +22,17 @@ const STUDIES: LabelPlace = {
   sections: ['pharmacokinetics', 'clinical_pharmacology'],
   unless: 'table \\d|figure \\d',
 };
+const ADVISES =
+  /avoid|do not|should not|not to|not recommended|limit|caution|warn|increas|decreas|reduc|enhanc|potentiat|additive|wors|risk|higher|may (occur|cause)|can cause/i;
 const COMBINED = /co-?administ|concomitant|no (\w+ ){0,3}(effect|impact)/i;
 
 const foodQuotes = perLabel((label, named: string) =>
   [
-    ...findQuotes(label, { ...CAUTIONS, says: named }, { focus: labelPattern(named) }),
+    ...findQuotes(
+      label,
+      { ...CAUTIONS, says: named },
+      { focus: labelPattern(named), also: (text) => ADVISES.test(text) },
+    ),
     ...findQuotes(
       label,
       { ...STUDIES, says: named },
@@ -74,8 +81,9 @@ export function foodReply(setting: Setting, medicine: AskedMedicine, food: Asked
   if (ruled && citations.length > 0) return { text: ruled, citations, confidence: CONFIDENCE.check, told };
 
   const { imported } = setting.sourceOf(medicine);
-  // A label's silence means something only for what labels are expected to warn of.
-  const isSilent = food.alwaysNamed && imported && neverSays(imported.label, food.named);
+  // A label's silence means something only for what labels are expected to warn of, and where a small change is harmless.
+  const isDelicate = productMatches(setting.knowledge.pack, medicine.product, ['narrow-margin']);
+  const isSilent = food.alwaysNamed && !isDelicate && imported && neverSays(imported.label, food.named);
   const asMedicine = food.ingredient
     ? checkTogether(setting, [medicine.entry, { name: food.ingredient }]).findings
     : [];

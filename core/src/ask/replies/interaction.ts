@@ -76,7 +76,9 @@ const STUDIED: LabelPlace = {
   unless: 'table \\d|figure \\d',
 };
 
-const quotesNaming = perLabel((label, pattern: string) => findQuotes(label, { ...STUDIED, says: pattern }));
+const quotesNaming = perLabel((label, ingredient: string) =>
+  findQuotes(label, { ...STUDIED, says: anyTerm([ingredient]) }),
+);
 
 /** Never "it is safe": it says what was checked, and cites what the label does warn about. */
 function nothingFoundReply(
@@ -93,8 +95,10 @@ function nothingFoundReply(
       .flatMap(({ product }) => product.ingredients);
     const studied =
       label &&
-      names.length > 0 &&
-      quoting(`The label for ${medicine.name} says:`, quotesNaming(label, anyTerm(names)));
+      quoting(
+        `The label for ${medicine.name} says:`,
+        names.flatMap((name) => quotesNaming(label, name)).slice(0, 1),
+      );
     if (studied) return { ...studied, text: paragraphs(opening, studied.text), tool: topic.tool };
   }
   const replies = medicines.flatMap((medicine) => otherWarningsReply(setting, medicine) ?? []);

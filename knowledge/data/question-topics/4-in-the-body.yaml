@@ -1,0 +1,116 @@
+driving:
+  asks: [drive|driving|operate machinery]
+  words: car work affect
+  notes: [warnings, sideEffects, alcohol, howToTake]
+  noteSays: driv
+  places:
+    - sections: [when_using, spl_medguide, spl_patient_package_insert, information_for_patients, warnings_and_cautions, warnings, precautions]
+      says: driv(e|ing)\b
+      prefer: [do not|should not|caution|careful|until, '^.{0,30}driv']
+  lead: 'On driving, the label for {drug} says:'
+
+time in the body:
+  asks:
+    - (stay|stays|remain|remains|last|lasts|be|is) in .. $body|(out of|leave|leaves|clear|clears|exit) .. $body|half ?life
+  words: long completely
+  notes: [onset]
+  noteSays: half-life|leaves? the body|stays? in
+  places:
+    - sections: [pharmacokinetics, clinical_pharmacology]
+      says: half-? ?li(fe|ves).{0,140}\d.{0,30}(hours?|hrs?|days?|minutes|weeks?)|\d.{0,12}(hours?|days?) .{0,30}half-li
+      prefer: [elimination|terminal, healthy|normal|approximately|about]
+      unless: &special-groups impair|cirrho|dialysis|elderly|pediatric|children|neonat|infant|\b(rats?|dogs?)\b|co-?administ|concomitant|poor metab|table \d|figure \d
+  lead: 'The label for {drug} gives its half-life, the time in which the amount in the body falls by half:'
+  closing: Most of a medicine is gone after about five half-lives. That can take longer with age or with kidney or liver disease.
+
+onset:
+  asks:
+    - how (long|soon|fast|quickly|quick|many (days|weeks|hours)) .. (work|works|working|kick in|kicks in|effect|effective|help|helps|act|acts|feel better|results?|difference|relief)
+    - when .. (start|starts|begin|begins) (to work|working|helping|to help)|when .. (kick in|take effect|feel better)|onset|kick in
+  words: see full long
+  exact: true
+  notes: [onset]
+  places:
+    - sections: [spl_medguide, spl_patient_package_insert, information_for_patients, pharmacodynamics, clinical_pharmacology, dosage_and_administration]
+      says: onset of (\w+ ){0,2}(action|effect|activity|diuresis|analgesia|relief).{0,120}(minutes?|hours?|days?|weeks?)|(may|can) take .{0,50}(days|weeks|months).{0,60}(effect|work|feel|improve|benefit)|(effect|response|improvement|relief)s? .{0,50}(within|as early as) .{0,20}(minutes|hours?|days|weeks)
+      unless: *special-groups
+  lead: 'On how soon it works, the label for {drug} says:'
+
+peak:
+  asks: [peaks?|(when|how (long|fast|soon|quickly)) .. absorbed]
+  words: reach blood concentration
+  exact: true
+  places:
+    - sections: [pharmacokinetics, clinical_pharmacology]
+      says: (peak|maxim\w+) (\w+ ){0,2}(concentration|level|effect)s?.{0,120}\d.{0,20}(hours?|minutes)
+      unless: *special-groups
+  lead: 'On when its level is highest, the label for {drug} says:'
+
+way out of the body:
+  asks: [metaboli(s|z)\w*|excreted|excretion|eliminated|elimination|broken down|processed]
+  words: liver kidneys
+  places:
+    - sections: [pharmacokinetics, clinical_pharmacology]
+      says: metaboli[sz]ed|excreted|eliminated
+      prefer: [primarily|mainly|extensively|predominantly|entirely|unchanged]
+      unless: *special-groups
+      quotes: 2
+  lead: 'On how the body clears it, the label for {drug} says:'
+
+checkups:
+  asks: [monitor\w*|(blood|lab) (tests?|work)|what (tests|labs)|(tests|labs) .. (need|needed|required)]
+  words: required regular checked check
+  notes: [warnings, howToTake]
+  noteSays: blood tests?|checks? your|monitor
+  places:
+    - sections: [laboratory_tests, spl_medguide, warnings_and_cautions, dosage_and_administration, precautions]
+      says: blood tests|(monitor|obtain|measure|check) .{0,80}(periodic|regular|baseline|prior to|before|every \d)|periodic(ally)? (\w+ )?(monitor|determin|test)
+      quotes: 2
+  lead: 'On checkups, the label for {drug} says:'
+
+length of effect:
+  asks: ['how long .. (last|lasts|good for|wear off|wears off)', when .. wears? off]
+  words: effect effects
+  loose: true
+  exact: true
+  notes: [onset]
+  noteSays: \blasts?\b|wears? off
+  places:
+    - sections: [pharmacodynamics, clinical_pharmacology, description]
+      says: (duration of (\w+ ){0,2}(action|effect|activity)|effects? (\w+ ){0,3}(lasts?|persists?)).{0,100}\d.{0,20}(hours?|days?)
+      unless: *special-groups
+  lead: 'On how long it acts, the label for {drug} says:'
+
+long use:
+  asks: ['long ?term|(for|over) (many )?years|prolonged']
+  words: effects effect side risks risk dangers cause causes harm
+  notes: [warnings, sideEffects]
+  noteSays: long.term|for (more than )?a year|years|long time|long use
+  places:
+    - sections: [warnings_and_cautions, warnings, spl_medguide, precautions]
+      says: long.?term (\w+ ){0,3}(use|therapy|treatment)|prolonged (use|therapy|treatment)|chronic (use|therapy)
+      prefer: [may|can|risk]
+      unless: \b(rats?|mice)\b|trial|pregnan|pediatric
+      quotes: 2
+  lead: 'On long use, the label for {drug} says:'
+
+common side effects:
+  asks:
+    - ^(?!.*(SYMPTOM|CONDITION)).*(side (effects?|affects?)|adverse (effects?|reactions?|events?))
+    - what .. expect|^(?!.*(SYMPTOM|CONDITION)).*((bad|negative|ill|unwanted|harmful) effects|what are the effects of|reactions? (to|from) DRUG|what (problems|symptoms) .. cause)
+  words: most possible potential list watch look expect know
+  notes: [sideEffects]
+  places:
+    - sections: [spl_medguide, spl_patient_package_insert, adverse_reactions]
+      says: (most )?(common|frequent)(ly)? (\w+ ){0,3}(side effects|adverse|reactions)|(side effects|adverse \w+) (\w+ ){0,3}most (common|frequent)
+      prefer: ['include|are\b|were\b']
+      unless: discontinu|withdraw|less (common|frequent)|table \d|pediatric|children
+    - sections: [when_using, stop_use]
+      quotes: 2
+    - sections: [adverse_reactions]
+      says: nausea|headache|dizz|rash|burning|irritation|diarrhea|drows
+      prefer: [nausea, headache, greater than|frequent|common]
+      unless: table \d|placebo
+  lead: 'On side effects, the label for {drug} says:'
+  closing: Tell the prescriber or a pharmacist about any effect that is severe or does not go away.
+  tool: side-effects
