@@ -1,3 +1,4 @@
 import type { Area } from '@/types/area';
+import { Collaboration } from './Collaboration';
 
-export const collaborationArea: Area = {};
+export const collaborationArea: Area = { screens: { Collaboration } };

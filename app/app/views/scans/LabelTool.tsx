@@ -2,6 +2,7 @@ import { LABEL_LANGUAGES, labelLanguageFor, PLAIN_ENGLISH } from '@medq/core';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { Select } from '@/app/components/inputs/Select';
+import { UNSET_LOCALE } from '@/data/account/account';
 import { useAppDispatch, useUser } from '@/data/hooks';
 import type { ToolProps } from '@/types/area';
 import { LabelResult } from './LabelResult';
@@ -12,9 +13,6 @@ const OPTIONS = LABEL_LANGUAGES.map(({ code, name, ownName }) => ({
   value: code,
   label: ownName.includes(name) ? ownName : `${ownName} (${name})`,
 }));
-
-/** What the server gives an account that has stated no language. */
-const UNSET_LOCALE = 'en';
 
 export function LabelTool({ record }: ToolProps) {
   const dispatch = useAppDispatch();

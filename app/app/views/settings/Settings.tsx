@@ -1,11 +1,62 @@
+import type { User } from '@medq/core';
+import { View } from 'react-native';
+import { Info, Key, Users } from 'react-native-feather';
 import { SignOutButton } from '@/app/components/buttons/SignOutButton';
+import { Row, RowGroup } from '@/app/components/cards/Row';
+import { OutboxNotice } from '@/app/components/feedback/OutboxNotice';
 import { Screen } from '@/app/components/layout/Screen';
+import { Avatar } from '@/app/components/profile/Avatar';
+import { Icon } from '@/app/components/text/Icon';
+import { Text } from '@/app/components/text/Text';
+import { useAppNavigation } from '@/app/hooks/navigation';
 import { useUser } from '@/data/hooks';
+import { DeleteAccount } from './DeleteAccount';
+import { Preferences } from './Preferences';
+
+const PAGES = [
+  { route: 'ChangePassword', title: 'Change password', icon: Key },
+  { route: 'Collaboration', title: 'Collaboration', icon: Users },
+  { route: 'About', title: 'About and disclaimer', icon: Info },
+] as const;
+
+function roleOf({ role, credential }: User): string {
+  if (credential)
+    return `Pharmacist · license ${credential.licenseNumber}, ${credential.verified ? 'verified' : 'not verified'}`;
+  return role === 'admin' ? 'Admin' : 'Patient or caregiver';
+}
 
 export function Settings() {
+  const navigation = useAppNavigation();
+  const user = useUser();
+  if (!user) return null;
+
   return (
-    <Screen title="Settings" subtitle={useUser()?.email} back={false}>
-      <SignOutButton />
+    <Screen title="Settings" back={false}>
+      <View className="flex-row items-center gap-3 rounded-tile bg-tint p-inset">
+        <Avatar name={user.credential?.displayName ?? user.email} />
+        <View className="flex-1">
+          <Text variant="strong">{user.email}</Text>
+          <Text variant="caption" tone="muted">
+            {roleOf(user)}
+          </Text>
+        </View>
+      </View>
+      <OutboxNotice />
+      <Preferences user={user} />
+      <RowGroup>
+        {PAGES.map(({ route, title, icon }) => (
+          <Row
+            key={route}
+            leading={<Icon glyph={icon} color="accent" />}
+            title={title}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </RowGroup>
+      <View className="gap-item">
+        <SignOutButton />
+        <DeleteAccount role={user.role} />
+      </View>
     </Screen>
   );
 }

@@ -1,4 +1,13 @@
 import type { Area } from '@/types/area';
+import { About } from './About';
+import { ChangePassword } from './ChangePassword';
 import { Settings } from './Settings';
 
-export const settingsArea: Area = { tabs: { Settings } };
+declare module '@/types/navigation' {
+  interface Routes {
+    ChangePassword: undefined;
+    About: undefined;
+  }
+}
+
+export const settingsArea: Area = { tabs: { Settings }, screens: { ChangePassword, About } };

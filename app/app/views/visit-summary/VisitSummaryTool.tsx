@@ -12,13 +12,13 @@ import { OfflineNotice } from '@/app/components/feedback/States';
 import { Body } from '@/app/components/layout/Body';
 import { exportPdf } from '@/data/device/print';
 import { useKnowledge } from '@/data/knowledge';
+import { useThreads } from '@/data/questions/queries';
 import type { ToolProps } from '@/types/area';
 import { SummaryPreview } from './SummaryPreview';
-import { useRecentQuestions } from './useRecentQuestions';
 
 export function VisitSummaryTool({ record }: ToolProps) {
   const knowledge = useKnowledge();
-  const questions = useRecentQuestions(record.id);
+  const questions = useThreads(record.id).data;
   const [exporting, setExporting] = useState<'idle' | 'busy' | 'failed'>('idle');
   const summary = useMemo(
     () => buildVisitSummary(knowledge, record, questions, new Date()),

@@ -1,0 +1,44 @@
+import type { ListedThread } from '@medq/core';
+import { Phone } from 'react-native-feather';
+import { Notice } from '@/app/components/feedback/Notice';
+import { FindingList } from '@/app/components/findings/FindingCard';
+import { Text } from '@/app/components/text/Text';
+import { isWaiting, statusPills } from '../status';
+import { ProfileOffer, ToolOffer } from './Offers';
+import { QuestionHeading } from './QuestionHeading';
+import { Timeline } from './Timeline';
+import { Reasons, Waiting } from './Waiting';
+
+/** The emergency message that still holds. It stands at the top of the screen rather than in the timeline. */
+export const standingAlarm = ({ emergency, messages }: ListedThread) =>
+  emergency ? messages.findLast(({ parts }) => parts?.type === 'emergency') : undefined;
+
+export function Conversation({ thread, scrollTo }: { thread: ListedThread; scrollTo?: (y: number) => void }) {
+  const alarm = standingAlarm(thread);
+  const messages = thread.messages.slice(1).filter((message) => message !== alarm);
+  const urgent = thread.notices.filter((notice) => notice.urgent);
+  // The newest message may stand under a long answer. An urgent notice is never scrolled away for it.
+  const shouldScroll = messages.length > 1 && urgent.length === 0;
+
+  return (
+    <>
+      <QuestionHeading text={thread.text} createdAt={thread.createdAt} pills={statusPills(thread)} />
+      <FindingList findings={thread.warnings} brief />
+      {urgent.map(({ code, text }) => (
+        <Notice key={code} tone="moderate" icon={Phone} message={text} />
+      ))}
+      {!alarm && <ProfileOffer thread={thread} />}
+      {!alarm && <ToolOffer thread={thread} />}
+      <Timeline messages={messages} asker="You" onLastPlaced={shouldScroll ? scrollTo : undefined} />
+      {isWaiting(thread) && <Waiting thread={thread} />}
+      {thread.status === 'answered_pharmacist' && !alarm && <Reasons reasons={thread.reasons} />}
+      {thread.status === 'cancelled' && (
+        <Notice message="You canceled this question, so no pharmacist will reply." />
+      )}
+      <Text variant="caption" tone="muted">
+        This is information, not a diagnosis or a prescription. Talk to your doctor or pharmacist before you
+        change a medicine.
+      </Text>
+    </>
+  );
+}

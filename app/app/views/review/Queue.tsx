@@ -1,0 +1,105 @@
+import { COMPLEXITY_REASON_TEXT, type QueueItem } from '@medq/core';
+import { View } from 'react-native';
+import { AlertTriangle, Edit3, Lock } from 'react-native-feather';
+import { Wrap } from '@/app/components/buttons/Chip';
+import { Card, Rail } from '@/app/components/cards/Card';
+import { Loaded } from '@/app/components/feedback/Loaded';
+import { EmptyState } from '@/app/components/feedback/States';
+import { Screen } from '@/app/components/layout/Screen';
+import { Pill, type PillProps } from '@/app/components/text/Pill';
+import { Text } from '@/app/components/text/Text';
+import { useAppNavigation } from '@/app/hooks/navigation';
+import { useNow } from '@/app/hooks/useNow';
+import { PlacePicture } from '@/assets/PlacePicture';
+import { useUser } from '@/data/hooks';
+import { shortened } from '@/data/questions/shortened';
+import { useQueueQuery } from '@/data/review/queries';
+import { EMERGENCY_PILL, OVERDUE_PILL } from '../questions/status';
+import { isPast, timeToDue } from './due';
+import { isUnverifiedError, LicenseGate, useIsVerified } from './license';
+
+const LONGEST_PREVIEW = 160;
+
+function claimPill({ claimedBy }: QueueItem, userId: string | undefined): PillProps {
+  if (claimedBy === null) return { label: 'Open', tone: 'tint' };
+  return claimedBy === userId
+    ? { label: 'Yours', tone: 'lime', icon: Edit3 }
+    : { label: 'Claimed by another', icon: Lock };
+}
+
+function QueueCard({ item, now }: { item: QueueItem; now: Date }) {
+  const navigation = useAppNavigation();
+  const userId = useUser()?.id;
+  const isOverdue = item.overdue || isPast(item.dueAt, now);
+  const pills: PillProps[] = [
+    claimPill(item, userId),
+    ...(isOverdue ? [OVERDUE_PILL] : []),
+    ...(item.emergency ? [EMERGENCY_PILL] : []),
+    ...(item.timeSensitive
+      ? [{ label: 'Time-sensitive', tone: 'moderate', icon: AlertTriangle } as const]
+      : []),
+  ];
+  const due = timeToDue(item.dueAt, now);
+  const text = shortened(item.text, LONGEST_PREVIEW);
+  const why = item.reasons.map((reason) => COMPLEXITY_REASON_TEXT[reason]).join(' ');
+
+  return (
+    <Card
+      current={item.claimedBy === userId}
+      label={[...pills.map(({ label }) => label), due, text, why].join(', ')}
+      onPress={() => navigation.navigate('Review', { id: item.id })}
+    >
+      <View className="flex-row items-start justify-between gap-item">
+        <View className="flex-1">
+          <Wrap>
+            {pills.map((pill) => (
+              <Pill key={pill.label} {...pill} />
+            ))}
+          </Wrap>
+        </View>
+        <Text variant="label" tone={isOverdue ? 'major' : 'ink'} className="pt-1">
+          {due}
+        </Text>
+      </View>
+      <Rail tone={isOverdue || item.emergency ? 'major' : item.claimedBy === userId ? 'lime' : 'neutral'}>
+        <Text variant="strong">{text}</Text>
+        <Text variant="caption" tone="muted">
+          {why}
+        </Text>
+      </Rail>
+    </Card>
+  );
+}
+
+export function Queue() {
+  const isVerified = useIsVerified();
+  const query = useQueueQuery(undefined, { skip: !isVerified });
+  const now = useNow();
+  if (!isVerified || isUnverifiedError(query.error)) return <LicenseGate title="Queue" back={false} />;
+
+  return (
+    <Screen
+      title="Queue"
+      subtitle={query.data?.length ? `${query.data.length} waiting, oldest first` : undefined}
+      back={false}
+    >
+      <Loaded query={query} what="the queue">
+        {(items) =>
+          items.length > 0 ? (
+            <View className="gap-item">
+              {items.map((item) => (
+                <QueueCard key={item.id} item={item} now={now} />
+              ))}
+            </View>
+          ) : (
+            <EmptyState
+              picture={<PlacePicture place="queue" />}
+              title="Nobody is waiting"
+              message="New questions appear here as they are asked."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { LiveEvent } from '@medq/core';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { refreshAccount } from '../account/account';
+import { useAppDispatch, useIsOnline, useToken } from '../hooks';
+import { loadThread, selectThread } from '../questions/cache';
+import { questionsApi } from '../questions/queries';
+import { reviewApi } from '../review/queries';
+import { endSession } from '../session/end';
+import { selectUser } from '../session/slice';
+import type { Thunk } from '../store';
+import { listenLive } from './socket';
+
+const catchUp = (): Thunk => (dispatch) => {
+  dispatch(questionsApi.util.invalidateTags(['Threads', 'Thread']));
+  dispatch(reviewApi.util.invalidateTags(['Queue', 'Review']));
+};
+
+/** An event carries no content. The thread is fetched whole, so an event that comes twice shows nothing twice. */
+const follow =
+  ({ questionId: id }: LiveEvent): Thunk =>
+  (dispatch, getState) => {
+    if (selectUser(getState())?.role === 'pharmacist')
+      return void dispatch(reviewApi.util.invalidateTags(['Queue', { type: 'Review', id }]));
+
+    dispatch(loadThread(id)).then(
+      // One too old for the device's copy is held only by the screens that show it.
+      () => selectThread(getState(), id) ?? dispatch(catchUp()),
+      () => dispatch(catchUp()),
+    );
+  };
+
+export function useLiveUpdates() {
+  const dispatch = useAppDispatch();
+  const token = useToken();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!token || !isOnline) return;
+    const stop = listenLive(token, {
+      onEvent: (event) => dispatch(follow(event)),
+      onOpen: () => dispatch(catchUp()),
+      // A refused handshake hides its status. A plain call tells an ended session from a lost connection.
+      onDrop: () => dispatch(refreshAccount()),
+      onSignedOut: () => dispatch(endSession('expired')),
+    });
+    // A phone suspends the socket in the background without closing it.
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && dispatch(catchUp()),
+    );
+    return () => {
+      stop();
+      foreground.remove();
+    };
+  }, [dispatch, token, isOnline]);
+}
