@@ -3,6 +3,8 @@ import { emailSchema, newPasswordSchema } from '@medq/core';
 import { z } from 'zod';
 import { packageRoot } from './package-info';
 
+export const DEFAULT_RATE_LIMIT = 1200;
+
 const wholeNumber = (max: number) => {
   const message = `Give a whole number from 0 to ${max}.`;
   return z.coerce.number(message).int(message).min(0, message).max(max, message);
@@ -24,7 +26,7 @@ const settingsSchema = z
     WEB_DIR: z.string().default(join(packageRoot, 'app/dist')),
     ADMIN_EMAIL: emailSchema.optional(),
     ADMIN_PASSWORD: newPasswordSchema.optional(),
-    RATE_LIMIT_PER_MINUTE: wholeNumber(1_000_000_000).default(1200),
+    RATE_LIMIT_PER_MINUTE: wholeNumber(1_000_000_000).default(DEFAULT_RATE_LIMIT),
     TRUST_PROXY: commaList.pipe(z.array(proxy)).optional(),
     CORS_ORIGINS: commaList.optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -19,7 +19,6 @@ const program = new Command('medication-question')
 try {
   await program.parseAsync();
 } catch (error) {
-  const { message, code } = error as NodeJS.ErrnoException;
-  console.error(message || code);
+  console.error((error as Error).message);
   process.exitCode = 1;
 }

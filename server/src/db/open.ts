@@ -17,7 +17,8 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: DatabaseLocation)
     return db;
   } catch (error) {
     await db.destroy();
-    throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`The database could not be opened: ${message || code}`, { cause: error });
   }
 }
 

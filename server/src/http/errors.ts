@@ -29,6 +29,8 @@ const REQUEST_FAULTS: Record<number, [code: string, message: string]> = {
 const STORAGE_FAILED = /^(SQLITE_(FULL|IOERR|CANTOPEN)|53100|58030|ENOSPC)/;
 const DATABASE_AWAY = /^(SQLITE_BUSY|57P0|08...$|53300|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
 const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
+/** What a row belongs to was deleted while the request was under way. */
+const PARENT_GONE = /^(SQLITE_CONSTRAINT_FOREIGNKEY|23503)$/;
 const NUL_IN_TEXT = '22021';
 
 function toApiError(error: FastifyError): ApiError {
@@ -45,6 +47,7 @@ function toApiError(error: FastifyError): ApiError {
     return new ApiError(statusCode, ...(REQUEST_FAULTS[statusCode] ?? REQUEST_FAULTS[400]!));
   if (code === NUL_IN_TEXT)
     return new ApiError(400, 'invalid_input', 'The text has a character that cannot be saved.');
+  if (PARENT_GONE.test(code)) return notFound('item');
   if (STORAGE_FAILED.test(code)) {
     return new ApiError(
       507,

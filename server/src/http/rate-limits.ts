@@ -1,10 +1,10 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Session } from '../accounts/sessions';
-import { limitsAreOn, type Config } from '../config';
+import { DEFAULT_RATE_LIMIT, limitsAreOn, type Config } from '../config';
 import { ApiError } from './errors';
 
-/** Requests a minute. Each is lowered to the general limit where that is smaller. */
+/** Requests a minute, at the default general limit. */
 export const STRICT_LIMITS = { signIn: 120, costly: 60, wrongPasswords: 10 };
 
 const TRACKED_CLIENTS = 50_000;
@@ -33,10 +33,12 @@ export async function createRateLimits(app: FastifyInstance, config: Config) {
   if (!limitsAreOn(config)) return undefined;
   await app.register(rateLimit, { global: false });
   const perMinute = config.RATE_LIMIT_PER_MINUTE;
+  // A strict limit grows with a raised general one, and never exceeds a lowered one.
+  const scaled = (limit: number) => Math.min(perMinute, limit * Math.max(1, perMinute / DEFAULT_RATE_LIMIT));
   const limiters = {
     general: limiterOf(app, perMinute),
-    signIn: limiterOf(app, Math.min(perMinute, STRICT_LIMITS.signIn)),
-    costly: limiterOf(app, Math.min(perMinute, STRICT_LIMITS.costly)),
+    signIn: limiterOf(app, scaled(STRICT_LIMITS.signIn)),
+    costly: limiterOf(app, scaled(STRICT_LIMITS.costly)),
   };
   return (request: FastifyRequest, reply: FastifyReply, rate: keyof typeof limiters = 'general') =>
     spend(limiters[rate], request, reply);

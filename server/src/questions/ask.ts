@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { AskRequest, FollowUpRequest, Message, ProfileRecord, Thread } from '@medq/core';
-import { limitsAreOn } from '../config';
 import type { ServerContext } from '../context';
 import { precompiled } from '../db/precompiled';
 import type { Database, QuestionRow } from '../db/tables';
-import { limitReached, notFound } from '../http/errors';
+import { notFound } from '../http/errors';
 import { loadProfiles, loadRecord } from '../record/load';
 import { answerQuestion, type MessageDraft } from './answer';
-import { changeQuestion, refuseIfFull } from './change';
+import { changeQuestion } from './change';
+import { refuseIfFlooding, refuseIfFull } from './quotas';
 import { assessmentOf, dueFrom, insertMessage, isWaiting, PLAIN_MESSAGE } from './rows';
-import { toMessageRow, UNCLAIMED, waitingQuestions, type Assessment } from './rows';
+import { toMessageRow, UNCLAIMED, type Assessment } from './rows';
 import { questionSignal } from './signal';
 import { checkRecord, takeSnapshot } from './snapshot';
 import { findQuestion, toThread } from './threads';
-
-export const MAX_WAITING_QUESTIONS = 200;
 
 const insertQuestion = precompiled((db, row: QuestionRow) =>
   db
@@ -69,16 +67,6 @@ async function ownQuestion(db: Database, ownerId: string, id: string, now: Date)
   return question;
 }
 
-/** Keeps one account from burying everybody else's questions. */
-async function refuseIfFlooding(trx: Database, ownerId: string): Promise<void> {
-  const waiting = await waitingQuestions(trx).select('id').where('owner_id', '=', ownerId).execute();
-  if (waiting.length > MAX_WAITING_QUESTIONS) {
-    throw limitReached(
-      `At most ${MAX_WAITING_QUESTIONS} questions can wait for a pharmacist. Cancel one first.`,
-    );
-  }
-}
-
 export async function ask(context: ServerContext, ownerId: string, request: AskRequest): Promise<Thread> {
   const { id = randomUUID(), profileId, text, requestPharmacist } = request;
   const now = context.clock();
@@ -111,7 +99,7 @@ export async function ask(context: ServerContext, ownerId: string, request: AskR
   return context.events.transact(async (trx, publish) => {
     const [created] = await insertQuestion(trx, row);
     if (!created) return toThread(trx, await ownQuestion(trx, ownerId, id, now), now);
-    if (queued && !assessment.emergency && limitsAreOn(context.config)) await refuseIfFlooding(trx, ownerId);
+    if (queued && !assessment.emergency) await refuseIfFlooding(context.config, trx, row);
     for (const [position, message] of messages.entries())
       await insertMessage(trx, toMessageRow(message, position));
     publish(
@@ -140,9 +128,10 @@ export async function followUp(
   const snapshot = takeSnapshot(record, latest.check, [...latest.findings, ...first.findings], now);
   const alarms = latest.drafts.filter(({ parts }) => parts?.type === 'emergency');
 
-  return changeQuestion(context, questionId, ({ question, messages }) => {
+  return changeQuestion(context, questionId, async ({ question, messages, trx }) => {
     if (messages.some((message) => message.id === id)) return undefined;
-    if (alarms.length === 0) refuseIfFull(messages);
+    refuseIfFull(messages);
+    if (alarms.length === 0) await refuseIfFlooding(context.config, trx, question);
     const before = assessmentOf(question);
     const stillWaiting = isWaiting(question);
     const assessment: Assessment = {

@@ -1,8 +1,8 @@
-import { MAX_THREAD_MESSAGES, type LiveEvent, type Message, type Thread } from '@medq/core';
+import type { LiveEvent, Message, Thread } from '@medq/core';
 import type { ServerContext } from '../context';
 import type { Database, QuestionRow } from '../db/tables';
 import type { Publish } from '../events/bus';
-import { limitReached, notFound } from '../http/errors';
+import { notFound } from '../http/errors';
 import { asOf, insertMessage, loadMessages, toMessageRow, UNCLAIMED, waitingQuestions } from './rows';
 import { questionSignal } from './signal';
 import { toThread } from './threads';
@@ -60,12 +60,6 @@ export const changeQuestion = (
     );
     return toThread(trx, changed, now);
   });
-
-export function refuseIfFull(messages: Message[]): void {
-  if (messages.length >= MAX_THREAD_MESSAGES) {
-    throw limitReached(`A thread can have at most ${MAX_THREAD_MESSAGES} messages. Ask a new question.`);
-  }
-}
 
 /** Returns claims to the queue: one pharmacist's, or all those made by a given time. */
 export async function releaseClaims(

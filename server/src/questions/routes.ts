@@ -12,6 +12,7 @@ import { loadRecord } from '../record/load';
 import { readAsReviewer } from '../review/queue';
 import { ask, followUp } from './ask';
 import { changeQuestion } from './change';
+import { refuseIfFlooding } from './quotas';
 import { assessmentOf, dueFrom, isWaiting, UNCLAIMED } from './rows';
 import { findQuestion, listThreads, toThread } from './threads';
 
@@ -76,7 +77,7 @@ export const questionRoutes: Routes = async (app, context) => {
     '/questions/:id/escalate',
     { config, schema: { summary: 'Send a thread to a pharmacist', params: idParams, response } },
     ({ session, params }) =>
-      changeQuestion(context, params.id, ({ question, now }) => {
+      changeQuestion(context, params.id, async ({ question, now, trx }) => {
         if (question.owner_id !== session.user.id) throw notFound('question');
         if (isWaiting(question)) return undefined;
         if (question.status === 'answered_pharmacist') {
@@ -86,6 +87,7 @@ export const questionRoutes: Routes = async (app, context) => {
             'A pharmacist has replied. Send a follow-up to ask more.',
           );
         }
+        await refuseIfFlooding(context.config, trx, question);
         const assessment = assessmentOf(question);
         const reasons = [...new Set([...assessment.reasons, 'requested'])];
         return {
