@@ -132,7 +132,7 @@ tirzepatide:
     storage:
       section: how_supplied
       find: ["refrigerator", "zepbound"]
-      text: "Keep single-dose Zepbound pens and vials in the refrigerator, at 36°F to 46°F, and never freeze them. They can stay out for 21 days in all, at no more than 86°F. Multi-dose pens and vials have their own limits."
+      text: "Keep single-dose Zepbound pens and vials refrigerated, at 36°F to 46°F, and never freeze them. They can stay out for 21 days in all, at no more than 86°F. Multi-dose pens and vials have their own limits."
     pregnancy:
       section: pregnancy
       find: ["considerations", "pregnancy"]

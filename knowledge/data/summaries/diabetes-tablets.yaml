@@ -12,7 +12,7 @@ metformin:
     dose:
       section: dosage_and_administration
       find: ["tolerability", "500 mg"]
-      text: "With regular metformin tablets, adults start on 500 mg twice a day or 850 mg once a day, with meals. The dose is raised slowly, to no more than 2,550 mg a day, split into several doses. Follow the dose on your own prescription."
+      text: "With regular metformin tablets, adults start with meals on either 850 mg once daily or 500 mg twice daily. The dose is raised slowly, to no more than 2,550 mg a day, split into several doses. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["tolerability", "tolerated"]

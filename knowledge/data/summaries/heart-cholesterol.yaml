@@ -512,7 +512,7 @@ ezetimibe:
       text: "Ezetimibe cuts how much cholesterol your gut absorbs, which lowers the amount in your blood."
     onset:
       section: dosage_and_administration
-      find: ["weeks", "ezetimibe"]
+      find: ["weeks", "soon"]
       text: "Your cholesterol can be rechecked as soon as 4 weeks after you start ezetimibe, to see how well it is working."
     storage:
       section: spl_patient_package_insert
