@@ -116,8 +116,8 @@ apixaban:
       text: "Apixaban is a blood thinner. It lowers the risk of stroke in atrial fibrillation, treats clots in the legs or lungs and keeps them from returning, and prevents clots after a hip or knee replacement."
     dose:
       section: dosage_and_administration
-      find: ["most", "following"]
-      text: "For atrial fibrillation, most adults take 5 mg of apixaban twice a day, and some take 2.5 mg. For a leg or lung clot it is 10 mg twice a day for 7 days, then 5 mg twice a day. To prevent clots it is 2.5 mg twice a day. Follow the dose on your own prescription."
+      find: ["most", "replacement"]
+      text: "For atrial fibrillation, most adults take 5 mg of apixaban twice a day, and some take 2.5 mg. For a leg or lung clot it is 10 mg twice a day for 7 days, then 5 mg twice a day. After a hip or knee replacement it is 2.5 mg twice a day. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["fibrillation", "atrial"]
@@ -210,7 +210,7 @@ rivaroxaban:
     dose:
       section: dosage_and_administration
       find: ["followed", "15 mg"]
-      text: "For a leg or lung clot, adults take rivaroxaban 15 mg twice a day for 21 days, then 20 mg once a day. For atrial fibrillation it is 20 mg or 15 mg once a day. Clot prevention uses 10 mg daily; artery disease, 2.5 mg twice daily. Follow the dose on your own prescription."
+      text: "For a leg or lung clot, adults take rivaroxaban 15 mg twice a day for 21 days, then 20 mg once a day. For atrial fibrillation it is 20 mg or 15 mg once a day. Other uses have lower doses. Follow the dose on your own prescription."
     howToTake:
       section: information_for_patients
       find: ["fibrillation", "evening"]

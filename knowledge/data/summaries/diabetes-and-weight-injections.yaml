@@ -270,7 +270,7 @@ insulin glargine:
     dose:
       section: dosage_and_administration
       find: ["units", "diabetes"]
-      text: "The dose of insulin glargine is set for each person from blood sugar readings. Adults with type 2 diabetes who are new to insulin start with up to 10 units once a day. Follow the dose on your own prescription."
+      text: "The dose of insulin glargine is set for each person from blood sugar readings. Adults with type 2 diabetes who are new to insulin start on a dose based on weight, up to 10 units once a day. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["thigh", "once"]

@@ -157,7 +157,7 @@ losartan:
       text: "Keep losartan tightly closed at 68°F to 77°F, away from light."
     pregnancy:
       section: boxed_warning
-      find: ["pregnancy", "possible"]
+      find: ["prescribing", "pregnancy"]
       text: "Losartan has a boxed warning: it can injure or kill an unborn baby. If you are or may be pregnant, call your prescriber right away, because it should be stopped as soon as possible."
     breastfeeding:
       section: nursing_mothers
@@ -191,7 +191,7 @@ losartan:
       text: "Adding an ACE inhibitor or aliskiren to losartan raises the risk of low blood pressure, high potassium and kidney problems."
     - about: [pregnancy]
       section: boxed_warning
-      find: ["pregnancy", "losartan"]
+      find: ["prescribing", "pregnancy"]
       text: "Losartan can injure or kill an unborn baby. Call your prescriber right away if you are pregnant."
 
 valsartan:

@@ -13,7 +13,7 @@ metoprolol tartrate:
     dose:
       section: dosage_and_administration
       find: ["following", "pressure"]
-      text: "For high blood pressure, adults usually start metoprolol tartrate at 100 mg a day, in one dose or split; the most studied is 450 mg a day. For chest pain it is 100 mg a day in two doses, up to 400 mg. Follow the dose on your own prescription."
+      text: "For high blood pressure, adults usually start metoprolol tartrate at 100 mg a day, in one dose or split, and take no more than 450 mg a day. For chest pain it is 100 mg a day in two doses, up to 400 mg. Follow the dose on your own prescription."
     howToTake:
       section: information_for_patients
       find: ["without", "take"]
@@ -61,7 +61,7 @@ metoprolol tartrate:
     pregnancy:
       section: pregnancy
       find: ["pregnancy", "untreated"]
-      text: "Studies have not linked metoprolol to birth defects, and untreated high blood pressure is itself a risk in pregnancy. Tell your prescriber if you are or may be pregnant."
+      text: "Studies have not linked metoprolol to birth defects, but a newborn may have a slow pulse, low blood sugar or weak breathing. Untreated high blood pressure is also a risk. Tell your prescriber if you are or may be pregnant."
     breastfeeding:
       section: use_in_specific_populations
       find: ["breastmilk", "breastfed"]
@@ -112,8 +112,8 @@ metoprolol succinate:
       text: "Metoprolol succinate is a long-acting beta blocker. It treats high blood pressure and chest pain (angina), and lowers the risk of death and hospital stays in heart failure."
     dose:
       section: dosage_and_administration
-      find: ["pressure", "studied"]
-      text: "Extended-release metoprolol succinate is taken once a day. Adults start at 25 mg to 100 mg for high blood pressure, or 100 mg for chest pain; the most studied is 400 mg. For heart failure they start at 12.5 mg or 25 mg, up to 200 mg. Follow the dose on your own prescription."
+      find: ["pressure", "100 mg"]
+      text: "Extended-release metoprolol succinate is taken once a day. Adults start at 25 mg to 100 mg for high blood pressure, or 100 mg for chest pain, and take no more than 400 mg. For heart failure they start at 12.5 mg or 25 mg, up to 200 mg. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["crush", "chew"]
@@ -161,7 +161,7 @@ metoprolol succinate:
     pregnancy:
       section: pregnancy
       find: ["untreated", "pregnancy"]
-      text: "Studies have not linked metoprolol to birth defects, and untreated high blood pressure is itself a risk in pregnancy. Tell your prescriber if you are or may be pregnant."
+      text: "Studies have not linked metoprolol to birth defects, but a newborn may have a slow pulse, low blood sugar or weak breathing. Untreated high blood pressure is also a risk. Tell your prescriber if you are or may be pregnant."
     breastfeeding:
       section: use_in_specific_populations
       find: ["breastmilk", "breastfed"]
