@@ -28,12 +28,9 @@ amoxicillin:
       maxSingleMg: 500
       maxDailyMg: 1000
       fromMonths: 3
-      note: The course is 10 days. Some prescribers give the whole day's amount at once.
+      note: This guideline dose is a little above the FDA label's range. The course is 10 days. Some prescribers give the whole day's amount at once.
       source: The Infectious Diseases Society of America's guideline on strep throat (2012).
-      label:
-        <<: *amoxicillin-label
-        find: [10 days, Streptococcus pyogenes]
-        text: A strep infection is treated for at least 10 days.
+      label: *amoxicillin-label
     - indication: Sinus, skin or urinary infection
       words: [sinus, sinusitis, skin, urinary, uti, bronchitis]
       mgPerKg: 45
