@@ -10,5 +10,6 @@ await buildPack();
 await buildServer();
 if (servesWebApp && !process.env.WEB_DIR) await buildWeb();
 
-// In this process, with these arguments, so that signals reach the server itself.
+// In this process, with these arguments, so that signals reach the server itself. For the same reason package.json
+// starts it with `exec`, since Debian's sh passes no signal on. Windows has no `exec` and runs what follows `||`.
 await import(pathToFileURL(inRoot(SERVER_BUNDLE)).href);
