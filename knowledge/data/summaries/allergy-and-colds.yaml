@@ -17,7 +17,7 @@ ipratropium nasal:
       text: "Prime a new ipratropium pump with seven sprays. Prime again with two sprays after a gap of over 24 hours, or seven after more than a week. Keep the spray out of your eyes."
     sideEffects:
       section: adverse_reactions
-      find: ["ipratropium", "most"]
+      find: ["ipratropium", "tolerated"]
       text: "The most common side effects of ipratropium nasal spray are short spells of nasal dryness and nosebleeds."
     warnings:
       section: precautions
@@ -188,7 +188,7 @@ levocetirizine:
       text: "Adults up to age 64 take 5 mg of levocetirizine each evening, or 2.5 mg for milder symptoms. The limit is 5 mg in 24 hours. From age 65, ask a doctor. Do not take it with kidney disease."
     howToTake:
       section: dosage_and_administration
-      find: ["take", "evening"]
+      find: ["once", "evening"]
       text: "Take levocetirizine once a day, in the evening."
     sideEffects:
       section: warnings
@@ -290,9 +290,9 @@ diphenhydramine:
       find: ["feeding", "professional"]
       text: "Check with a health professional before taking diphenhydramine while breastfeeding."
     children:
-      section: dosage_and_administration
-      find: ["children", "under", "years"]
-      text: "These diphenhydramine tablets are not for children under 6."
+      section: do_not_use
+      find: ["product", "diphenhydramine"]
+      text: "Never give diphenhydramine to make a child sleepy. Check the package for age limits, and do not combine it with another diphenhydramine product."
     overdose:
       section: keep_out_of_reach_of_children
       find: ["medical", "Control"]

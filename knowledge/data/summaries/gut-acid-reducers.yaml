@@ -81,7 +81,7 @@ omeprazole:
       section: warnings_and_cautions
       find: ["Methotrexate", "omeprazole"]
       text: "Omeprazole can make methotrexate build up to toxic levels, a particular concern with high doses."
-    - about: ["rifampin"]
+    - about: ["rifampin", "st. john's wort"]
       section: warnings_and_cautions
       find: ["Rifampin", "omeprazole"]
       text: "The label says to avoid omeprazole with rifampin or St. John's wort."
@@ -245,7 +245,7 @@ esomeprazole:
       text: "Esomeprazole lowers stomach acid. It treats acid reflux (GERD) and damage to the esophagus, and helps prevent stomach ulcers from NSAIDs. It is also used for conditions of excess acid and, with antibiotics, for H. pylori."
     dose:
       section: dosage_and_administration
-      find: ["Adults", "once", "weeks", "require"]
+      find: ["Adults", "severe"]
       text: "For reflux symptoms, adults usually take 20 mg of delayed-release esomeprazole once a day for 4 weeks. To heal the esophagus, it is 20 or 40 mg once a day for 4 to 8 weeks, but only 20 mg with severe liver disease. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
@@ -253,7 +253,7 @@ esomeprazole:
       text: "Take esomeprazole an hour or more before a meal. Swallow the capsule whole, or open it and mix the contents with applesauce. Do not crush or chew it."
     food:
       section: dosage_and_administration
-      find: ["Take", "hour"]
+      find: ["suspension", "hour"]
       text: "Esomeprazole should be taken an hour or more before you eat."
     missedDose:
       section: dosage_and_administration
@@ -313,7 +313,7 @@ esomeprazole:
       section: drug_interactions
       find: ["Methotrexate", "esomeprazole"]
       text: "Esomeprazole can make methotrexate build up to toxic levels, mainly with high doses."
-    - about: ["rifampin"]
+    - about: ["rifampin", "st. john's wort"]
       section: warnings_and_cautions
       find: ["Rifampin", "Avoid"]
       text: "The label says to avoid esomeprazole with rifampin or St. John's wort."

@@ -88,7 +88,7 @@ mesalamine:
       text: "Swallow 800 mg mesalamine tablets whole, on an empty stomach, and drink plenty of fluids. Tell your prescriber if you keep seeing tablets in your stool. Other mesalamine products have different directions."
     food:
       section: dosage_and_administration
-      find: ["Take", "hours"]
+      find: ["hour", "hours"]
       text: "Take 800 mg mesalamine tablets away from food: 1 hour or more before a meal and 2 hours after one. Other mesalamine products have different food rules."
     sideEffects:
       section: adverse_reactions
@@ -218,7 +218,7 @@ meclizine:
       text: "Prescription meclizine treats vertigo, a spinning feeling, in adults with a disorder of the balance system."
     dose:
       section: dosage_and_administration
-      find: ["administered", "doses"]
+      find: ["doses", "depending"]
       text: "For vertigo, adults take a total of 25 mg to 100 mg of meclizine a day, split into smaller doses. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
@@ -260,11 +260,11 @@ meclizine:
   cautions:
     - about: ["alcohol", "sedating"]
       section: drug_interactions
-      find: ["meclizine", "administered"]
+      find: ["meclizine", "concurrently"]
       text: "Alcohol and other drugs that slow the brain add to the sedation from meclizine."
     - about: ["asthma", "glaucoma", "enlarged-prostate"]
       section: warnings_and_cautions
-      find: ["anticholinergic", "used"]
+      find: ["anticholinergic", "meclizine"]
       text: "Meclizine has anticholinergic effects, so it needs care with asthma, glaucoma or an enlarged prostate."
 
 loperamide:

@@ -9,7 +9,7 @@ albuterol:
       text: "Albuterol is an inhaler that opens tightened airways. It treats or prevents wheezing in conditions such as asthma, and can prevent breathing trouble brought on by exercise."
     dose:
       section: dosage_and_administration
-      find: ["Adult", "administration"]
+      find: ["repeated", "every"]
       text: "The usual adult dose of the albuterol inhaler is 2 puffs every 4 to 6 hours; 1 puff every 4 hours is enough for some people. For exercise, it is 2 puffs 15 to 30 minutes beforehand. More puffs are not advised. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
@@ -17,11 +17,11 @@ albuterol:
       text: "Shake the albuterol inhaler well and breathe it in by mouth. If it is new, was dropped or has sat for over 2 weeks, first spray it 4 times away from your face. Rinse the plastic holder in warm water weekly and let it dry."
     sideEffects:
       section: adverse_reactions
-      find: ["Most", "irritation"]
+      find: ["irritation", "infections"]
       text: "The most common side effects of inhaled albuterol are an irritated throat, cough, colds and other airway infections, and muscle or bone pain."
     warnings:
       section: warnings_and_cautions
-      find: ["Need", "asthma"]
+      find: ["albuterol", "deterioration"]
       text: "Needing albuterol more often than usual can mean your asthma is getting worse, so get medical advice promptly. Overuse can kill. If breathing gets worse right after a puff, or you have an allergic reaction, stop and get emergency help."
     whoShouldNot:
       section: contraindications
@@ -49,7 +49,7 @@ albuterol:
       text: "It is not known whether albuterol gets into breast milk. Blood levels after inhaled doses are low, so any amount in milk is likely to be low too."
     children:
       section: indications_and_usage
-      find: ["Albuterol", "inhalation", "indicated", "treatment"]
+      find: ["Albuterol", "inhalation", "treatment", "prevention"]
       text: "This albuterol inhaler is approved from age 4."
     overdose:
       section: overdosage
@@ -265,7 +265,7 @@ umeclidinium:
       text: "Use a missed umeclidinium dose when you remember, but never more than 1 inhalation in a day. Then go back to your normal time."
     sideEffects:
       section: adverse_reactions
-      find: ["Most", "infection"]
+      find: ["common", "infection"]
       text: "The most common side effects of umeclidinium are colds and other nose and throat infections, cough and joint pain."
     warnings:
       section: warnings_and_cautions
@@ -274,7 +274,7 @@ umeclidinium:
     whoShouldNot:
       section: contraindications
       find: ["proteins", "umeclidinium"]
-      text: "Do not use this inhaler if you have a severe allergy to milk proteins, or any allergy to umeclidinium or its other ingredients."
+      text: "This inhaler is not for anyone severely allergic to milk protein, or allergic to umeclidinium or its other ingredients."
     interactions:
       section: drug_interactions
       find: ["anticholinergic", "medicines"]
@@ -325,7 +325,7 @@ tiotropium:
       text: "Tiotropium is a daily inhaler for long-term control of COPD and asthma, and it reduces COPD flare-ups. It does not relieve sudden breathing trouble."
     dose:
       section: dosage_and_administration
-      find: ["take", "inhaler"]
+      find: ["RESPIMAT", "inhaler"]
       text: "With the Respimat inhaler, adults take 2 puffs of tiotropium once a day: 2.5 mcg per puff for COPD, or 1.25 mcg per puff for asthma. That is also the daily limit. Other tiotropium inhalers are dosed differently. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
