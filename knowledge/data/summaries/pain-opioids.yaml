@@ -208,43 +208,43 @@ hydrocodone and acetaminophen:
     uses:
       section: indications_and_usage
       find: [treatments, enough]
-      text: Hydrocodone with acetaminophen pairs an opioid with a non-opioid pain reliever. It is for pain bad enough to need an opioid, when other treatments do not help enough.
+      text: Hydrocodone/acetaminophen pairs an opioid with a non-opioid pain reliever. It is for pain bad enough to need an opioid, when other treatments do not help enough.
     dose:
       section: dosage_and_administration
       find: [325 mg, needed]
-      text: For hydrocodone with acetaminophen 5 mg/325 mg, adults usually take 1 or 2 tablets every 4 to 6 hours as needed, up to 8 a day. With 7.5 mg or 10 mg of hydrocodone, it is 1 tablet, up to 6 a day. Follow the dose on your own prescription.
+      text: For hydrocodone/acetaminophen 5 mg/325 mg, adults usually take 1 or 2 tablets every 4 to 6 hours as needed, up to 8 a day. With 7.5 mg or 10 mg of hydrocodone, it is 1 tablet, up to 6 a day. Follow the dose on your own prescription.
     howToTake:
       section: dosage_and_administration
       find: [time, administration]
-      text: Take the smallest amount of hydrocodone with acetaminophen that controls your pain, for as short a time as you can.
+      text: Take the smallest amount of hydrocodone/acetaminophen that controls your pain, for as short a time as you can.
     missedDose:
       section: spl_medguide
       find: [miss, dose]
-      text: If you miss a dose of hydrocodone with acetaminophen, wait and take the next one at its normal time.
+      text: If you miss a dose of hydrocodone/acetaminophen, wait and take the next one at its normal time.
     sideEffects:
       section: adverse_reactions
       find: [headedness, dizziness]
-      text: Hydrocodone with acetaminophen most often causes lightheadedness, dizziness, sleepiness, nausea and vomiting.
+      text: Hydrocodone/acetaminophen most often causes lightheadedness, dizziness, sleepiness, nausea and vomiting.
     warnings:
       section: boxed_warning
       find: [especially, threatening]
-      text: Hydrocodone with acetaminophen can be addictive and can slow or stop breathing, especially with alcohol or sedatives. One dose can kill a child. Too much acetaminophen, counting all your medicines, can cause liver failure.
+      text: Hydrocodone/acetaminophen can be addictive and can slow or stop breathing, especially with alcohol or sedatives. One dose can kill a child. Too much acetaminophen, counting all your medicines, can cause liver failure.
     interactions:
       section: boxed_warning
       find: [benzodiazepines, sedation]
-      text: Mixing hydrocodone with acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
+      text: Mixing hydrocodone/acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
     alcohol:
       section: spl_medguide
       find: [drink, medicines]
-      text: Do not drink alcohol, or use medicines that contain it, while you take hydrocodone with acetaminophen. The mix can cause a fatal overdose.
+      text: Do not drink alcohol, or use medicines that contain it, while you take hydrocodone/acetaminophen. The mix can cause a fatal overdose.
     whoShouldNot:
       section: contraindications
       find: [severe, asthma]
-      text: Do not take hydrocodone with acetaminophen if you have very slow or weak breathing, severe asthma, a blocked bowel or an allergy to either ingredient.
+      text: Do not take hydrocodone/acetaminophen if you have very slow or weak breathing, severe asthma, a blocked bowel or an allergy to either ingredient.
     stopping:
       section: dosage_and_administration
       find: [uncontrolled, withdrawal]
-      text: If you take hydrocodone with acetaminophen regularly, talk with your prescriber before you stop. Cutting back too fast can cause serious withdrawal and uncontrolled pain, and has led to suicide.
+      text: If you take hydrocodone/acetaminophen regularly, talk with your prescriber before you stop. Cutting back too fast can cause serious withdrawal and uncontrolled pain, and has led to suicide.
     howItWorks:
       section: mechanism_of_action
       find: [receptors, receptor]
@@ -252,37 +252,37 @@ hydrocodone and acetaminophen:
     storage:
       section: how_supplied
       find: [bottle, store]
-      text: Keep hydrocodone with acetaminophen at room temperature, 68°F to 77°F.
+      text: Keep hydrocodone/acetaminophen at room temperature, 68°F to 77°F.
     pregnancy:
       section: pregnancy
       find: [withdrawal, pregnancy]
-      text: Long use of hydrocodone with acetaminophen in pregnancy can cause withdrawal in the newborn, which can be life-threatening. Tell your prescriber if you are pregnant or plan to be.
+      text: Long use of hydrocodone/acetaminophen in pregnancy can cause withdrawal in the newborn, which can be life-threatening. Tell your prescriber if you are pregnant or plan to be.
     breastfeeding:
       section: spl_medguide
       find: [breastfeeding, breathing]
-      text: Hydrocodone with acetaminophen passes into breast milk and may harm a baby. Get help at once if a nursing baby is limp, unusually sleepy or struggling to breathe.
+      text: Hydrocodone/acetaminophen passes into breast milk and may harm a baby. Get help at once if a nursing baby is limp, unusually sleepy or struggling to breathe.
     children:
       section: pediatric_use
       find: [effectiveness, established]
-      text: Hydrocodone with acetaminophen has not been shown to work, or to be free of harm, in children.
+      text: Hydrocodone/acetaminophen has not been shown to work, or to be free of harm, in children.
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much hydrocodone with acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away. The acetaminophen can also badly damage the liver.
+      text: Signs of too much hydrocodone/acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away. The acetaminophen can also badly damage the liver.
   commonEffects: [dizziness, sedation, nausea]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]
       section: boxed_warning
       find: [benzodiazepines, sedation]
-      text: Mixing hydrocodone with acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
+      text: Mixing hydrocodone/acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
     - about: [cyp3a-inhibitor]
       section: boxed_warning
       find: [concentrations, interaction]
-      text: Drugs that block the CYP3A4 enzyme can make hydrocodone with acetaminophen stronger and longer lasting, which can dangerously slow breathing.
+      text: Drugs that block the CYP3A4 enzyme can make hydrocodone/acetaminophen stronger and longer lasting, which can dangerously slow breathing.
     - about: [cyp3a-inducer]
       section: drug_interactions
       find: [carbamazepine, withdrawal]
-      text: Drugs that speed up the CYP3A4 enzyme can weaken hydrocodone with acetaminophen or bring on withdrawal.
+      text: Drugs that speed up the CYP3A4 enzyme can weaken hydrocodone/acetaminophen or bring on withdrawal.
     - about: [acetaminophen]
       section: boxed_warning
       find: [failure, product]
@@ -290,7 +290,7 @@ hydrocodone and acetaminophen:
     - about: [weak-breathing, bowel-obstruction]
       section: contraindications
       find: [gastrointestinal, hypersensitivity]
-      text: Hydrocodone with acetaminophen must not be used by people with very weak breathing or a blocked bowel.
+      text: Hydrocodone/acetaminophen must not be used by people with very weak breathing or a blocked bowel.
 
 oxycodone and acetaminophen:
   ingredients: [oxycodone, acetaminophen]
@@ -302,43 +302,43 @@ oxycodone and acetaminophen:
     uses:
       section: indications_and_usage
       find: [treatments, treatment]
-      text: Oxycodone with acetaminophen pairs an opioid with a non-opioid pain reliever. It is for pain bad enough to need an opioid, when other treatments do not help enough.
+      text: Oxycodone/acetaminophen pairs an opioid with a non-opioid pain reliever. It is for pain bad enough to need an opioid, when other treatments do not help enough.
     dose:
       section: dosage_and_administration
       find: [total, tablet]
-      text: Adults usually take 1 tablet of oxycodone with acetaminophen every 6 hours as needed. The daily tablet limit depends on the strength, and acetaminophen must stay within 4 grams a day in total. Follow the dose on your own prescription.
+      text: Adults usually take 1 tablet of oxycodone/acetaminophen every 6 hours as needed. The daily tablet limit depends on the strength, and acetaminophen must stay within 4 grams a day in total. Follow the dose on your own prescription.
     howToTake:
       section: dosage_and_administration
       find: [time, administration]
-      text: Take the smallest amount of oxycodone with acetaminophen that controls your pain, for as short a time as you can.
+      text: Take the smallest amount of oxycodone/acetaminophen that controls your pain, for as short a time as you can.
     missedDose:
       section: spl_medguide
       find: [miss, dose]
-      text: If you miss a dose of oxycodone with acetaminophen, wait and take the next one at its normal time.
+      text: If you miss a dose of oxycodone/acetaminophen, wait and take the next one at its normal time.
     sideEffects:
       section: adverse_reactions
       find: [lightheadedness, drowsiness]
-      text: Oxycodone with acetaminophen most often causes lightheadedness, dizziness, drowsiness, nausea and vomiting. Lying down may ease some of these.
+      text: Oxycodone/acetaminophen most often causes lightheadedness, dizziness, drowsiness, nausea and vomiting. Lying down may ease some of these.
     warnings:
       section: boxed_warning
       find: [especially, threatening]
-      text: Oxycodone with acetaminophen can be addictive and can slow or stop breathing, especially with alcohol or sedatives. One dose can kill a child. Too much acetaminophen, counting all your medicines, can cause liver failure.
+      text: Oxycodone/acetaminophen can be addictive and can slow or stop breathing, especially with alcohol or sedatives. One dose can kill a child. Too much acetaminophen, counting all your medicines, can cause liver failure.
     interactions:
       section: boxed_warning
       find: [benzodiazepines, sedation]
-      text: Mixing oxycodone with acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
+      text: Mixing oxycodone/acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
     alcohol:
       section: spl_medguide
       find: [containing, medicines]
-      text: Do not drink alcohol, or use medicines that contain it, while you take oxycodone with acetaminophen. The mix can cause a fatal overdose.
+      text: Do not drink alcohol, or use medicines that contain it, while you take oxycodone/acetaminophen. The mix can cause a fatal overdose.
     whoShouldNot:
       section: contraindications
       find: [severe, asthma]
-      text: Do not take oxycodone with acetaminophen if you have very slow or weak breathing, severe asthma, a blocked bowel or an allergy to either ingredient.
+      text: Do not take oxycodone/acetaminophen if you have very slow or weak breathing, severe asthma, a blocked bowel or an allergy to either ingredient.
     stopping:
       section: dosage_and_administration
       find: [uncontrolled, withdrawal]
-      text: If you take oxycodone with acetaminophen regularly, talk with your prescriber before you stop. Cutting back too fast can cause serious withdrawal and uncontrolled pain, and has led to suicide.
+      text: If you take oxycodone/acetaminophen regularly, talk with your prescriber before you stop. Cutting back too fast can cause serious withdrawal and uncontrolled pain, and has led to suicide.
     howItWorks:
       section: clinical_pharmacology
       find: [receptors, receptor]
@@ -346,45 +346,45 @@ oxycodone and acetaminophen:
     storage:
       section: how_supplied
       find: [temperature, securely]
-      text: Keep oxycodone with acetaminophen at room temperature, 68°F to 77°F. Store it securely, where no one else can get it.
+      text: Keep oxycodone/acetaminophen at room temperature, 68°F to 77°F. Store it securely, where no one else can get it.
     pregnancy:
       section: spl_medguide
       find: [withdrawal, prescription]
-      text: Long use of oxycodone with acetaminophen in pregnancy can cause withdrawal in the newborn, which can be life-threatening. Tell your prescriber if you are pregnant or plan to be.
+      text: Long use of oxycodone/acetaminophen in pregnancy can cause withdrawal in the newborn, which can be life-threatening. Tell your prescriber if you are pregnant or plan to be.
     breastfeeding:
       section: spl_medguide
       find: [breastfeeding, breathing]
-      text: Oxycodone with acetaminophen passes into breast milk and may harm a baby. Get help at once if a nursing baby is limp, unusually sleepy or struggling to breathe.
+      text: Oxycodone/acetaminophen passes into breast milk and may harm a baby. Get help at once if a nursing baby is limp, unusually sleepy or struggling to breathe.
     children:
       section: pediatric_use
       find: [effectiveness, established]
-      text: Oxycodone with acetaminophen has not been shown to work, or to be free of harm, in children.
+      text: Oxycodone/acetaminophen has not been shown to work, or to be free of harm, in children.
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much oxycodone with acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away. The acetaminophen can also badly damage the liver.
+      text: Signs of too much oxycodone/acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away. The acetaminophen can also badly damage the liver.
   commonEffects: [lightheadedness, dizziness, drowsiness, nausea]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]
       section: boxed_warning
       find: [benzodiazepines, sedation]
-      text: Mixing oxycodone with acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
+      text: Mixing oxycodone/acetaminophen with benzodiazepines, other sedatives or alcohol can cause extreme sleepiness, slowed breathing, coma and death.
     - about: [cyp3a-inhibitor]
       section: boxed_warning
       find: [discontinuation, concentrations]
-      text: Drugs that block the CYP3A4 enzyme can make oxycodone with acetaminophen stronger and longer lasting, which can dangerously slow breathing.
+      text: Drugs that block the CYP3A4 enzyme can make oxycodone/acetaminophen stronger and longer lasting, which can dangerously slow breathing.
     - about: [maois]
       section: precautions
       find: [maoi, administration]
-      text: Oxycodone with acetaminophen should not be taken with an MAOI.
+      text: Oxycodone/acetaminophen should not be taken with an MAOI.
     - about: [serotonergic]
       section: precautions
       find: [serotonergic, threatening]
-      text: Rarely, taking oxycodone with acetaminophen with drugs that raise serotonin causes life-threatening serotonin syndrome.
+      text: Rarely, taking oxycodone/acetaminophen with drugs that raise serotonin causes life-threatening serotonin syndrome.
     - about: [weak-breathing, bowel-obstruction]
       section: contraindications
       find: [gastrointestinal, hypersensitivity]
-      text: Oxycodone with acetaminophen must not be used by people with very weak breathing or a blocked bowel.
+      text: Oxycodone/acetaminophen must not be used by people with very weak breathing or a blocked bowel.
 
 codeine:
   ingredients: [codeine]
