@@ -5,7 +5,11 @@ import { useColors } from '@/style/theme';
 /** Each shape is its outline, its colored part, and any lines on top, on a 24 grid. */
 type Shape = readonly [outline: string, colored: string, lines?: string];
 
-const TABLET: Shape = ['M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18Z', 'M5.64 18.36A9 9 0 0 0 18.36 5.64Z'];
+const TABLET: Shape = [
+  'M3 10a9 5.5 0 0 1 18 0v4a9 5.5 0 0 1-18 0Z',
+  'M3 10a9 5.5 0 0 0 18 0v4a9 5.5 0 0 1-18 0Z',
+  'M9 12l6-4',
+];
 const CAPSULE: Shape = [
   'M4.5 12.5l8-8a4.95 4.95 0 0 1 7 7l-8 8a4.95 4.95 0 0 1-7-7Z',
   'M8.5 8.5l7 7-4 4a4.95 4.95 0 0 1-7-7Z',

@@ -11,7 +11,7 @@ function gapOf({ name, status, coverage, suggestions }: CheckedItem): string[] {
 }
 
 /** One line for each medicine, allergy or condition that the check could not fully cover. */
-export const gapsOf = ({ items, unchecked }: Pick<CheckResult, 'items' | 'unchecked'>): string[] => [
+const gapsOf = ({ items, unchecked }: Pick<CheckResult, 'items' | 'unchecked'>): string[] => [
   ...items.flatMap(gapOf),
   ...unchecked.allergies.map((name) => `Allergy to ${name}: not checked. We do not know this substance.`),
   ...unchecked.conditions.map((name) => `${name}: not checked. We do not know this condition.`),

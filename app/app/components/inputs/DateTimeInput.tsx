@@ -3,6 +3,7 @@ import { format, parse } from 'date-fns';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { Calendar, Clock } from 'react-native-feather';
+import { Button } from '../buttons/Button';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -14,11 +15,17 @@ const MODES = {
   time: { stored: 'HH:mm', shown: 'p', prompt: 'Choose a time', icon: Clock },
 };
 
-export function DateTimeInput({ mode, value, onChange, label, hint, error }: DateTimeInputProps) {
+export function DateTimeInput({ mode, value, onChange, optional, label, hint, error }: DateTimeInputProps) {
   const [isOpen, setOpen] = useState(false);
   const { stored, shown, prompt, icon } = MODES[mode];
   const moment = value ? parse(value, stored, new Date()) : new Date();
   const text = value ? format(moment, shown) : prompt;
+
+  // Wheels that were never turned report nothing, though they show a value.
+  function keepShown() {
+    onChange(format(moment, stored));
+    setOpen(false);
+  }
 
   return (
     <Labeled label={label} hint={hint} error={error}>
@@ -48,6 +55,18 @@ export function DateTimeInput({ mode, value, onChange, label, hint, error }: Dat
           }}
         />
       )}
+      {isOpen && Platform.OS === 'ios' && (
+        <Button label="Done" variant="secondary" small onPress={keepShown} />
+      )}
+      {optional && value && !isOpen ? (
+        <Button
+          label="Clear"
+          spokenLabel={`Clear ${label}`}
+          variant="plain"
+          small
+          onPress={() => onChange('')}
+        />
+      ) : null}
     </Labeled>
   );
 }

@@ -14,6 +14,9 @@ import { worstPill } from '../record/entry-pills';
 import { ToolArrows } from '../tools/ToolArrows';
 import { TOOLS, turned } from '../tools/tools';
 
+/** Tall enough for any tool's words, so that what is under the carousel stays put as it turns. */
+const CARD_HEIGHT = 152;
+
 /** What the interaction check already has to say, for its card. It never shows an all-clear. */
 function useCheckBadge(record: ProfileRecord): PillProps | undefined {
   const { result } = useCheck(record);
@@ -48,7 +51,8 @@ export function ToolCarousel({ record }: { record: ProfileRecord }) {
           key={tool.id}
           label={[`Open ${tool.title}`, tool.purpose, badge?.label].filter(Boolean).join('. ')}
           onPress={() => navigation.navigate('Tool', { id: tool.id })}
-          className="min-h-[150px] select-none flex-row items-center gap-inset rounded-tile border border-hairline bg-card p-inset"
+          style={{ minHeight: CARD_HEIGHT }}
+          className="select-none flex-row items-center gap-inset rounded-tile border border-hairline bg-card p-inset"
         >
           <View className="aspect-square w-[38%] max-w-32">
             <ToolPicture tool={tool.id} size="100%" />

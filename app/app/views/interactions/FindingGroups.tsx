@@ -1,4 +1,4 @@
-import type { Finding } from '@medq/core';
+import type { CheckResult, Finding } from '@medq/core';
 import { severitySchema } from '@medq/knowledge';
 import { useState } from 'react';
 import { Button } from '@/app/components/buttons/Button';
@@ -7,6 +7,7 @@ import { SEVERITIES } from '@/app/components/findings/severity';
 import { Section } from '@/app/components/layout/Section';
 import { Text } from '@/app/components/text/Text';
 import { useAskPharmacist } from '@/app/hooks/useAskPharmacist';
+import { InteractionMap } from './InteractionMap';
 
 /** Beyond this many, even serious findings start folded, so that all of them can be taken in. */
 const MOST_UNFOLDED = 2;
@@ -48,7 +49,8 @@ function FoodGroup({ findings }: { findings: Finding[] }) {
   );
 }
 
-export function FindingGroups({ findings }: { findings: readonly Finding[] }) {
+export function FindingGroups({ result }: { result: CheckResult }) {
+  const { findings } = result;
   const ofKind = (kind: Finding['kind']) => findings.filter((finding) => finding.kind === kind);
   const others = findings.filter(({ kind }) => kind !== 'allergy' && kind !== 'food');
   return (
@@ -58,6 +60,7 @@ export function FindingGroups({ findings }: { findings: readonly Finding[] }) {
         meaning="These match, or are related to, a recorded allergy."
         findings={ofKind('allergy')}
       />
+      <InteractionMap result={result} />
       {severitySchema.options.map((severity) => (
         <Group
           key={severity}

@@ -26,7 +26,6 @@ import { useKnowledge } from '@/data/knowledge';
 import type { ToolProps } from '@/types/area';
 import { CheckedItems } from './CheckedItems';
 import { FindingGroups } from './FindingGroups';
-import { InteractionMap } from './InteractionMap';
 
 const LEAD_TONES: Record<Headline['level'], NoticeTone> = {
   allergy: 'major',
@@ -93,8 +92,7 @@ export function InteractionCheck({ record, params: { medicine } }: ToolProps) {
       <CheckedItems record={record} extras={extras} onChange={setExtras} result={result} />
       {hasItems ? (
         <>
-          <InteractionMap result={result} />
-          <FindingGroups findings={result.findings} />
+          <FindingGroups result={result} />
           {result.items.map(
             ({ name, note }, index) =>
               note && (

@@ -41,7 +41,12 @@ export function InteractionMap({ result }: { result: CheckResult }) {
   const rowHeight = 30 * useWindowDimensions().fontScale;
   const [width, setWidth] = useState(0);
   const links = linksOf(result.findings);
-  const names = [...new Set(result.items.map(({ name }) => name))];
+  const isLinked = (name: string) => links.some(({ from, to }) => from === name || to === name);
+  const unchecked = result.items.filter(({ coverage }) => coverage !== 'rules').map(({ name }) => name);
+  // A medicine drawn with no line would look cleared, though it may have an allergy or condition finding.
+  const names = [...new Set(result.items.map(({ name }) => name))].filter(
+    (name) => isLinked(name) || unchecked.includes(name),
+  );
   if (links.length === 0 || names.length > MOST_MEDICINES) return null;
 
   const heightOf = (name: string) => (names.indexOf(name) + 0.5) * rowHeight;
@@ -51,15 +56,10 @@ export function InteractionMap({ result }: { result: CheckResult }) {
     const reach = ((width - 3 * DOT) * Math.sqrt(span / (rowHeight * Math.max(names.length - 1, 4)))) / 0.75;
     return `M${DOT + 2} ${heightOf(from)}C${reach} ${heightOf(from)} ${reach} ${heightOf(to)} ${DOT + 2} ${heightOf(to)}`;
   };
-  const isLinked = (name: string) => links.some(({ from, to }) => from === name || to === name);
-  const unchecked = result.items.filter(({ coverage }) => coverage !== 'rules').map(({ name }) => name);
-  const dotOf = (name: string) => {
-    if (unchecked.includes(name))
-      return { fill: colors['moderate-fill'], stroke: colors.moderate, strokeDasharray: '3 2' };
-    return isLinked(name)
-      ? { fill: colors.ink, stroke: colors.card }
-      : { fill: colors.card, stroke: colors.outline };
-  };
+  const dotOf = (name: string) =>
+    unchecked.includes(name)
+      ? { fill: colors['moderate-fill'], stroke: colors.moderate, strokeDasharray: '3 2' }
+      : { fill: colors.ink, stroke: colors.card };
   const spoken = [...links].reverse().map(({ from, to, severity }) => `${from} with ${to}, ${severity}`);
 
   return (

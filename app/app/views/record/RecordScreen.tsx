@@ -1,4 +1,4 @@
-import { formatWeight, type ProfileRecord } from '@medq/core';
+import { formatWeight, type ProfileRecord, resolveAllergy } from '@medq/core';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { Icon } from '@/app/components/text/Icon';
 import { Text } from '@/app/components/text/Text';
 import { useAppNavigation } from '@/app/hooks/navigation';
 import { shownAge, shownDate } from '@/app/wording';
+import { useKnowledge } from '@/data/knowledge';
 import { useActiveRecord } from '@/data/record/records';
 import { useColors } from '@/style/theme';
 import { ExportSheet } from './ExportSheet';
@@ -34,7 +35,12 @@ function factsOf({ dob, weightKg, weightUnit, weightDate, pregnant, breastfeedin
 function Band({ record }: { record: ProfileRecord }) {
   const navigation = useAppNavigation();
   const [isExporting, setExporting] = useState(false);
-  const allergies = record.allergies.map(({ substance }) => substance).join(', ');
+  const knowledge = useKnowledge();
+  const allergies = record.allergies
+    .map(({ substance }) =>
+      resolveAllergy(knowledge, substance).certain ? substance : `${substance} (not checked)`,
+    )
+    .join(', ');
   return (
     <View className="mx-item mt-item gap-1 rounded-tile bg-tint px-inset py-item">
       <View className="flex-row">

@@ -75,7 +75,7 @@ export function ListEditor({ record, noun, saved, chosen, added, ...props }: Lis
           {isReady && worst && (
             <Pill
               {...worst}
-              label={`Adds ${countOf(added.findings.length, 'finding')}. Worst: ${worst.label}`}
+              label={`${worst.label}: see ${countOf(added.findings.length, 'new finding')} below`}
             />
           )}
           <Button

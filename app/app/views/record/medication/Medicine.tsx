@@ -3,6 +3,7 @@ import {
   describeProduct,
   findingsAbout,
   type Medication,
+  notFullyChecked,
   type ProfileRecord,
   summaryCitation,
   summaryFor,
@@ -15,7 +16,7 @@ import { Card, Rail } from '@/app/components/cards/Card';
 import { CitationCard } from '@/app/components/findings/CitationCard';
 import { FindingList } from '@/app/components/findings/FindingCard';
 import { LabelSearchNotice } from '@/app/components/findings/LabelSearchNotice';
-import { gapsOf, NotCheckedNotice } from '@/app/components/findings/NotCheckedNotice';
+import { NotCheckedNotice } from '@/app/components/findings/NotCheckedNotice';
 import { Screen } from '@/app/components/layout/Screen';
 import { Section } from '@/app/components/layout/Section';
 import { DoseWarnings, UnreadDirections } from '@/app/components/medicines/DoseNotes';
@@ -43,14 +44,16 @@ interface MedicineProps {
   medication: Medication;
 }
 
-/** The longest word that fits a narrow phone in the largest type. */
-const LONGEST_LARGE_WORD = 12;
+/** The largest type in which the name's longest word still fits a narrow phone. */
+function sizeFor(name: string) {
+  const letters = Math.max(name.length / 2, ...name.split(/\s/).map((word) => word.length));
+  return letters <= 12 ? 'drug' : letters <= 15 ? 'title' : 'subtitle';
+}
 
 function Heading({ record, medication }: MedicineProps) {
   const knowledge = useKnowledge();
   const { name, strength, form, type, product } = medication;
   const generic = product && describeProduct(knowledge.pack, product).genericName;
-  const isLong = name.length > 24 || name.split(/\s/).some((word) => word.length > LONGEST_LARGE_WORD);
   const pills = pillsFrom(
     type ? { label: TYPE_NAMES[type], tone: 'tint' } : undefined,
     ...medicationPills(knowledge, medication, useCheck(record).result),
@@ -59,7 +62,7 @@ function Heading({ record, medication }: MedicineProps) {
   return (
     <View className="gap-item">
       <DoseFormIcon form={form} size={96} />
-      <Text variant={isLong ? 'subtitle' : 'drug'} heading={2}>
+      <Text variant={sizeFor(name)} heading={2}>
         {name}
       </Text>
       <Text tone="muted">
@@ -127,7 +130,7 @@ function Findings({ record, medication }: MedicineProps) {
     <Section title={medication.active ? `For ${record.name}` : 'If it is taken again'}>
       <NotCheckedNotice result={result} />
       <FindingList findings={findings} brief onAskPharmacist={askPharmacist} />
-      {findings.length === 0 && gapsOf(result).length === 0 && (
+      {findings.length === 0 && notFullyChecked(result).length === 0 && (
         <Text tone="muted">No findings against the rest of this record.</Text>
       )}
       {medication.active && <LabelSearchNotice {...check} />}

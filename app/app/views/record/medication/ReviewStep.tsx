@@ -1,9 +1,7 @@
 import {
   capitalise,
   describeDirections,
-  findingKey,
   findingsAddedBy,
-  inReadingOrder,
   notFullyChecked,
   type ProfileRecord,
 } from '@medq/core';
@@ -19,39 +17,26 @@ import { Section } from '@/app/components/layout/Section';
 import { DoseWarnings } from '@/app/components/medicines/DoseNotes';
 import { FOOD_RULE_NAMES, medicineTitle, TYPE_NAMES } from '@/app/components/medicines/vocabulary';
 import { DoseFormIcon } from '@/assets/DoseFormIcon';
+import { withKeptFindings } from '@/data/check/kept-findings';
 import { useCheck } from '@/data/check/use-check';
 import { useKnowledge } from '@/data/knowledge';
+import { findingsOf } from './medication-pills';
 import { Spacing } from './Spacing';
 import type { MedicationDraft } from './useMedicationDraft';
 
-/** The phone's own findings at once, replaced by the server's once it has searched the labels. */
+/** The phone's own findings at once, and what the labels add once the server has searched them. */
 function useAdded(record: ProfileRecord, { draft }: MedicationDraft) {
   const { id, name, strength, doseText } = draft;
-  const others = record.medications.filter((entry) => entry.id !== id);
-  const own = findingsAddedBy(
-    useKnowledge(),
-    { ...record, medications: others },
-    { medications: [draft] },
-    new Date(),
-  );
+  const others = { ...record, medications: record.medications.filter((entry) => entry.id !== id) };
+  const own = findingsAddedBy(useKnowledge(), others, { medications: [draft] }, new Date());
 
-  const isNew = others.length === record.medications.length;
+  const isNew = others.medications.length === record.medications.length;
   const items = useMemo(
     () => (isNew ? [{ name, strength, doseText }] : []),
     [isNew, name, strength, doseText],
   );
-  const fromLabels = useCheck(record, items).result.findings.filter(
-    (finding) => finding.fromLabel && finding.involves.includes(name),
-  );
-  const subjectOf = (finding: (typeof fromLabels)[number]) => findingKey({ ...finding, severity: 'major' });
-  const replaced = new Set(fromLabels.map(subjectOf));
-  return {
-    ...own,
-    findings: inReadingOrder([
-      ...own.findings.filter((finding) => !replaced.has(subjectOf(finding))),
-      ...fromLabels,
-    ]),
-  };
+  const { result } = useCheck(record, items);
+  return withKeptFindings(own, { ...result, findings: findingsOf(result, draft) }, record);
 }
 
 export function ReviewStep({ editor, record }: { editor: MedicationDraft; record: ProfileRecord }) {
@@ -95,6 +80,7 @@ export function ReviewStep({ editor, record }: { editor: MedicationDraft; record
         mode="date"
         label="Start date"
         hint="Optional."
+        optional
         value={draft.startDate}
         onChange={(date) => enter({ startDate: date || null })}
         error={editor.form.formState.errors.startDate?.message}
