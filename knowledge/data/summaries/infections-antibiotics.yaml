@@ -391,7 +391,7 @@ nitrofurantoin:
     dose:
       section: dosage_and_administration
       find: ["Furadantin", "infections"]
-      text: "With nitrofurantoin liquid (Furadantin), adults take 50 to 100 mg four times a day, the lower amount for simple urinary infections. This label does not cover capsules such as Macrobid, whose schedule differs. Follow the dose on your own prescription."
+      text: "With nitrofurantoin liquid (Furadantin), adults take 50 to 100 mg four times daily, using the smaller amount for simple urinary infections. This label does not cover capsules such as Macrobid, whose schedule differs. Follow the dose on your own prescription."
     howToTake:
       section: precautions
       find: ["syringe", "measure"]
@@ -470,7 +470,7 @@ ciprofloxacin:
     howToTake:
       section: dosage_and_administration
       find: ["ciprofloxacin", "sucralfate"]
-      text: "Take ciprofloxacin at least 2 hours before, or 6 hours after, antacids, sucralfate or anything with calcium, iron or zinc. Drink plenty of fluids."
+      text: "Keep ciprofloxacin apart from antacids, sucralfate and anything with calcium, iron or zinc: take it 2 or more hours earlier, or 6 hours later. Drink plenty of fluids."
     food:
       section: dosage_and_administration
       find: ["ciprofloxacin", "fortified"]
