@@ -256,7 +256,7 @@ diphenhydramine:
     dose:
       section: dosage_and_administration
       find: ["adults", "tablets"]
-      text: "For allergy or cold symptoms, adults take 1 to 2 diphenhydramine tablets every 4 to 6 hours, with no more than 6 doses in 24 hours. Sleep-aid products have their own directions."
+      text: "For allergy or cold symptoms, adults take 1 to 2 diphenhydramine tablets every 4 to 6 hours, with no more than 6 doses in 24 hours. Stronger products, liquids and sleep aids have their own directions, so check your package."
     sideEffects:
       section: when_using
       find: ["excitability", "especially"]

@@ -140,8 +140,8 @@ tretinoin topical:
       text: "Tretinoin makes skin burn more easily. Limit sun and sunlamps, use sunscreen, and do not apply it until a sunburn has healed. Wind and cold can also irritate treated skin."
     whoShouldNot:
       section: contraindications
-      find: ["discontinued", "hypersensitivity"]
-      text: "Stop using tretinoin cream if you turn out to be allergic to anything in it."
+      find: ["discontinued", "ingredients"]
+      text: "Tretinoin cream is not for anyone allergic to an ingredient. If you react to it, stop and tell your prescriber."
     interactions:
       section: drug_interactions
       find: ["astringents", "tretinoin"]

@@ -153,7 +153,7 @@ meclizine otc:
     dose:
       section: dosage_and_administration
       find: ["tablets", "directed"]
-      text: "For motion sickness, adults chew 1 to 2 meclizine tablets once a day, unless a doctor directs otherwise."
+      text: "For motion sickness, adults chew 1 to 2 meclizine tablets once a day, unless a doctor directs otherwise. Strengths vary, so check your package."
     howToTake:
       section: dosage_and_administration
       find: ["hour", "travel"]
@@ -279,7 +279,7 @@ loperamide:
     dose:
       section: dosage_and_administration
       find: ["softgels", "softgel"]
-      text: "Adults take 2 loperamide softgels after the first loose stool, then 1 after each later one. Never take more than 4 in 24 hours."
+      text: "With 2 mg loperamide softgels, adults take 2 after the first loose stool, then 1 after each later one. Never take more than 4 softgels in 24 hours."
     howToTake:
       section: dosage_and_administration
       find: ["drink", "fluids"]

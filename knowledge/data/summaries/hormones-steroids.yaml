@@ -223,7 +223,7 @@ dexamethasone:
     dose:
       section: dosage_and_administration
       find: ["depending", "Emphasized"]
-      text: "Dexamethasone tablets usually start at 0.75 mg to 9 mg a day, depending on the illness. Some conditions need much more, so the dose is set for each person. Follow the dose on your own prescription."
+      text: "Dexamethasone tablets usually start at between 0.75 and 9 mg daily, according to the illness. Some conditions need much more, so the dose is set for each person. Follow the dose on your own prescription."
     sideEffects:
       section: adverse_reactions
       find: ["Endocrine", "irregularities"]

@@ -187,8 +187,8 @@ methotrexate:
       text: "Methotrexate has a boxed warning. It can seriously or fatally harm the bone marrow, gut, liver, lungs, skin and kidneys, and can harm or kill an unborn baby. Taking it daily by mistake has caused deaths."
     whoShouldNot:
       section: contraindications
-      find: ["Pregnant", "reactions"]
-      text: "Do not take methotrexate if you have had a severe allergic reaction to it. Unless it is for cancer, it must not be taken in pregnancy."
+      find: ["Pregnant", "severe"]
+      text: "Methotrexate is not for anyone who is severely allergic to it. Unless it is for cancer, it must not be taken in pregnancy."
     interactions:
       section: drug_interactions
       find: ["antibiotics", "penicillin"]
