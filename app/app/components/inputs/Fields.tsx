@@ -4,7 +4,6 @@ import { type ChoiceProps, Choices } from './Choices';
 import { DateTimeInput } from './DateTimeInput';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { Input, type InputProps } from './Input';
-import { Select } from './Select';
 
 /** A control's props, with its value, change handler and error taken from a react-hook-form field. */
 type Bound<Props, Values extends FieldValues, Output> = Omit<Props, 'value' | 'onChange' | 'error'> & {
@@ -40,15 +39,6 @@ export function ChoiceField<Values extends FieldValues, Output, Value>({
 }: Bound<ChoiceProps<Value>, Values, Output>) {
   const [binding] = useBinding(control, name);
   return <Choices<Value> {...props} {...binding} />;
-}
-
-export function SelectField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<ChoiceProps<string>, Values, Output>) {
-  const [binding] = useBinding(control, name);
-  return <Select<string> {...props} {...binding} />;
 }
 
 export function DateTimeField<Values extends FieldValues, Output>({

@@ -25,7 +25,7 @@ interface Link {
 }
 
 /** One line for each pair at its worst severity, mildest first so that the worst is drawn on top. */
-export function linksOf(findings: readonly Finding[]): Link[] {
+function linksOf(findings: readonly Finding[]): Link[] {
   const links = findings
     .flatMap(({ involves, severity }) =>
       involves.flatMap((from) => involves.filter((to) => from < to).map((to) => ({ from, to, severity }))),
