@@ -134,7 +134,7 @@ loratadine:
     dose:
       section: dosage_and_administration
       find: ["adults", "tablet"]
-      text: "Adults take 1 loratadine tablet a day, and no more than that in 24 hours. With liver or kidney disease, ask a doctor about the dose."
+      text: "Adults take 1 loratadine tablet a day, and no more than that in 24 hours. Other loratadine products have their own directions, so check your package. With liver or kidney disease, ask a doctor about the dose."
     sideEffects:
       section: warnings
       find: ["directed", "Taking"]
@@ -290,9 +290,9 @@ diphenhydramine:
       find: ["feeding", "professional"]
       text: "Check with a health professional before taking diphenhydramine while breastfeeding."
     children:
-      section: do_not_use
-      find: ["product", "diphenhydramine"]
-      text: "Never give diphenhydramine to make a child sleepy. Check the package for age limits, and do not combine it with another diphenhydramine product."
+      section: dosage_and_administration
+      find: ["under 6 years", "do not use"]
+      text: "These diphenhydramine tablets are not for children under 6. Never give diphenhydramine to make a child sleepy."
     overdose:
       section: keep_out_of_reach_of_children
       find: ["medical", "Control"]
@@ -336,6 +336,10 @@ pseudoephedrine:
       section: pregnancy_or_breast_feeding
       find: ["feeding", "professional"]
       text: "Check with a health professional before taking pseudoephedrine while breastfeeding."
+    warnings:
+      section: warnings
+      find: ["Do not exceed"]
+      text: "Never take more pseudoephedrine than the package directs. This label is incomplete. Other pseudoephedrine labels say to ask a doctor first if you have heart disease, high blood pressure, thyroid disease, diabetes or an enlarged prostate."
   cautions:
     - about: ["maois", "mao-b-inhibitors"]
       section: warnings

@@ -71,7 +71,7 @@ tamsulosin:
     - about: ["erythromycin", "paroxetine", "terbinafine"]
       section: drug_interactions
       find: ["Tamsulosin", "particularly"]
-      text: "This drug can slow tamsulosin's breakdown, so the pair needs care, especially above 0.4 mg."
+      text: "Erythromycin, paroxetine and terbinafine can slow tamsulosin's breakdown, so the pair needs care, especially above 0.4 mg."
     - about: ["cataracts", "glaucoma"]
       section: warnings_and_cautions
       find: ["tell", "tamsulosin"]
@@ -191,7 +191,7 @@ oxybutynin:
       section: nursing_mothers
       find: ["whether", "oxybutynin"]
       text: "It is not known whether oxybutynin gets into breast milk. Ask your prescriber."
-  commonEffects: ["dry mouth", "constipation", "dizziness", "somnolence", "nausea", "headache"]
+  commonEffects: ["dry mouth", "constipation", "dizziness", "somnolence", "nausea"]
   cautions:
     - about: ["urinary-retention", "gastroparesis", "angle-closure-glaucoma"]
       section: contraindications
@@ -217,11 +217,11 @@ tadalafil:
     uses:
       section: indications_and_usage
       find: ["dysfunction", "prostatic"]
-      text: "These tadalafil tablets treat erectile dysfunction, the symptoms of an enlarged prostate (BPH), or both."
+      text: "These tadalafil tablets treat erectile dysfunction, the symptoms of an enlarged prostate (BPH), or both. This label does not cover tadalafil for high blood pressure in the lungs."
     dose:
       section: dosage_and_administration
       find: ["Tadalafil", "Improves"]
-      text: "For erections, tadalafil taken as needed starts at 10 mg before sex, with a limit of 20 mg and one dose a day. Taken daily, it is 2.5 to 5 mg, or 5 mg for an enlarged prostate. Kidney disease and some drugs lower these limits. Follow the dose on your own prescription."
+      text: "For erections, tadalafil taken as needed starts at 10 mg before sex, with a limit of 20 mg and one dose a day. Taken daily, it is 2.5 to 5 mg, or 5 mg for an enlarged prostate. Kidney or liver disease and some drugs lower these limits. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["split", "Tadalafil"]
@@ -283,7 +283,7 @@ tadalafil:
     - about: ["ketoconazole", "ritonavir"]
       section: drug_interactions
       find: ["tadalafil", "requiring"]
-      text: "This drug raises tadalafil levels, so the tadalafil dose must be limited."
+      text: "Ketoconazole and ritonavir raise tadalafil levels, so the tadalafil dose must be limited."
     - about: ["alcohol"]
       section: drug_interactions
       find: ["tadalafil", "dizziness"]
@@ -296,7 +296,7 @@ sildenafil:
     uses:
       section: indications_and_usage
       find: ["erectile", "dysfunction"]
-      text: "Sildenafil, sold as Viagra, treats erectile dysfunction."
+      text: "Sildenafil, sold as Viagra, treats erectile dysfunction. This label does not cover sildenafil for high blood pressure in the lungs."
     dose:
       section: dosage_and_administration
       find: ["needed", "decreased"]
@@ -362,4 +362,4 @@ sildenafil:
     - about: ["erythromycin", "ketoconazole", "itraconazole", "saquinavir"]
       section: drug_interactions
       find: ["starting", "dose"]
-      text: "This drug raises sildenafil levels, so a lower starting dose may be needed."
+      text: "Erythromycin, ketoconazole, itraconazole and saquinavir raise sildenafil levels, so a lower starting dose may be needed."

@@ -59,15 +59,15 @@ allopurinol:
     - about: ["azathioprine", "mercaptopurine"]
       section: drug_interactions
       find: ["Allopurinol", "myelosuppression"]
-      text: "Allopurinol makes this drug build up, which can suppress the bone marrow. The prescriber must cut its dose sharply."
+      text: "Allopurinol makes azathioprine and mercaptopurine build up, which can stop the bone marrow from making blood cells. The prescriber must cut their dose sharply."
     - about: ["warfarin"]
       section: drug_interactions
       find: ["Allopurinol", "frequently"]
-      text: "Allopurinol may strengthen warfarin, so the INR needs frequent checks."
+      text: "Allopurinol may strengthen warfarin, so the INR (a clotting test) needs frequent checks."
     - about: ["thiazides", "amoxicillin", "ampicillin", "bendamustine"]
       section: drug_interactions
       find: ["rash", "severe"]
-      text: "This drug makes a rash from allopurinol more likely, and the rash can be severe."
+      text: "Thiazide water pills, amoxicillin, ampicillin and bendamustine make a rash from allopurinol more likely, and the rash can be severe."
     - about: ["capecitabine"]
       section: drug_interactions
       find: ["allopurinol", "metabolites"]
@@ -88,7 +88,7 @@ colchicine:
     howToTake:
       section: dosage_and_administration
       find: ["colchicine", "pain"]
-      text: "Food does not matter with colchicine. It is not a general pain reliever, so use it only for what it was prescribed for."
+      text: "You can take colchicine with or without a meal. It is not a general pain reliever, so use it only for what it was prescribed for."
     food:
       section: spl_medguide
       find: ["colchicine", "grapefruit"]
@@ -108,7 +108,7 @@ colchicine:
     whoShouldNot:
       section: contraindications
       find: ["strong", "fatal"]
-      text: "People with kidney or liver disease must not take colchicine with drugs that block P-gp or strongly block CYP3A4, the body's ways of clearing it. Normal doses have been fatal then. Have a pharmacist check your list."
+      text: "People with kidney or liver disease must not take colchicine with drugs that strongly slow the body's removal of it. Normal doses have been fatal then. Have a pharmacist check your list."
     interactions:
       section: drug_interactions
       find: ["Colchicine", "drugs"]
@@ -141,11 +141,11 @@ colchicine:
     - about: ["clarithromycin", "ketoconazole", "itraconazole", "ritonavir", "atazanavir", "nefazodone", "nelfinavir", "indinavir", "saquinavir"]
       section: dosage_and_administration
       find: ["Clarithromycin", "colchicine"]
-      text: "This drug can raise colchicine to toxic levels. Deaths have been reported with clarithromycin."
+      text: "Clarithromycin, ketoconazole, itraconazole, nefazodone and some HIV drugs, such as ritonavir, can raise colchicine to toxic levels. Deaths have been reported with clarithromycin."
     - about: ["diltiazem", "verapamil", "erythromycin", "fluconazole", "aprepitant", "grapefruit"]
       section: dosage_and_administration
       find: ["Diltiazem", "Verapamil"]
-      text: "This can raise colchicine levels a great deal. Nerve and muscle damage has occurred with diltiazem and verapamil."
+      text: "Diltiazem, verapamil, erythromycin, fluconazole, aprepitant and grapefruit juice can raise colchicine levels a great deal. Nerve and muscle damage has occurred with diltiazem and verapamil."
     - about: ["pgp-inhibitor"]
       section: drug_interactions
       find: ["Colchicine", "transporter"]
@@ -153,7 +153,7 @@ colchicine:
     - about: ["atorvastatin", "fluvastatin", "lovastatin", "pravastatin", "simvastatin"]
       section: drug_interactions
       find: ["muscle", "weakness"]
-      text: "Colchicine with this statin has caused serious muscle breakdown. Report muscle pain or weakness."
+      text: "Colchicine with a statin has caused serious muscle breakdown. Report muscle pain or weakness."
     - about: ["kidney-disease", "liver-disease"]
       section: contraindications
       find: ["colchicine", "fatal"]
@@ -228,7 +228,7 @@ alendronate:
     - about: ["barrett-esophagus", "swallowing-trouble", "gastritis", "peptic-ulcer"]
       section: warnings_and_cautions
       find: ["alendronate", "esophagus"]
-      text: "Alendronate can irritate the esophagus and stomach and make this condition worse."
+      text: "Alendronate can irritate the esophagus and stomach. It can worsen Barrett's esophagus, trouble swallowing, an inflamed stomach or an ulcer."
     - about: ["low-calcium"]
       section: contraindications
       find: ["Alendronate", "contraindicated"]
@@ -236,7 +236,7 @@ alendronate:
     - about: ["severe-kidney-disease"]
       section: warnings_and_cautions
       find: ["Alendronate", "creatinine"]
-      text: "Alendronate is not advised when creatinine clearance is under 35 mL per minute."
+      text: "Alendronate is not advised when the kidneys filter very poorly (creatinine clearance under 35 mL per minute)."
 
 ergocalciferol:
   ingredients: ["ergocalciferol"]

@@ -47,7 +47,7 @@ ofloxacin eye drops:
       section: pediatric_use
       find: ["established", "ofloxacin"]
       text: "Ofloxacin eye drops have not been established for babies under one year old."
-  commonEffects: ["burning"]
+  commonEffects: ["ocular burning"]
 
 latanoprost:
   ingredients: ["latanoprost"]
@@ -106,7 +106,7 @@ latanoprost:
       section: use_in_specific_populations
       find: ["whether", "latanoprost"]
       text: "It is not known whether latanoprost gets into breast milk. Ask your prescriber."
-  commonEffects: ["burning", "stinging", "itching"]
+  commonEffects: ["burning and stinging"]
   cautions:
     - about: ["eye-prostaglandins"]
       section: dosage_and_administration
@@ -174,4 +174,4 @@ tretinoin topical:
     - about: ["salicylic acid", "sulfur", "resorcinol"]
       section: drug_interactions
       find: ["products", "tretinoin"]
-      text: "Skin products with this ingredient call for special care alongside tretinoin."
+      text: "Skin products with salicylic acid, sulfur or resorcinol call for special care alongside tretinoin."

@@ -5,7 +5,7 @@ omeprazole:
   topics:
     uses:
       section: indications_and_usage
-      find: ["Omeprazole", "inhibitor"]
+      find: ["symptomatic gastroesophageal"]
       text: "Omeprazole lowers stomach acid. It treats acid reflux (GERD) and the damage it does to the esophagus, stomach and duodenal ulcers, and conditions of excess acid. With antibiotics, it clears H. pylori infection."
     dose:
       section: dosage_and_administration
@@ -54,7 +54,7 @@ omeprazole:
     pregnancy:
       section: pregnancy
       find: ["controlled", "omeprazole"]
-      text: "Observational studies have not found more major birth defects with omeprazole in early pregnancy, but controlled studies are lacking. Ask your prescriber."
+      text: "Studies have not found more major birth defects with omeprazole in early pregnancy, but controlled studies are lacking. Ask your prescriber."
     breastfeeding:
       section: use_in_specific_populations
       find: ["omeprazole", "breastfed"]
@@ -72,11 +72,11 @@ omeprazole:
     - about: ["rilpivirine", "atazanavir", "nelfinavir"]
       section: drug_interactions
       find: ["omeprazole", "resistance"]
-      text: "Omeprazole can lower the level of this HIV drug, so that it works less well and the virus may become resistant."
+      text: "Omeprazole can lower levels of the HIV drugs rilpivirine, atazanavir and nelfinavir, so that they work less well and the virus may become resistant."
     - about: ["warfarin"]
       section: drug_interactions
       find: ["Warfarin", "omeprazole"]
-      text: "Omeprazole with warfarin can raise the INR and cause dangerous bleeding, so the INR needs checking."
+      text: "Omeprazole with warfarin can raise the INR (a clotting test) and cause dangerous bleeding, so the INR needs checking."
     - about: ["methotrexate"]
       section: warnings_and_cautions
       find: ["Methotrexate", "omeprazole"]
@@ -202,7 +202,7 @@ pantoprazole:
     pregnancy:
       section: pregnancy
       find: ["observational", "observed"]
-      text: "Observational studies have not linked pantoprazole to major birth defects or other pregnancy problems. Ask your prescriber before taking it."
+      text: "Studies have not linked pantoprazole to major birth defects or other pregnancy problems. Ask your prescriber before taking it."
     breastfeeding:
       section: use_in_specific_populations
       find: ["milk", "breastfed"]
@@ -216,11 +216,11 @@ pantoprazole:
     - about: ["rilpivirine", "atazanavir", "nelfinavir"]
       section: drug_interactions
       find: ["pantoprazole", "resistance"]
-      text: "Pantoprazole can lower the level of this HIV drug, so that it works less well and the virus may become resistant."
+      text: "Pantoprazole can lower levels of the HIV drugs rilpivirine, atazanavir and nelfinavir, so that they work less well and the virus may become resistant."
     - about: ["warfarin"]
       section: drug_interactions
       find: ["Warfarin", "pantoprazole"]
-      text: "Pantoprazole with warfarin can raise the INR and cause dangerous bleeding, so the INR needs checking."
+      text: "Pantoprazole with warfarin can raise the INR (a clotting test) and cause dangerous bleeding, so the INR needs checking."
     - about: ["methotrexate"]
       section: drug_interactions
       find: ["Methotrexate", "pantoprazole"]
@@ -228,7 +228,7 @@ pantoprazole:
     - about: ["iron-salts", "erlotinib", "dasatinib", "nilotinib", "mycophenolate", "ketoconazole", "itraconazole"]
       section: drug_interactions
       find: ["Pantoprazole", "reduced"]
-      text: "This drug needs stomach acid to be absorbed, so pantoprazole can reduce how much gets in."
+      text: "Iron, ketoconazole, itraconazole, mycophenolate and some cancer drugs need stomach acid to be absorbed. Pantoprazole can reduce how much gets in."
     - about: ["osteoporosis"]
       section: warnings_and_cautions
       find: ["fractures", "wrist"]
@@ -258,7 +258,7 @@ esomeprazole:
     missedDose:
       section: dosage_and_administration
       find: ["missed", "scheduled"]
-      text: "Take a missed esomeprazole dose when you remember. If the next one is nearly due, skip it and keep to your schedule."
+      text: "Take a missed esomeprazole dose when you remember. If the next one is nearly due, skip it and keep to your schedule. Never double up."
     sideEffects:
       section: adverse_reactions
       find: ["common", "constipation"]
@@ -304,11 +304,11 @@ esomeprazole:
     - about: ["rilpivirine", "atazanavir", "nelfinavir"]
       section: drug_interactions
       find: ["esomeprazole", "resistance"]
-      text: "Esomeprazole can lower the level of this HIV drug, so that it works less well and the virus may become resistant."
+      text: "Esomeprazole can lower levels of the HIV drugs rilpivirine, atazanavir and nelfinavir, so that they work less well and the virus may become resistant."
     - about: ["warfarin"]
       section: drug_interactions
       find: ["Warfarin", "esomeprazole"]
-      text: "Esomeprazole with warfarin can raise the INR and cause dangerous bleeding, so the INR needs checking."
+      text: "Esomeprazole with warfarin can raise the INR (a clotting test) and cause dangerous bleeding, so the INR needs checking."
     - about: ["methotrexate"]
       section: drug_interactions
       find: ["Methotrexate", "esomeprazole"]

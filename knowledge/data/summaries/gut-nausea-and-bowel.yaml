@@ -131,7 +131,7 @@ mesalamine:
     - about: ["azathioprine", "mercaptopurine"]
       section: drug_interactions
       find: ["mesalamine", "failure"]
-      text: "With mesalamine, this drug is more likely to cause blood disorders or bone marrow failure. Blood counts need checking."
+      text: "With mesalamine, azathioprine and mercaptopurine are more likely to cause blood disorders or bone marrow failure. Blood counts need checking."
     - about: ["kidney-disease"]
       section: warnings_and_cautions
       find: ["function", "monitor"]
@@ -279,7 +279,7 @@ loperamide:
     dose:
       section: dosage_and_administration
       find: ["softgels", "softgel"]
-      text: "With 2 mg loperamide softgels, adults take 2 after the first loose stool, then 1 after each later one. Never take more than 4 softgels in 24 hours."
+      text: "With 2 mg loperamide softgels, adults take 2 after the first loose stool, then 1 after each later one. Never take more than 4 softgels in 24 hours. Newer labels warn that taking more can cause deadly heart problems."
     howToTake:
       section: dosage_and_administration
       find: ["drink", "fluids"]
@@ -311,7 +311,7 @@ loperamide:
     overdose:
       section: keep_out_of_reach_of_children
       find: ["medical", "Control"]
-      text: "If someone takes too much loperamide, call Poison Control at 1-800-222-1222 or get medical help at once."
+      text: "If someone takes too much loperamide, call Poison Control at 1-800-222-1222 or get medical help at once. Newer labels warn that too much can cause deadly heart problems."
   cautions:
     - about: ["antibiotics"]
       section: ask_doctor_or_pharmacist

@@ -62,7 +62,7 @@ estradiol:
     - about: ["st. john's wort", "phenobarbital", "carbamazepine", "rifampin"]
       section: clinical_pharmacology
       find: ["preparations", "Hypericum"]
-      text: "This can lower estradiol levels, so it may work less well."
+      text: "St. John's wort, phenobarbital, carbamazepine and rifampin can lower estradiol levels, so it may work less well."
     - about: ["thyroid-hormones"]
       section: precautions
       find: ["compensate", "estrogens"]
@@ -87,7 +87,7 @@ progesterone:
     sideEffects:
       section: adverse_reactions
       find: ["Progesterone", "Depression"]
-      text: "Side effects seen with progesterone capsules include headache, tender breasts, dizziness, bloating, nausea, tiredness and depressed mood."
+      text: "Side effects seen when progesterone capsules were taken with estrogen include headache, tender breasts, dizziness, bloating, nausea, tiredness and depressed mood."
     warnings:
       section: boxed_warning
       find: ["progestin", "stroke"]
@@ -112,7 +112,7 @@ progesterone:
       section: nursing_mothers
       find: ["progestin", "progestins"]
       text: "Hormones like progesterone pass into breast milk. Ask your prescriber."
-  commonEffects: ["headache", "breast tenderness", "dizziness", "nausea", "fatigue"]
+  commonEffects: ["headache", "breast tenderness", "dizziness"]
   cautions:
     - about: ["dvt", "pulmonary-embolism", "stroke", "heart-attack", "liver-disease"]
       section: contraindications
@@ -212,9 +212,9 @@ levonorgestrel emergency:
       find: ["tiredness", "dizziness"]
       text: "Emergency levonorgestrel can change your period and cause nausea, vomiting, lower belly pain, tiredness, headache, dizziness and sore breasts."
     warnings:
-      section: warnings
-      find: ["Sexually", "transmitted"]
-      text: "Emergency levonorgestrel gives no protection from HIV or other sexually transmitted infections. Do not take it if you are allergic to levonorgestrel."
+      section: spl_unclassified_section
+      find: ["ectopic"]
+      text: "Get medical help at once for severe belly pain after emergency levonorgestrel, since it can mean a pregnancy outside the womb. If your period is over a week late, you may be pregnant. The pill gives no protection from HIV or other infections spread by sex."
     whoShouldNot:
       section: do_not_use
       find: ["already", "pregnant"]
@@ -260,7 +260,7 @@ drospirenone and ethinyl estradiol:
     missedDose:
       section: dosage_and_administration
       find: ["active", "means"]
-      text: "If you miss one active pill, take it right away and the next at the usual time, even if that means two in a day. If you miss two or more, use backup such as condoms for 7 days and follow your pack's leaflet."
+      text: "If you miss one active drospirenone/ethinyl estradiol pill, take it right away and the next at the usual time, even if that means two in a day. If you miss two or more, use backup such as condoms for 7 days and follow your pack's leaflet."
     sideEffects:
       section: adverse_reactions
       find: ["premenstrual", "headache"]
@@ -298,7 +298,7 @@ drospirenone and ethinyl estradiol:
     - about: ["phenytoin", "barbiturates", "carbamazepine", "bosentan", "felbamate", "griseofulvin", "oxcarbazepine", "rifampin", "topiramate", "st. john's wort"]
       section: drug_interactions
       find: ["cytochrome", "effectiveness"]
-      text: "This can make birth control pills less effective and cause spotting, so a backup method is needed."
+      text: "Rifampin, St. John's wort, bosentan, griseofulvin and some seizure medicines can make birth control pills less effective and cause spotting, so a backup method is needed."
     - about: ["raises-potassium"]
       section: drug_interactions
       find: ["Potassium", "Drospirenone"]
@@ -314,7 +314,7 @@ drospirenone and ethinyl estradiol:
     - about: ["dvt", "pulmonary-embolism", "stroke", "coronary-disease", "atrial-fibrillation", "thrombophilia", "migraine-with-aura"]
       section: contraindications
       find: ["Precautions", "thrombosis"]
-      text: "This condition carries a high risk of blood clots, which rules out drospirenone/ethinyl estradiol."
+      text: "Drospirenone/ethinyl estradiol is ruled out by conditions with a high risk of clots. These include a past clot or stroke, heart artery disease, atrial fibrillation, a clotting disorder and migraine with aura."
     - about: ["kidney-disease", "adrenal-insufficiency"]
       section: contraindications
       find: ["Drospirenone", "Estradiol"]

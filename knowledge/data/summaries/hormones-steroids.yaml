@@ -136,7 +136,7 @@ prednisolone:
     - about: ["barbiturates", "phenytoin", "rifampin"]
       section: drug_interactions
       find: ["drug", "prednisolone"]
-      text: "This drug speeds the breakdown of prednisolone, which may then work less well."
+      text: "Barbiturates, phenytoin and rifampin speed the breakdown of prednisolone, which may then work less well."
     - about: ["fungal-infection"]
       section: contraindications
       find: ["fungal", "infections"]
@@ -194,7 +194,7 @@ methylprednisolone:
     - about: ["phenobarbital", "phenytoin", "rifampin"]
       section: drug_interactions
       find: ["methylprednisolone", "steroid"]
-      text: "This drug clears methylprednisolone faster, so the steroid may work less well."
+      text: "Phenobarbital, phenytoin and rifampin clear methylprednisolone faster, so the steroid may work less well."
     - about: ["ketoconazole"]
       section: drug_interactions
       find: ["methylprednisolone", "ketoconazole"]
@@ -276,7 +276,7 @@ dexamethasone:
     - about: ["barbiturates", "phenytoin", "carbamazepine", "rifampin"]
       section: precautions
       find: ["Dexamethasone", "cytochrome"]
-      text: "This drug speeds the breakdown of dexamethasone, which may then work less well."
+      text: "Barbiturates, phenytoin, carbamazepine and rifampin speed the breakdown of dexamethasone, which may then work less well."
     - about: ["live-vaccines"]
       section: warnings
       find: ["dexamethasone", "Vaccination"]

@@ -6,7 +6,7 @@ adalimumab:
     uses:
       section: indications_and_usage
       find: ["blocker", "Rheumatoid"]
-      text: "Adalimumab is an injected TNF blocker. It treats rheumatoid, psoriatic and juvenile arthritis, ankylosing spondylitis, Crohn's disease, ulcerative colitis, plaque psoriasis, hidradenitis suppurativa and uveitis."
+      text: "Adalimumab is an injected drug that calms the immune system. It treats several kinds of arthritis, Crohn's disease, ulcerative colitis and plaque psoriasis. It also treats the skin disease hidradenitis suppurativa and the eye disease uveitis."
     dose:
       section: dosage_and_administration
       find: ["Rheumatoid", "Arthritis"]
@@ -60,7 +60,7 @@ adalimumab:
     - about: ["abatacept", "anakinra", "tnf-blockers"]
       section: drug_interactions
       find: ["infections", "potential"]
-      text: "Adding another biologic like this to adalimumab may raise the risk of infection and is not advised."
+      text: "Adding abatacept, anakinra or another TNF blocker to adalimumab may raise the risk of infection and is not advised."
     - about: ["tuberculosis"]
       section: boxed_warning
       find: ["tuberculosis", "reactivation"]
@@ -89,7 +89,7 @@ hydroxychloroquine:
     dose:
       section: dosage_and_administration
       find: ["Rheumatoid", "Arthritis"]
-      text: "For lupus or long-term rheumatoid arthritis care, adults usually take 200 mg or 400 mg of hydroxychloroquine a day. Arthritis may start at 400 to 600 mg a day. For malaria prevention, it is taken only once a week. Follow the dose on your own prescription."
+      text: "For lupus or long-term rheumatoid arthritis care, adults usually take 200 mg or 400 mg of hydroxychloroquine a day. A dose that is high for your weight raises the risk of eye damage. For malaria prevention, it is taken only once a week. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["hydroxychloroquine", "milk"]
@@ -134,6 +134,10 @@ hydroxychloroquine:
       section: use_in_specific_populations
       find: ["hydroxychloroquine", "breastmilk"]
       text: "Low levels of hydroxychloroquine reach breast milk, and no harm to nursing babies has been reported."
+    overdose:
+      section: overdosage
+      find: ["onset within"]
+      text: "Too much hydroxychloroquine can cause deadly heart rhythms, very low blood pressure, seizures and coma within 1 to 3 hours. Call 911 right away."
   commonEffects: ["nausea", "vomiting", "diarrhea", "abdominal pain"]
   cautions:
     - about: ["prolongs-qt"]
@@ -213,12 +217,20 @@ methotrexate:
       section: use_in_specific_populations
       find: ["serious", "breastfed"]
       text: "Do not breastfeed while taking methotrexate or for 1 week afterward, because it could seriously harm the baby."
+    missedDose:
+      section: spl_patient_package_insert
+      find: ["miss taking a dose"]
+      text: "If you miss a dose of methotrexate, call your prescriber to ask when to take the next one."
+    overdose:
+      section: spl_patient_package_insert
+      find: ["take too much", "emergency room"]
+      text: "Too much methotrexate can be fatal. If you took extra, call your prescriber or go to an emergency room right away. Treatment needs to start as soon as possible."
   commonEffects: ["nausea"]
   cautions:
     - about: ["nsaids", "aspirin", "penicillins", "sulfa-antibiotics", "proton-pump-inhibitors", "probenecid", "phenytoin", "antifolate"]
       section: drug_interactions
       find: ["antibiotics", "intravenous"]
-      text: "This drug can make methotrexate more toxic. If both are needed, close monitoring is required."
+      text: "NSAIDs, aspirin, penicillins, sulfa antibiotics, proton pump inhibitors, probenecid, phenytoin and drugs that block folate can make methotrexate more toxic. If one is needed, you must be watched closely."
     - about: ["harms-liver", "harms-kidneys"]
       section: drug_interactions
       find: ["organ", "methotrexate"]
@@ -304,11 +316,11 @@ cyclosporine:
     - about: ["lovastatin", "simvastatin", "atorvastatin", "pravastatin", "fluvastatin"]
       section: drug_interactions
       find: ["muscle", "cyclosporine"]
-      text: "Cyclosporine with this statin has caused muscle pain and serious muscle breakdown."
+      text: "Cyclosporine with a statin has caused muscle pain and serious muscle breakdown."
     - about: ["potassium-sparing-diuretics", "ace-inhibitors", "arbs", "potassium-salts"]
       section: drug_interactions
       find: ["Potassium", "Cyclosporine"]
-      text: "With cyclosporine, this can push potassium too high. Potassium-sparing water pills should not be used, and the others need monitoring."
+      text: "Cyclosporine can push potassium too high. Water pills that hold on to potassium should not be used with it. ACE inhibitors, ARBs and potassium supplements call for blood tests."
     - about: ["grapefruit"]
       section: drug_interactions
       find: ["Grapefruit", "cyclosporine"]
@@ -316,4 +328,4 @@ cyclosporine:
     - about: ["digoxin", "colchicine", "dabigatran", "repaglinide", "sirolimus", "aliskiren"]
       section: drug_interactions
       find: ["Cyclosporine", "etoposide"]
-      text: "Cyclosporine can slow the removal of this drug, so it may build up."
+      text: "Cyclosporine can make digoxin, colchicine, dabigatran, repaglinide, sirolimus and aliskiren build up in the body."

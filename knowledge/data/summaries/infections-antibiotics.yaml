@@ -9,7 +9,7 @@ amoxicillin:
     dose:
       section: dosage_and_administration
       find: ["Throat", "Moderate"]
-      text: "For mild or moderate ear, nose, throat, skin or urinary infections, adults usually take 500 mg of amoxicillin every 12 hours or 250 mg every 8. For severe or lung infections, it is 875 mg every 12 hours or 500 mg every 8. Follow the dose on your own prescription."
+      text: "For mild or moderate ear, nose, throat, skin or urinary infections, adults usually take 500 mg of amoxicillin every 12 hours or 250 mg every 8 hours. For severe or lung infections, it is 875 mg every 12 hours or 500 mg every 8 hours. Severe kidney disease calls for less. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["potential", "meal"]
@@ -59,7 +59,7 @@ amoxicillin:
     - about: ["vitamin-k-antagonists"]
       section: drug_interactions
       find: ["international", "amoxicillin"]
-      text: "Amoxicillin can raise the INR in people on blood thinners such as warfarin, so it needs checking."
+      text: "Amoxicillin can raise the INR (a clotting test) in people on blood thinners such as warfarin, so it needs checking."
     - about: ["allopurinol"]
       section: drug_interactions
       find: ["allopurinol", "incidence"]
@@ -88,7 +88,7 @@ amoxicillin and clavulanate:
     dose:
       section: dosage_and_administration
       find: ["infections", "Amoxicillin"]
-      text: "Counting the amoxicillin part, adults usually take 500 mg every 12 hours or 250 mg every 8. For severe or airway infections, it is 875 mg every 12 hours or 500 mg every 8. Two 250 mg tablets cannot replace one 500 mg tablet. Follow the dose on your own prescription."
+      text: "Adults usually take one 500 mg amoxicillin/clavulanate tablet every 12 hours, or one 250 mg tablet every 8 hours. Severe or airway infections need 875 mg every 12 hours or 500 mg every 8 hours. Severe kidney disease calls for less. Two 250 mg tablets cannot replace one 500 mg tablet. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["meal", "clavulanate"]
@@ -134,7 +134,7 @@ amoxicillin and clavulanate:
     - about: ["vitamin-k-antagonists"]
       section: drug_interactions
       find: ["international", "amoxicillin"]
-      text: "Amoxicillin/clavulanate can raise the INR in people on blood thinners such as warfarin, so it needs checking."
+      text: "Amoxicillin/clavulanate can raise the INR (a clotting test) in people on blood thinners such as warfarin, so it needs checking."
     - about: ["allopurinol"]
       section: drug_interactions
       find: ["allopurinol", "incidence"]
@@ -221,7 +221,7 @@ azithromycin:
     - about: ["digoxin", "colchicine", "phenytoin"]
       section: drug_interactions
       find: ["interactions", "advised"]
-      text: "Related antibiotics interact with this drug, so careful monitoring is advised with azithromycin."
+      text: "Digoxin, colchicine and phenytoin interact with related antibiotics, so they need close watching with azithromycin."
     - about: ["myasthenia"]
       section: warnings_and_cautions
       find: ["Azithromycin", "weakness"]
@@ -257,7 +257,7 @@ sulfamethoxazole and trimethoprim:
       text: "Sulfamethoxazole/trimethoprim is not for anyone allergic to sulfa drugs or trimethoprim, taking dofetilide, or under 2 months old. It is also ruled out by serious liver damage, unmonitored severe kidney disease, anemia from low folate, or past low platelets from these drugs."
     interactions:
       section: drug_interactions
-      find: ["Trimethoprim", "inhibitor"]
+      find: ["Methotrexate", "Avoid concurrent use"]
       text: "Sulfamethoxazole/trimethoprim interacts with many drugs. The label says to avoid it with methotrexate, cyclosporine, ACE inhibitors and some water pills. It also strengthens warfarin, phenytoin, digoxin and some diabetes pills."
     stopping:
       section: information_for_patients
@@ -280,15 +280,15 @@ sulfamethoxazole and trimethoprim:
       find: ["sulfamethoxazole", "trimethoprim"]
       text: "Sulfamethoxazole/trimethoprim passes into breast milk. It is a particular risk for a baby who is jaundiced, sick or premature. Ask your prescriber."
     children:
-      section: dosage_and_administration
-      find: ["contraindicated", "months"]
+      section: contraindications
+      find: ["less than 2 months"]
       text: "Sulfamethoxazole/trimethoprim must not be given to babies under 2 months old."
   commonEffects: ["nausea", "vomiting"]
   cautions:
     - about: ["warfarin"]
       section: drug_interactions
       find: ["Warfarin", "prothrombin"]
-      text: "Sulfamethoxazole/trimethoprim can strengthen warfarin, so the INR needs rechecking."
+      text: "Sulfamethoxazole/trimethoprim can strengthen warfarin, so the INR (a clotting test) needs rechecking."
     - about: ["methotrexate"]
       section: drug_interactions
       find: ["Methotrexate", "Avoid"]
@@ -308,7 +308,7 @@ sulfamethoxazole and trimethoprim:
     - about: ["glipizide", "glyburide", "repaglinide", "pioglitazone", "rosiglitazone", "metformin"]
       section: drug_interactions
       find: ["Hypoglycemics", "blood"]
-      text: "Sulfamethoxazole/trimethoprim strengthens this diabetes drug, so blood sugar needs checking more often."
+      text: "Sulfamethoxazole/trimethoprim strengthens several diabetes pills, such as glipizide, glyburide and metformin, so blood sugar needs checking more often."
 
 clindamycin:
   ingredients: ["clindamycin"]
@@ -345,7 +345,7 @@ clindamycin:
     interactions:
       section: drug_interactions
       find: ["Clindamycin", "neuromuscular"]
-      text: "Clindamycin can strengthen the muscle-paralyzing drugs used in surgery. Rifampin can make it less effective, and drugs that strongly block the enzyme CYP3A4 can add to its side effects."
+      text: "Clindamycin can strengthen the muscle-paralyzing drugs used in surgery. Rifampin can make it less effective, and drugs that strongly slow its breakdown can add to its side effects."
     stopping:
       section: information_for_patients
       find: ["resistance", "clindamycin"]
@@ -397,8 +397,8 @@ nitrofurantoin:
       find: ["syringe", "measure"]
       text: "Take nitrofurantoin with food. Measure the liquid with an oral syringe, and finish the whole course."
     food:
-      section: dosage_and_administration
-      find: ["food", "tolerance"]
+      section: precautions
+      find: ["with food", "tolerance"]
       text: "Take nitrofurantoin with food, which helps it absorb and can make it easier to tolerate."
     sideEffects:
       section: adverse_reactions
@@ -433,15 +433,15 @@ nitrofurantoin:
       find: ["Nitrofurantoin", "serious"]
       text: "Traces of nitrofurantoin reach breast milk and could seriously harm a baby under one month old. Ask your prescriber before nursing."
     children:
-      section: dosage_and_administration
-      find: ["month", "under"]
+      section: contraindications
+      find: ["neonates under one month"]
       text: "Nitrofurantoin must not be given to babies under one month old."
   commonEffects: ["nausea"]
   cautions:
     - about: ["kidney-disease", "anuria"]
       section: contraindications
       find: ["creatinine", "clearance"]
-      text: "Nitrofurantoin is ruled out when creatinine clearance is under 60 mL per minute, because it builds up and becomes more toxic."
+      text: "Nitrofurantoin is ruled out when the kidneys filter poorly (creatinine clearance under 60 mL per minute). It builds up and becomes more toxic."
     - about: ["g6pd-deficiency"]
       section: warnings
       find: ["nitrofurantoin", "blood"]
@@ -466,7 +466,7 @@ ciprofloxacin:
     dose:
       section: dosage_and_administration
       find: ["Urinary", "every"]
-      text: "Adults usually take 250 to 750 mg of ciprofloxacin tablets every 12 hours, depending on the infection. For urinary infections it is 250 to 500 mg for 7 to 14 days, or 250 mg for 3 days for simple cystitis. Kidney disease lowers the dose. Follow the dose on your own prescription."
+      text: "Adults usually take 250 to 750 mg of ciprofloxacin tablets every 12 hours, depending on the infection. For a simple bladder infection, it is 250 mg every 12 hours for 3 days. Other urinary infections need 250 to 500 mg every 12 hours for 7 to 14 days. Kidney disease calls for less. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["ciprofloxacin", "sucralfate"]
@@ -493,7 +493,7 @@ ciprofloxacin:
       text: "Do not take ciprofloxacin if you are allergic to it or another quinolone antibiotic, or if you take tizanidine."
     interactions:
       section: drug_interactions
-      find: ["Ciprofloxacin", "inhibitor"]
+      find: ["Tizanidine", "Contraindicated"]
       text: "Ciprofloxacin must not be taken with tizanidine. Theophylline, duloxetine and drugs that affect heart rhythm should be avoided. It strengthens warfarin, diabetes pills and caffeine. Antacids, calcium, iron and zinc block its absorption."
     howItWorks:
       section: clinical_pharmacology
@@ -524,15 +524,15 @@ ciprofloxacin:
     - about: ["prolongs-qt"]
       section: drug_interactions
       find: ["Interval", "Ciprofloxacin"]
-      text: "Ciprofloxacin can add to this drug's effect on heart rhythm (the QT interval), so the pair should be avoided."
+      text: "Ciprofloxacin should be avoided with other drugs that lengthen the heart's QT interval, because the effects on rhythm add up."
     - about: ["warfarin"]
       section: drug_interactions
       find: ["ciprofloxacin", "frequently"]
-      text: "Ciprofloxacin can strengthen warfarin. The INR needs frequent checks during and just after the course."
+      text: "Ciprofloxacin can strengthen warfarin. The INR (a clotting test) needs frequent checks during and just after the course."
     - about: ["antacids", "calcium-salts", "iron-salts", "zinc-salts", "sucralfate", "sevelamer"]
       section: dosage_and_administration
       find: ["least", "products"]
-      text: "Ciprofloxacin needs to be taken at least 2 hours before this product, or 6 hours after it."
+      text: "Take ciprofloxacin at least 2 hours before, or 6 hours after, antacids, sucralfate, sevelamer or anything with calcium, iron or zinc."
     - about: ["corticosteroids", "organ-transplant"]
       section: warnings_and_cautions
       find: ["ciprofloxacin", "transplants"]

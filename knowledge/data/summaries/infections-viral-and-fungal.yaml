@@ -48,8 +48,8 @@ fluconazole:
       text: "Keep fluconazole tablets tightly closed at 68°F to 77°F, away from light."
     pregnancy:
       section: warnings
-      find: ["Pregnancy", "pattern"]
-      text: "High doses of fluconazole in early pregnancy have been linked to a rare pattern of birth defects. Talk with your prescriber before taking any dose if you are or may be pregnant."
+      find: ["potential hazard to the fetus"]
+      text: "Talk with your prescriber before you take any fluconazole if you are or may be pregnant. High doses in early pregnancy have been linked to birth defects. This label is old, and newer ones also raise concern about a single dose."
     breastfeeding:
       section: precautions
       find: ["Nursing", "Fluconazole"]
@@ -59,7 +59,7 @@ fluconazole:
     - about: ["erythromycin", "pimozide", "quinidine", "cisapride"]
       section: contraindications
       find: ["Coadministration", "fluconazole"]
-      text: "This drug affects heart rhythm and must not be taken with fluconazole."
+      text: "Erythromycin, pimozide, quinidine and cisapride affect heart rhythm and must not be taken with fluconazole."
     - about: ["warfarin"]
       section: precautions
       find: ["fluconazole", "bleeding"]
@@ -67,7 +67,7 @@ fluconazole:
     - about: ["atorvastatin", "simvastatin", "fluvastatin"]
       section: precautions
       find: ["respiratory", "Fluconazole"]
-      text: "Fluconazole raises the risk of muscle damage from this statin."
+      text: "Fluconazole raises the risk of muscle damage from atorvastatin, simvastatin and fluvastatin."
     - about: ["phenytoin"]
       section: precautions
       find: ["Careful", "Phenytoin"]
@@ -147,7 +147,7 @@ valacyclovir:
     dose:
       section: dosage_and_administration
       find: ["grams", "apart"]
-      text: "Usual adult valacyclovir doses: cold sores, 2 grams twice, 12 hours apart; shingles, 1 gram 3 times a day for 7 days; a repeat genital herpes outbreak, 500 mg twice a day for 3 days; prevention, 500 mg or 1 gram daily. Kidney disease lowers the dose. Follow the dose on your own prescription."
+      text: "For cold sores, adults take 2 grams of valacyclovir twice, 12 hours apart, for 1 day only. For shingles, it is 1 gram 3 times a day for 7 days. For a repeat genital herpes outbreak, it is 500 mg twice a day for 3 days. Other uses differ, and kidney disease calls for less. Follow the dose on your own prescription."
     howToTake:
       section: spl_patient_package_insert
       find: ["outbreaks", "first"]
@@ -159,7 +159,7 @@ valacyclovir:
     missedDose:
       section: spl_patient_package_insert
       find: ["remember", "missed"]
-      text: "Take a missed valacyclovir dose when you remember. If the next one is nearly due, skip the missed one."
+      text: "Take a missed valacyclovir dose when you remember. If the next one is nearly due, skip the missed one. Never double up."
     sideEffects:
       section: adverse_reactions
       find: ["common", "headache"]
@@ -254,7 +254,7 @@ oseltamivir:
     pregnancy:
       section: pregnancy
       find: ["suggest", "defects"]
-      text: "Observational studies suggest that oseltamivir does not raise the risk of birth defects, though they were small. Ask your prescriber."
+      text: "Studies suggest that oseltamivir does not raise the risk of birth defects, though they were small. Ask your prescriber."
     breastfeeding:
       section: use_in_specific_populations
       find: ["oseltamivir", "unlikely"]

@@ -10,15 +10,15 @@ albuterol:
     dose:
       section: dosage_and_administration
       find: ["repeated", "every"]
-      text: "The usual adult dose of the albuterol inhaler is 2 puffs every 4 to 6 hours; 1 puff every 4 hours is enough for some people. For exercise, it is 2 puffs 15 to 30 minutes beforehand. More puffs are not advised. Follow the dose on your own prescription."
+      text: "The usual adult dose of the albuterol inhaler is 2 puffs every 4 to 6 hours; 1 puff every 4 hours is enough for some people. For exercise, it is 2 puffs 15 to 30 minutes beforehand. If you need more than that, get medical help. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["inhaler", "spray"]
-      text: "Shake the albuterol inhaler well and breathe it in by mouth. If it is new, was dropped or has sat for over 2 weeks, first spray it 4 times away from your face. Rinse the plastic holder in warm water weekly and let it dry."
+      text: "Shake the albuterol inhaler well and breathe it in by mouth. If it is new, was dropped or has sat for over 2 weeks, first spray it 4 times away from your face (brands differ). Rinse the plastic holder in warm water weekly and let it dry."
     sideEffects:
       section: adverse_reactions
       find: ["irritation", "infections"]
-      text: "The most common side effects of inhaled albuterol are an irritated throat, cough, colds and other airway infections, and muscle or bone pain."
+      text: "The most common side effects of inhaled albuterol are an irritated throat, cough, colds and other airway infections, and muscle or bone pain. It can also cause shakiness, a pounding heartbeat and trouble sleeping."
     warnings:
       section: warnings_and_cautions
       find: ["albuterol", "deterioration"]
@@ -144,7 +144,7 @@ budesonide inhaled:
     - about: ["ketoconazole", "ritonavir", "atazanavir", "clarithromycin", "indinavir", "itraconazole", "nefazodone", "nelfinavir", "saquinavir"]
       section: drug_interactions
       find: ["exercised", "budesonide"]
-      text: "This drug strongly slows the breakdown of inhaled budesonide, which can lead to steroid side effects throughout the body."
+      text: "Drugs such as ketoconazole, ritonavir and clarithromycin strongly slow the breakdown of inhaled budesonide, which can lead to steroid side effects throughout the body."
     - about: ["tuberculosis", "fungal-infection", "chickenpox"]
       section: warnings_and_cautions
       find: ["infections", "chickenpox"]
@@ -224,7 +224,7 @@ fluticasone and salmeterol:
     - about: ["ritonavir", "atazanavir", "clarithromycin", "indinavir", "itraconazole", "nefazodone", "nelfinavir", "saquinavir", "ketoconazole"]
       section: drug_interactions
       find: ["fluticasone", "increased"]
-      text: "This drug is not advised with fluticasone/salmeterol, because it can increase both steroid side effects and effects on the heart."
+      text: "Drugs such as ritonavir, ketoconazole and clarithromycin are not advised with fluticasone/salmeterol. They can increase both steroid side effects and effects on the heart."
     - about: ["beta-blockers"]
       section: drug_interactions
       find: ["blockers", "severe"]

@@ -57,7 +57,7 @@ methylphenidate extended release:
     overdose:
       section: overdosage
       find: [agitation, twitching]
-      text: Too much methylphenidate can cause vomiting, agitation, shaking, twitching and seizures. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much methylphenidate can cause vomiting, agitation, shaking, twitching and seizures. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [decreased appetite, insomnia, headache, dry mouth, nausea, hyperhidrosis]
   cautions:
     - about: [maois]
@@ -94,8 +94,8 @@ amphetamine and dextroamphetamine:
       text: Amphetamine/dextroamphetamine is a stimulant. It treats ADHD and narcolepsy.
     dose:
       section: dosage_and_administration
-      find: [narcolepsy, usual]
-      text: For narcolepsy, the usual dose of amphetamine/dextroamphetamine immediate-release tablets is 5 mg to 60 mg a day, split up. This label gives no separate adult dose for ADHD, beyond using the lowest that works. Follow the dose on your own prescription.
+      find: ["lowest effective dosage"]
+      text: "For ADHD, this amphetamine/dextroamphetamine label gives no adult dose, beyond using the lowest that works. For narcolepsy only, the immediate-release tablets are usually 5 mg to 60 mg a day, split up. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [first, doses]
@@ -143,7 +143,7 @@ amphetamine and dextroamphetamine:
     overdose:
       section: overdosage
       find: [temperatures, seizures]
-      text: Too much amphetamine/dextroamphetamine can cause a dangerously high temperature, seizures, stroke and coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much amphetamine/dextroamphetamine can cause a dangerously high temperature, seizures, stroke and coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [decreased appetite, nervousness, stomachache]
   cautions:
     - about: [maois]
@@ -229,13 +229,13 @@ lisdexamfetamine:
     overdose:
       section: overdosage
       find: [temperatures, seizures]
-      text: Too much lisdexamfetamine can cause a dangerously high temperature, seizures, stroke and coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much lisdexamfetamine can cause a dangerously high temperature, seizures, stroke and coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [decreased appetite, dry mouth, insomnia, irritability, dizziness, nausea, diarrhea]
   cautions:
     - about: [maois, linezolid]
       section: contraindications
       find: [within, days]
-      text: Lisdexamfetamine must not be taken within 14 days of an MAOI. Blood pressure can rise high enough to be fatal.
+      text: "Lisdexamfetamine must not be taken within 14 days of an MAOI. Blood pressure can rise dangerously."
     - about: [serotonergic]
       section: drug_interactions
       find: [serotonergic, serotonin]
@@ -316,7 +316,7 @@ dexmethylphenidate extended release:
     overdose:
       section: overdosage
       find: [temperatures, seizures]
-      text: Too much dexmethylphenidate can cause a dangerously high temperature, seizures, stroke and coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much dexmethylphenidate can cause a dangerously high temperature, seizures, stroke and coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dry mouth, dyspepsia, headache, decreased appetite]
   cautions:
     - about: [maois]
@@ -350,7 +350,7 @@ atomoxetine:
     dose:
       section: dosage_and_administration
       find: [adults, dose]
-      text: Adults usually start atomoxetine at 40 mg a day and move to about 80 mg a day after at least 3 days. The most is 100 mg a day. Follow the dose on your own prescription.
+      text: "Adults usually start atomoxetine at 40 mg a day and move to about 80 mg a day after at least 3 days. The most is 100 mg a day. Liver problems and some other medicines call for less. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [without, whole]
@@ -406,7 +406,7 @@ atomoxetine:
     overdose:
       section: overdosage
       find: [dizziness, behavior]
-      text: Too much atomoxetine can cause stomach upset, sleepiness, dizziness, shaking and odd behavior. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much atomoxetine can cause stomach upset, sleepiness, dizziness, shaking and odd behavior. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [constipation, dry mouth, nausea, decreased appetite, dizziness]
   cautions:
     - about: [paroxetine, fluoxetine, quinidine]

@@ -20,7 +20,7 @@ sertraline:
     missedDose:
       section: spl_medguide
       find: [remember, dose]
-      text: If you miss a dose of sertraline, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times.
+      text: "If you miss a dose of sertraline, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times. Never double up."
     sideEffects:
       section: adverse_reactions
       find: [ejaculation, diarrhea]
@@ -72,7 +72,7 @@ sertraline:
     overdose:
       section: overdosage
       find: [seizures, coma]
-      text: Too much sertraline can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much sertraline can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, diarrhea, dyspepsia, decreased appetite, tremor, hyperhidrosis, decreased libido]
   cautions:
     - about: [ssris, snris, triptans, tricyclics, opioids, lithium, buspirone, amphetamines, st. john's wort]
@@ -174,7 +174,7 @@ escitalopram:
     overdose:
       section: overdosage
       find: [seizures, coma]
-      text: Too much escitalopram can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much escitalopram can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, insomnia, somnolence, fatigue, sweating, decreased libido]
   cautions:
     - about: [ssris, snris, triptans, tricyclics, opioids, lithium, buspirone, amphetamines, st. john's wort]
@@ -213,15 +213,15 @@ bupropion extended release:
     dose:
       section: dosage_and_administration
       find: [depression, morning]
-      text: For depression, adults usually start bupropion hydrochloride XL extended-release tablets at 150 mg each morning. After 4 days this may go up to 300 mg each morning. Other forms are dosed differently. Follow the dose on your own prescription.
+      text: "For depression, adults usually start bupropion hydrochloride XL extended-release tablets at 150 mg each morning. After 4 days this may go up to 300 mg each morning. It is raised slowly to limit the risk of seizures. Liver problems call for less, and other forms are dosed differently. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [swallowed, morning]
       text: Take bupropion XL in the morning, with or without food. Swallow the tablet whole, without cutting, crushing or chewing it.
     missedDose:
       section: spl_medguide
-      find: [least, tablet]
-      text: If you miss a dose of bupropion XL, do not make it up with an extra tablet. Doses need to be at least 24 hours apart.
+      find: ["miss a dose", "extra tablet"]
+      text: "If you miss a dose of bupropion XL, skip it and take the next one at its normal time. Never take an extra tablet, because too much can cause a seizure. Keep doses at least 24 hours apart."
     sideEffects:
       section: adverse_reactions
       find: [commonly, sweating]
@@ -277,7 +277,7 @@ bupropion extended release:
     overdose:
       section: overdosage
       find: [hallucinations, seizure]
-      text: Too much bupropion often causes seizures, and can cause hallucinations, passing out and dangerous heart rhythms. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much bupropion often causes seizures, and can cause hallucinations, passing out and dangerous heart rhythms. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dry mouth, anorexia, sweating, tremor, insomnia, nausea]
   cautions:
     - about: [cyp2d6-substrate]
@@ -383,7 +383,7 @@ fluoxetine:
     overdose:
       section: overdosage
       find: [seizures, coma]
-      text: Too much fluoxetine can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much fluoxetine can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, diarrhea, anorexia, dry mouth, dyspepsia, insomnia, somnolence, abnormal dreams, nervousness, tremor, sweating]
   cautions:
     - about: [ssris, snris, triptans, tricyclics, opioids, lithium, buspirone, amphetamines, st. john's wort]
@@ -426,7 +426,7 @@ duloxetine:
     dose:
       section: dosage_and_administration
       find: [40 mg, delayed]
-      text: For depression, adults usually take 40 mg to 60 mg of duloxetine delayed-release capsules a day, sometimes starting at 30 mg a day for a week. Doses above 120 mg a day have not been well studied. Follow the dose on your own prescription.
+      text: "For depression, adults usually take 40 mg to 60 mg of duloxetine delayed-release capsules a day, sometimes starting at 30 mg a day for a week. More than 60 mg a day has not been shown to work better, and more than 120 mg has not been well studied. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [swallow, capsule]
@@ -472,9 +472,9 @@ duloxetine:
       find: [excursions, permitted]
       text: Keep duloxetine at room temperature, around 77°F.
     pregnancy:
-      section: spl_medguide
-      find: [pregnant, unborn]
-      text: Whether duloxetine harms an unborn baby is not known. Tell your prescriber if you are pregnant or plan to be.
+      section: use_in_specific_populations
+      find: ["Neonates exposed", "tube feeding"]
+      text: "Some babies exposed to drugs like duloxetine in pregnancy have needed breathing help, tube feeding or a longer hospital stay. Talk with your prescriber if you are pregnant or plan to be."
     breastfeeding:
       section: use_in_specific_populations
       find: [breast, milk]
@@ -486,7 +486,7 @@ duloxetine:
     overdose:
       section: overdosage
       find: [serotonin, syndrome]
-      text: Too much duloxetine can cause deep sleepiness, coma, seizures, serotonin syndrome and a racing heart, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much duloxetine can cause deep sleepiness, coma, seizures, serotonin syndrome and a racing heart, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, dry mouth, somnolence, constipation, decreased appetite, hyperhidrosis]
   cautions:
     - about: [maois]
@@ -528,7 +528,7 @@ citalopram:
     dose:
       section: dosage_and_administration
       find: [prolongation, 20 mg]
-      text: Adults usually start citalopram at 20 mg once a day, and take at most 40 mg once a day. The limit is 20 mg a day if you are over 60, have liver problems or take certain other drugs. Follow the dose on your own prescription.
+      text: "Adults usually start citalopram at 20 mg once a day, and take at most 40 mg, because more can upset the heart's rhythm. The limit is 20 mg a day if you are over 60, have liver problems or take certain other drugs. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [once, administer]
@@ -580,8 +580,8 @@ citalopram:
     overdose:
       section: overdosage
       find: [seizures, coma]
-      text: Too much citalopram can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
-  commonEffects: [nausea, dry mouth, somnolence, insomnia, sweating, diarrhea]
+      text: "Too much citalopram can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
+  commonEffects: ["nausea", "dry mouth", "somnolence", "insomnia", "sweating"]
   cautions:
     - about: [maois, linezolid]
       section: drug_interactions
@@ -631,7 +631,7 @@ venlafaxine extended release:
     missedDose:
       section: spl_medguide
       find: [remember, dose]
-      text: If you miss a dose of venlafaxine, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times.
+      text: "If you miss a dose of venlafaxine, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times. Never double up."
     sideEffects:
       section: adverse_reactions
       find: [constipation, ejaculation]
@@ -658,8 +658,8 @@ venlafaxine extended release:
       text: Do not take venlafaxine if you are allergic to it or to desvenlafaxine. Do not take it with an MAOI or within 14 days of one, and wait 7 days after venlafaxine before an MAOI.
     stopping:
       section: spl_medguide
-      find: [stop, symptoms]
-      text: Talk with your prescriber before you stop venlafaxine. Quitting all at once can cause withdrawal symptoms.
+      find: ["too quickly", "electric shock"]
+      text: "Talk with your prescriber before you stop venlafaxine. Quitting too fast can cause anxiety, dizziness, poor sleep, confusion, vomiting and feelings like electric shocks."
     howItWorks:
       section: mechanism_of_action
       find: [norepinephrine, serotonin]
@@ -683,7 +683,7 @@ venlafaxine extended release:
     overdose:
       section: overdosage
       find: [seizures, vomiting]
-      text: Too much venlafaxine can cause a racing or irregular heart, vomiting, seizures and coma, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much venlafaxine can cause a racing or irregular heart, vomiting, seizures and coma, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, somnolence, dry mouth, sweating, anorexia, constipation, libido decreased]
   cautions:
     - about: [triptans, ssris, snris, linezolid, lithium, tramadol, st. john's wort]
@@ -773,7 +773,7 @@ paroxetine:
     overdose:
       section: overdosage
       find: [seizures, coma]
-      text: Too much paroxetine can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much paroxetine can cause seizures, coma and dangerous heart rhythms, sometimes after a delay. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, somnolence, insomnia, asthenia, dizziness, dry mouth, constipation, diarrhea, decreased appetite, sweating, tremor]
   cautions:
     - about: [maois, linezolid]
@@ -868,7 +868,7 @@ desvenlafaxine:
     overdose:
       section: overdosage
       find: [seizures, overdosage]
-      text: Overdoses of the closely related drug venlafaxine have caused a racing heart, vomiting, seizures and coma. If someone takes too much desvenlafaxine, call Poison Control at 1-800-222-1222 right away, or 911 if they are very unwell.
+      text: "Overdoses of the closely related drug venlafaxine have caused a racing heart, vomiting, seizures and coma. If someone takes too much desvenlafaxine, call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, dizziness, insomnia, somnolence, hyperhidrosis, constipation, decreased appetite]
   cautions:
     - about: [alcohol]
@@ -966,13 +966,13 @@ mirtazapine:
     overdose:
       section: overdosage
       find: [drowsiness, memory]
-      text: Too much mirtazapine can cause confusion, drowsiness, memory trouble and a racing heart. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much mirtazapine can cause confusion, drowsiness, memory trouble and a racing heart. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [somnolence, increased appetite, weight gain, dizziness]
   cautions:
     - about: [maois]
       section: contraindications
       find: [days, hypersensitivity]
-      text: Do not take mirtazapine if you are allergic to it. Do not take it with an MAOI, and leave 14 days between the two in either order.
+      text: "Mirtazapine must not be taken with an MAOI. Leave 14 days between the two, in either order."
     - about: [triptans, tricyclics, fentanyl, lithium, tramadol, buspirone, st. john's wort]
       section: warnings
       find: [serotonergic, antidepressants]
@@ -1051,8 +1051,8 @@ amitriptyline:
       text: Amitriptyline has not been well studied in pregnancy. There are a few reports of problems in babies whose mothers took it. Tell your prescriber if you are pregnant or plan to be.
     breastfeeding:
       section: nursing_mothers
-      find: [breast, milk]
-      text: Amitriptyline passes into breast milk. Ask your prescriber before you breastfeed.
+      find: ["serious adverse reactions", "discontinue nursing"]
+      text: "Amitriptyline passes into breast milk. It could seriously affect a nursing baby, so the label advises choosing between the drug and breastfeeding with your prescriber."
     children:
       section: boxed_warning
       find: [approved, antidepressant]

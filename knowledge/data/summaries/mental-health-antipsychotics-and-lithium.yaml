@@ -12,7 +12,7 @@ quetiapine:
     dose:
       section: dosage_and_administration
       find: [schizophrenia, adults]
-      text: Adults start quetiapine immediate-release tablets low and build up. The usual daily total is 150 mg to 750 mg for schizophrenia, 400 mg to 800 mg for mania, and 300 mg at bedtime for bipolar depression. Follow the dose on your own prescription.
+      text: "Adults start quetiapine immediate-release tablets at 50 mg to 100 mg a day in all. The prescriber then builds up to a daily total of 150 mg to 750 mg for schizophrenia, 400 mg to 800 mg for mania, or 300 mg for bipolar depression. Older age and liver problems call for less. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [adjustments, response]
@@ -72,7 +72,7 @@ quetiapine:
     overdose:
       section: overdosage
       find: [delirium, coma]
-      text: Too much quetiapine can cause heavy sleepiness, a racing heart, low blood pressure, delirium and coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much quetiapine can cause heavy sleepiness, a racing heart, low blood pressure, delirium and coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [somnolence, dry mouth, dizziness, constipation, asthenia, dyspepsia, weight gain]
   cautions:
     - about: [alcohol]
@@ -160,13 +160,13 @@ aripiprazole:
       find: [pharmacovigilance, breast]
       text: Aripiprazole passes into breast milk. It can also lower your milk supply. Ask your prescriber before you breastfeed.
     children:
-      section: adverse_reactions
-      find: [schizophrenia, disorder]
+      section: pediatric_use
+      find: ["schizophrenia were established", "13 to 17"]
       text: Aripiprazole is used from age 13 for schizophrenia, and from age 6 for irritability in autism and for Tourette's disorder.
     overdose:
       section: overdosage
       find: [vomiting, combination]
-      text: Too much aripiprazole often causes vomiting, sleepiness and shaking. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much aripiprazole often causes vomiting, sleepiness and shaking. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, constipation, headache, dizziness, insomnia]
   cautions:
     - about: [itraconazole, clarithromycin, quinidine, fluoxetine, paroxetine]
@@ -216,7 +216,7 @@ olanzapine:
     warnings:
       section: boxed_warning
       find: [psychosis, dementia]
-      text: Olanzapine raises the risk of death in older adults who have psychosis from dementia, and is not approved for them.
+      text: "Olanzapine raises the risk of death in older adults who have psychosis from dementia, and is not approved for them. That is its boxed warning. Ask your pharmacist about its other serious risks."
     interactions:
       section: drug_interactions
       find: [centrally, alcohol]
@@ -314,7 +314,7 @@ risperidone:
     warnings:
       section: boxed_warning
       find: [psychosis, dementia]
-      text: Risperidone raises the risk of death in older adults who have psychosis from dementia, and is not approved for them.
+      text: "Risperidone raises the risk of death in older adults who have psychosis from dementia, and is not approved for them. That is its boxed warning. Ask your pharmacist about its other serious risks."
     interactions:
       section: drug_interactions
       find: [administration, carbamazepine]
@@ -354,7 +354,7 @@ risperidone:
     overdose:
       section: overdosage
       find: [pharmacological, extrapyramidal]
-      text: Too much risperidone can cause heavy sleepiness, a racing heart, low blood pressure and abnormal movements. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much risperidone can cause heavy sleepiness, a racing heart, low blood pressure and abnormal movements. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [sedation, dizziness, nausea, constipation, dry mouth, increased appetite, increased weight, fatigue]
   cautions:
     - about: [alcohol]
@@ -418,9 +418,9 @@ lithium:
       find: [salt, change]
       text: Keep the salt in your diet steady while you take lithium. Eating much more or less salt can change its level in your blood.
     whoShouldNot:
-      section: contraindications
-      find: [ingredient, inactive]
-      text: Do not take lithium capsules if you are allergic to any of their inactive ingredients.
+      section: dosage_and_administration
+      find: ["Avoid use of lithium"]
+      text: "Lithium should be avoided with severe kidney disease, and milder kidney problems call for a lower dose. Before you start, your prescriber should check your kidneys, your thyroid, your other medicines and whether you are pregnant."
     stopping:
       section: spl_medguide
       find: [suddenly, talk]
@@ -448,8 +448,8 @@ lithium:
     overdose:
       section: overdosage
       find: [seizures, damage]
-      text: Even a little too much lithium can be poisonous, and high levels can cause seizures, coma and lasting brain damage. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
-  commonEffects: [nausea, thirst]
+      text: "Even a little too much lithium can be poisonous, and high levels can cause seizures, coma and lasting brain damage. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
+  commonEffects: ["thirst"]
   cautions:
     - about: [diuretics, nsaids, ace-inhibitors, arbs, metronidazole]
       section: drug_interactions

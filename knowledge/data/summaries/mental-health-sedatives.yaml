@@ -12,7 +12,7 @@ zolpidem:
     dose:
       section: dosage_and_administration
       find: [night, immediately]
-      text: The starting dose of zolpidem immediate-release tablets is 5 mg for women and 5 mg or 10 mg for men, once at bedtime. The most is 10 mg a night. Older adults take 5 mg. Follow the dose on your own prescription.
+      text: "The starting dose of zolpidem immediate-release tablets is 5 mg for women and 5 mg or 10 mg for men, once at bedtime. The most is 10 mg a night. Older adults and people with mild or moderate liver problems take 5 mg. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [night, hours]
@@ -68,13 +68,13 @@ zolpidem:
     overdose:
       section: overdosage
       find: [fatal, coma]
-      text: Too much zolpidem can cause deep sleepiness, coma, and heart or breathing trouble, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much zolpidem can cause deep sleepiness, coma, and heart or breathing trouble, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [drowsiness, dizziness, diarrhea]
   cautions:
     - about: [sedating]
       section: drug_interactions
       find: [drowsiness, impairment]
-      text: Zolpidem adds to the drowsiness caused by other sedating drugs, which can impair driving. With opioids, it can also slow breathing.
+      text: "Zolpidem adds to the drowsiness caused by other sedating drugs, which can impair driving."
     - about: [alcohol]
       section: spl_medguide
       find: [evening, alcohol]
@@ -130,7 +130,7 @@ alprazolam:
     whoShouldNot:
       section: contraindications
       find: [benzodiazepines, ketoconazole]
-      text: Do not take alprazolam if you are allergic to it or to another benzodiazepine. Do not take it with ketoconazole, itraconazole or most other drugs that strongly block the CYP3A enzyme.
+      text: "Do not take alprazolam if you are allergic to it or to another benzodiazepine. Do not take it with ketoconazole, itraconazole or most other drugs that strongly slow its breakdown."
     stopping:
       section: spl_medguide
       find: [threatening, suddenly]
@@ -158,7 +158,7 @@ alprazolam:
     overdose:
       section: overdosage
       find: [drowsiness, confusion]
-      text: Too much alprazolam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much alprazolam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [drowsiness, light-headedness, dry mouth]
   cautions:
     - about: [alcohol]
@@ -242,9 +242,9 @@ clonazepam:
       find: [withdrawal, pregnancy]
       text: Babies exposed to clonazepam late in pregnancy may be born very sleepy or have withdrawal symptoms. Tell your prescriber if you are pregnant or plan to be.
     breastfeeding:
-      section: nursing_mothers
-      find: [breastfeeding, breastfed]
-      text: What clonazepam does to a nursing baby is not known. Ask your prescriber before you breastfeed.
+      section: spl_medguide
+      find: ["pass into breast milk"]
+      text: "Clonazepam can pass into breast milk. Decide with your prescriber how to feed your baby while you take it."
     children:
       section: pediatric_use
       find: [established, disorder]
@@ -252,8 +252,8 @@ clonazepam:
     overdose:
       section: overdosage
       find: [confusion, coma]
-      text: Too much clonazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
-  commonEffects: [drowsiness, dizziness]
+      text: "Too much clonazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
+  commonEffects: ["drowsiness"]
   cautions:
     - about: [alcohol]
       section: spl_medguide
@@ -314,7 +314,7 @@ lorazepam:
     stopping:
       section: warnings
       find: [withdrawal, following]
-      text: Do not stop lorazepam suddenly. Withdrawal can follow even one week of use. Ask your prescriber how to lower the dose slowly.
+      text: "Do not stop lorazepam suddenly. Withdrawal can follow even one week of use, and can include seizures. Ask your prescriber how to lower the dose slowly."
     howItWorks:
       section: clinical_pharmacology
       find: [effect, bioavailability]
@@ -334,11 +334,11 @@ lorazepam:
     children:
       section: precautions
       find: [established, children]
-      text: Lorazepam is not established for children under 12.
+      text: "Lorazepam has not been shown to work, or to be free of harm, in children under 12."
     overdose:
       section: overdosage
       find: [drowsiness, coma]
-      text: Too much lorazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much lorazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [sedation, dizziness, weakness]
   cautions:
     - about: [alcohol]
@@ -419,7 +419,7 @@ diazepam:
       text: Babies exposed to diazepam late in pregnancy may be born very sleepy or have withdrawal symptoms. Tell your prescriber if you are pregnant or plan to be.
     breastfeeding:
       section: precautions
-      find: [breastmilk, nursing]
+      find: ["withdrawal symptoms in breastfed", "not recommended"]
       text: Diazepam passes into breast milk. Nursing babies may become sleepy or feed poorly, so breastfeeding is not advised.
     children:
       section: contraindications
@@ -428,7 +428,7 @@ diazepam:
     overdose:
       section: overdosage
       find: [drowsiness, confusion]
-      text: Too much diazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much diazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [drowsiness, fatigue]
   cautions:
     - about: [alcohol]
@@ -510,12 +510,12 @@ temazepam:
     overdose:
       section: overdosage
       find: [drowsiness, confusion]
-      text: Too much temazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much temazepam causes anything from drowsiness and confusion to coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   cautions:
     - about: [sedating]
       section: drug_interactions
       find: [sedative, alcohol]
-      text: Temazepam adds to the drowsiness caused by alcohol and other sedating drugs. With an opioid, it can dangerously slow breathing.
+      text: "Temazepam adds to the drowsiness caused by alcohol and other sedating drugs."
     - about: [alcohol]
       section: spl_medguide
       find: [drowsiness, breathing]

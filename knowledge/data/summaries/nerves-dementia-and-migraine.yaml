@@ -68,7 +68,7 @@ donepezil:
     overdose:
       section: overdosage
       find: [vomiting, sweating]
-      text: Too much donepezil can cause severe vomiting, drooling, sweating, a slow pulse, weak breathing and seizures, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much donepezil can cause severe vomiting, drooling, sweating, a slow pulse, weak breathing and seizures, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [nausea, diarrhea, insomnia, muscle cramps, fatigue, anorexia]
   cautions:
     - about: [anticholinergic]
@@ -154,7 +154,7 @@ memantine:
     overdose:
       section: overdosage
       find: [agitation, confusion]
-      text: Too much memantine can cause agitation, confusion, dizziness, a slow pulse and coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much memantine can cause agitation, confusion, dizziness, a slow pulse and coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dizziness, headache, constipation]
   cautions:
     - about: [carbonic-anhydrase-inhibitors, sodium bicarbonate]
@@ -189,7 +189,7 @@ sumatriptan injection:
     sideEffects:
       section: adverse_reactions
       find: [injection, reactions]
-      text: Sumatriptan injection commonly causes a reaction where the needle went in, tingling, dizziness, warmth, flushing and numbness. Feelings of heaviness, pressure or tightness are also common.
+      text: "Sumatriptan injection commonly causes a reaction where the needle went in, tingling, dizziness, warmth, flushing and numbness. Heaviness, pressure or tightness is also common. If it is severe or in your chest, throat or jaw, call 911."
     warnings:
       section: warnings_and_cautions
       find: [rare, contraindicated]
@@ -263,7 +263,7 @@ rizatriptan:
     sideEffects:
       section: adverse_reactions
       find: [dizziness, pressure]
-      text: Rizatriptan most often causes tiredness, weakness, sleepiness, dizziness and feelings of pain or pressure.
+      text: "Rizatriptan most often causes tiredness, weakness, sleepiness, dizziness and feelings of pain or pressure. If that feeling is severe or in your chest, throat or jaw, call 911."
     warnings:
       section: warnings_and_cautions
       find: [rare, administration]

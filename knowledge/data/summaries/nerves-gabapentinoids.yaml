@@ -68,7 +68,7 @@ gabapentin:
     overdose:
       section: overdosage
       find: [drowsiness, breathing]
-      text: Too much gabapentin can cause double vision, slurred speech, drowsiness and dangerously slow breathing. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much gabapentin can cause double vision, slurred speech, drowsiness and dangerously slow breathing. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dizziness, somnolence]
   cautions:
     - about: [alcohol]
@@ -110,7 +110,7 @@ pregabalin:
     missedDose:
       section: spl_medguide
       find: [remember, miss]
-      text: If you miss a dose of pregabalin, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times.
+      text: "If you miss a dose of pregabalin, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times. Never double up."
     sideEffects:
       section: adverse_reactions
       find: [concentration, dizziness]
@@ -162,7 +162,7 @@ pregabalin:
     overdose:
       section: overdosage
       find: [confusional, agitation]
-      text: Too much pregabalin can cause reduced alertness, confusion, agitation, seizures and heart block. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much pregabalin can cause reduced alertness, confusion, agitation, seizures and heart block. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dizziness, somnolence, dry mouth, weight gain]
   cautions:
     - about: [opioids, sedating]

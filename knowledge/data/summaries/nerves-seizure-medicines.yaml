@@ -12,7 +12,7 @@ topiramate:
     dose:
       section: dosage_and_administration
       find: [preventive, migraine]
-      text: To prevent migraine, adults build up to 100 mg of topiramate tablets a day, split into two doses. Used alone for epilepsy, they build up over weeks to 400 mg a day, split into two doses. Follow the dose on your own prescription.
+      text: "To prevent migraine, adults start topiramate tablets at 25 mg each evening and build up weekly to 50 mg twice a day. Used alone for epilepsy, it starts at 25 mg twice a day and builds up over weeks to 200 mg twice a day. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [bitter, taste]
@@ -68,7 +68,7 @@ topiramate:
     overdose:
       section: overdosage
       find: [drowsiness, coordination]
-      text: Too much topiramate can cause seizures, drowsiness, trouble speaking or seeing, and low blood pressure. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much topiramate can cause seizures, drowsiness, trouble speaking or seeing, and low blood pressure. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [paresthesia, anorexia, weight loss, taste perversion, nausea, diarrhea, fatigue, dizziness]
   cautions:
     - about: [hormonal-contraceptives]
@@ -119,7 +119,7 @@ valproate delayed release:
     missedDose:
       section: spl_medguide
       find: [remember, unless]
-      text: If you miss a dose of divalproex, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times.
+      text: "If you miss a dose of divalproex, take it when you remember, unless the next one is nearly due. In that case, leave it out and go back to your usual times. Never double up."
     sideEffects:
       section: adverse_reactions
       find: [dizziness, diarrhea]
@@ -171,7 +171,7 @@ valproate delayed release:
     overdose:
       section: overdosage
       find: [valproate, heart]
-      text: Too much divalproex can cause sleepiness, heart block and deep coma, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much divalproex can cause sleepiness, heart block and deep coma, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [diarrhea, dizziness, headache, tremor, alopecia]
   cautions:
     - about: [alcohol]
@@ -255,9 +255,9 @@ oxcarbazepine:
       find: [temperature, room]
       text: Keep oxcarbazepine at room temperature, 68°F to 77°F.
     pregnancy:
-      section: spl_medguide
-      find: [pregnant, become]
-      text: Whether oxcarbazepine harms an unborn baby is not known. Tell your prescriber right away if you become pregnant or plan to.
+      section: pregnancy
+      find: ["closely related", "malformations"]
+      text: "Oxcarbazepine is closely related to carbamazepine, which causes birth defects. Studies of oxcarbazepine itself have not shown more defects, but they were small. Talk with your prescriber right away if you are pregnant or plan to be."
     breastfeeding:
       section: use_in_specific_populations
       find: [breastfed, milk]
@@ -269,7 +269,7 @@ oxcarbazepine:
     overdose:
       section: overdosage
       find: [agitation, vomiting]
-      text: Too much oxcarbazepine can cause vomiting, sleepiness, agitation, shaking and low blood pressure. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much oxcarbazepine can cause vomiting, sleepiness, agitation, shaking and low blood pressure. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dizziness, somnolence, fatigue, headache, nausea]
   cautions:
     - about: [hormonal-contraceptives]
@@ -319,14 +319,14 @@ carbamazepine:
     warnings:
       section: boxed_warning
       find: [reactions, higher]
-      text: Carbamazepine can cause life-threatening skin reactions. The risk is higher with a gene found mostly in people of Asian ancestry, who should be tested first. It can also stop the bone marrow from making blood cells.
+      text: "Carbamazepine can cause life-threatening skin reactions. The risk is higher with a gene found mostly in people of Asian ancestry, who should be tested first. It can also stop the bone marrow from making blood cells. Get medical help right away for a rash."
     interactions:
       section: drug_interactions
       find: [grapefruit, include]
       text: Carbamazepine interacts with many drugs. Some antibiotics, antifungals, heart drugs and grapefruit juice raise its level. It also weakens many medicines, including warfarin and hormonal birth control.
     food:
-      section: dosage_and_administration
-      find: [dose, recommended]
+      section: spl_medguide
+      find: ["with food"]
       text: Take each dose of carbamazepine with a meal.
     alcohol:
       section: spl_medguide
@@ -359,7 +359,7 @@ carbamazepine:
     overdose:
       section: overdosage
       find: [twitching, coma]
-      text: Too much carbamazepine can cause unsteadiness, twitching, seizures, slowed breathing and coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much carbamazepine can cause unsteadiness, twitching, seizures, slowed breathing and coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dizziness, drowsiness, nausea]
   cautions:
     - about: [alcohol]

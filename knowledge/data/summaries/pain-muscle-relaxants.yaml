@@ -52,7 +52,7 @@ cyclobenzaprine:
     children:
       section: precautions
       find: [established, antidepressants]
-      text: Cyclobenzaprine is not established for anyone under 15.
+      text: "Cyclobenzaprine has not been shown to work, or to be free of harm, in anyone under 15."
     overdose:
       section: overdosage
       find: [drowsiness, hospital]
@@ -121,7 +121,7 @@ tizanidine:
     whoShouldNot:
       section: contraindications
       find: [strong, drug]
-      text: Do not take tizanidine if you are allergic to it, or if you take a drug that strongly blocks the CYP1A2 enzyme.
+      text: "Do not take tizanidine if you are allergic to it, or if you take a drug that strongly slows its breakdown, such as ciprofloxacin or fluvoxamine."
     stopping:
       section: information_for_patients
       find: [suddenly, hydrochloride]
@@ -149,7 +149,7 @@ tizanidine:
     overdose:
       section: overdosage
       find: [confusion, coma]
-      text: Too much tizanidine can cause confusion, coma, a slow pulse, low blood pressure and slowed breathing. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much tizanidine can cause confusion, coma, a slow pulse, low blood pressure and slowed breathing. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dry mouth, somnolence, asthenia, dizziness]
   cautions:
     - about: [fluvoxamine, ciprofloxacin]
@@ -227,11 +227,11 @@ methocarbamol:
     children:
       section: pediatric_use
       find: [established, effectiveness]
-      text: Methocarbamol is not established for anyone under 16.
+      text: "Methocarbamol has not been shown to work, or to be free of harm, in anyone under 16."
     overdose:
       section: overdosage
       find: [drowsiness, seizures]
-      text: Too much methocarbamol can cause drowsiness, blurred vision, low blood pressure, seizures and coma, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much methocarbamol can cause drowsiness, blurred vision, low blood pressure, seizures and coma, and can be fatal. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   cautions:
     - about: [sedating]
       section: warnings
@@ -303,16 +303,16 @@ baclofen:
       text: Babies exposed to baclofen throughout pregnancy have had withdrawal after birth, including shaking and seizures. Tell your prescriber if you are pregnant or plan to be.
     breastfeeding:
       section: precautions
-      find: [whether, known]
-      text: Whether baclofen passes into breast milk is not known. Ask your prescriber before you breastfeed.
+      find: ["nursing should not be undertaken"]
+      text: "The baclofen label advises against nursing as a general rule, since many drugs pass into breast milk. Ask your prescriber before you breastfeed."
     children:
       section: precautions
       find: [established, effectiveness]
-      text: Baclofen is not established for children under 12.
+      text: "Baclofen has not been shown to work, or to be free of harm, in children under 12."
     overdose:
       section: overdosage
       find: [drowsiness, vomiting]
-      text: Too much baclofen can cause vomiting, limp muscles, drowsiness, slowed breathing, seizures and coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much baclofen can cause vomiting, limp muscles, drowsiness, slowed breathing, seizures and coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [drowsiness, dizziness, weakness, fatigue]
   cautions:
     - about: [sedating, alcohol]

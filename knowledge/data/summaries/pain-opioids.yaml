@@ -68,7 +68,7 @@ oxycodone:
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much oxycodone are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away.
+      text: "Signs of too much oxycodone are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away, and give naloxone (Narcan) if you have it."
   commonEffects: [nausea, constipation, headache, pruritus, insomnia, dizziness, asthenia, somnolence]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]
@@ -110,7 +110,7 @@ tramadol:
     dose:
       section: dosage_and_administration
       find: [100 mg, needed]
-      text: Adults usually take 50 mg to 100 mg of tramadol immediate-release tablets every 4 to 6 hours as needed, often after starting lower. The most is 400 mg a day, and less with severe kidney or liver disease or in old age. Follow the dose on your own prescription.
+      text: "Adults usually take 50 mg to 100 mg of tramadol immediate-release tablets every 4 to 6 hours as needed, often after starting lower. The most is 400 mg a day, or 300 mg if you are over 75. Severe kidney or liver disease calls for much less. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [containing, products]
@@ -170,7 +170,7 @@ tramadol:
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much tramadol are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away.
+      text: "Signs of too much tramadol are slow breathing, being hard to wake, seizures, limp muscles, clammy skin and tiny pupils. Call 911 right away, and give naloxone (Narcan) if you have it."
   commonEffects: [dizziness, nausea, constipation, headache, somnolence, pruritus]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]
@@ -212,7 +212,7 @@ hydrocodone and acetaminophen:
     dose:
       section: dosage_and_administration
       find: [325 mg, needed]
-      text: For hydrocodone/acetaminophen 5 mg/325 mg, adults usually take 1 or 2 tablets every 4 to 6 hours as needed, up to 8 a day. With 7.5 mg or 10 mg of hydrocodone, it is 1 tablet, up to 6 a day. Follow the dose on your own prescription.
+      text: "For hydrocodone/acetaminophen 5 mg/325 mg, adults usually take 1 or 2 tablets every 4 to 6 hours as needed, up to 8 a day. With 7.5 mg or 10 mg of hydrocodone, it is 1 tablet every 4 to 6 hours as needed, up to 6 a day. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [time, administration]
@@ -268,7 +268,7 @@ hydrocodone and acetaminophen:
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much hydrocodone/acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away. The acetaminophen can also badly damage the liver.
+      text: "Signs of too much hydrocodone/acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away, and give naloxone (Narcan) if you have it. The acetaminophen can also badly damage the liver."
   commonEffects: [dizziness, sedation, nausea]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]
@@ -306,7 +306,7 @@ oxycodone and acetaminophen:
     dose:
       section: dosage_and_administration
       find: [total, tablet]
-      text: Adults usually take 1 tablet of oxycodone/acetaminophen every 6 hours as needed. The daily tablet limit depends on the strength, and acetaminophen must stay within 4 grams a day in total. Follow the dose on your own prescription.
+      text: "Adults usually take 1 tablet of oxycodone/acetaminophen every 6 hours as needed. The daily limit is 6 tablets with 10 mg of oxycodone, 8 with 7.5 mg, and 12 with 5 mg or 2.5 mg. Keep acetaminophen from all sources within 4 grams a day. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [time, administration]
@@ -362,7 +362,7 @@ oxycodone and acetaminophen:
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much oxycodone/acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away. The acetaminophen can also badly damage the liver.
+      text: "Signs of too much oxycodone/acetaminophen are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away, and give naloxone (Narcan) if you have it. The acetaminophen can also badly damage the liver."
   commonEffects: [lightheadedness, dizziness, drowsiness, nausea]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]
@@ -456,7 +456,7 @@ codeine:
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much codeine are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away.
+      text: "Signs of too much codeine are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away, and give naloxone (Narcan) if you have it."
   commonEffects: [drowsiness, lightheadedness, dizziness, nausea, sweating, constipation]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]
@@ -551,11 +551,11 @@ morphine extended release:
     children:
       section: pediatric_use
       find: [established, effectiveness]
-      text: Extended-release morphine is not established for anyone under 18.
+      text: "Extended-release morphine has not been shown to work, or to be free of harm, in anyone under 18."
     overdose:
       section: overdosage
       find: [muscle, clammy]
-      text: Signs of too much morphine are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away.
+      text: "Signs of too much morphine are slow breathing, being hard to wake, limp muscles, cold, clammy skin and tiny pupils. Call 911 right away, and give naloxone (Narcan) if you have it."
   commonEffects: [constipation, nausea, sedation, dizziness, sweating]
   cautions:
     - about: [benzodiazepines, sedating, alcohol]

@@ -64,7 +64,7 @@ meloxicam:
     overdose:
       section: overdosage
       find: [drowsiness, vomiting]
-      text: Too much meloxicam usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much meloxicam usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [diarrhea, dyspepsia]
   cautions:
     - about: [alcohol]
@@ -158,7 +158,7 @@ diclofenac:
     overdose:
       section: overdosage
       find: [drowsiness, vomiting]
-      text: Too much diclofenac usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much diclofenac usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [heartburn, dyspepsia, nausea, flatulence, diarrhea, constipation, headache, dizziness]
   cautions:
     - about: [alcohol]
@@ -241,7 +241,7 @@ diclofenac delayed release:
     pregnancy:
       section: warnings
       find: [pregnancy, pregnant]
-      text: Diclofenac should be avoided from 30 weeks of pregnancy, because it can affect the baby's heart. Ask your prescriber before you take it at any stage of pregnancy.
+      text: "Ask your prescriber before you take diclofenac at any stage of pregnancy. This older label says to avoid it from 30 weeks, because it can affect the baby's heart. Newer diclofenac labels also warn of harm to the baby's kidneys from halfway through pregnancy."
     breastfeeding:
       section: precautions
       find: [breastfeeding, breastfed]
@@ -253,7 +253,7 @@ diclofenac delayed release:
     overdose:
       section: overdosage
       find: [drowsiness, vomiting]
-      text: Too much diclofenac usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much diclofenac usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [heartburn, dyspepsia, nausea, flatulence, diarrhea, constipation, headache, dizziness]
   cautions:
     - about: [alcohol]
@@ -351,7 +351,7 @@ celecoxib:
     overdose:
       section: overdosage
       find: [drowsiness, vomiting]
-      text: Too much celecoxib usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much celecoxib usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dyspepsia, diarrhea, flatulence, dizziness]
   cautions:
     - about: [alcohol]
@@ -388,7 +388,7 @@ naproxen otc:
   type: otc
   label:
     setId: 236674db-da4d-415c-a160-7086eaf5bff5
-    name: Naproxen sodium tablets (over the counter)
+    name: "Naproxen sodium 220 mg tablets (over the counter)"
     date: '2020-10-01'
   topics:
     uses:
@@ -438,7 +438,7 @@ naproxen otc:
     pregnancy:
       section: warnings
       find: [complications, professional]
-      text: Ask a health professional before you take naproxen at any stage of pregnancy. In the last 3 months it can harm the baby or complicate the birth, so take it then only on a doctor's orders.
+      text: "Do not take naproxen in pregnancy unless a doctor tells you to, because it can harm the baby or complicate the birth. This older label stresses the last 3 months. Newer naproxen labels warn from halfway through pregnancy."
     breastfeeding:
       section: warnings
       find: [professional, feeding]
@@ -487,7 +487,7 @@ naproxen:
     dose:
       section: dosage_and_administration
       find: [250 mg, 500 mg]
-      text: For arthritis, adults usually take 250 mg or 500 mg of prescription naproxen twice a day (275 mg or 550 mg as naproxen sodium). Up to 1,500 mg of naproxen a day may be prescribed for a limited time. Follow the dose on your own prescription.
+      text: "For arthritis, adults usually take 250 mg or 500 mg of prescription naproxen twice a day (275 mg or 550 mg as naproxen sodium). Some are prescribed up to 1,500 mg of naproxen a day for a limited time. Other kinds of pain have lower limits. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: [consistent, individual]
@@ -527,11 +527,11 @@ naproxen:
     children:
       section: pediatric_use
       find: [established, arthritis]
-      text: Prescription naproxen is used for juvenile arthritis, and is not established for children under 2.
+      text: "Prescription naproxen is used for juvenile arthritis, and has not been shown to work, or to be free of harm, in children under 2."
     overdose:
       section: overdosage
       find: [drowsiness, vomiting]
-      text: Too much naproxen usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much naproxen usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dyspepsia, nausea, headache]
   cautions:
     - about: [alcohol]
@@ -625,7 +625,7 @@ ketorolac:
     overdose:
       section: overdosage
       find: [drowsiness, vomiting]
-      text: Too much ketorolac usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 if the person is very unwell.
+      text: "Too much ketorolac usually causes drowsiness, nausea, vomiting and stomach pain. It can also cause bleeding in the gut and, rarely, kidney failure or coma. Call Poison Control at 1-800-222-1222 right away, or 911 for a seizure, trouble breathing or passing out."
   commonEffects: [dyspepsia, nausea, headache, dizziness, drowsiness]
   cautions:
     - about: [nsaids, aspirin]
