@@ -113,15 +113,15 @@ apixaban:
     uses:
       section: indications_and_usage
       find: ["fibrillation", "replacement"]
-      text: "Apixaban is a blood thinner. It lowers the risk of stroke in atrial fibrillation, treats clots in the legs or lungs and keeps them from returning, and prevents clots after a hip or knee replacement."
+      text: "Apixaban is a blood thinner. It lowers the risk of stroke in atrial fibrillation that is not due to a heart valve problem. It also treats clots in the legs or lungs, keeps them from returning, and prevents clots after a hip or knee replacement."
     dose:
       section: dosage_and_administration
       find: ["most", "replacement"]
-      text: "For atrial fibrillation, most adults take 5 mg of apixaban twice a day, and some take 2.5 mg. For a leg or lung clot it is 10 mg twice a day for 7 days, then 5 mg twice a day. After a hip or knee replacement it is 2.5 mg twice a day. Follow the dose on your own prescription."
+      text: "For atrial fibrillation, most adults take 5 mg of apixaban twice a day, and some take 2.5 mg. For a leg or lung clot it is 10 mg twice a day for 7 days, then 5 mg twice a day. It is 2.5 mg twice a day after a hip or knee replacement, or to prevent another clot after 6 months of treatment. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
-      find: ["fibrillation", "atrial"]
-      text: "Apixaban is taken by mouth twice a day. The amount depends on why you take it, and for atrial fibrillation also on your age, weight and kidneys."
+      find: [unable to swallow, applesauce]
+      text: "Take apixaban by mouth twice a day. If you cannot swallow the tablet, you can crush it, stir it into water, apple juice or applesauce, and take it right away."
     missedDose:
       section: dosage_and_administration
       find: ["doubled", "twice"]
@@ -206,11 +206,11 @@ rivaroxaban:
     uses:
       section: indications_and_usage
       find: ["fibrillation", "disease"]
-      text: "Rivaroxaban is a blood thinner. It lowers the risk of stroke in atrial fibrillation, and treats and prevents clots in the legs and lungs. It also lowers the risk of serious events in heart or leg artery disease."
+      text: "Rivaroxaban is a blood thinner. It lowers the risk of stroke in atrial fibrillation that is not due to a heart valve problem. It also treats and prevents clots in the legs and lungs, and lowers the risk of serious events in heart or leg artery disease."
     dose:
       section: dosage_and_administration
       find: ["followed", "15 mg"]
-      text: "For a leg or lung clot, adults take rivaroxaban 15 mg twice a day for 21 days, then 20 mg once a day. For atrial fibrillation it is 20 mg or 15 mg once a day. Other uses have lower doses. Follow the dose on your own prescription."
+      text: "For a new leg or lung clot, adults take rivaroxaban 15 mg twice a day for 21 days, then 20 mg once a day. For atrial fibrillation it is 20 mg once a day, or 15 mg with kidney disease. These doses go with food. Other uses have lower doses. Follow the dose on your own prescription."
     howToTake:
       section: information_for_patients
       find: ["fibrillation", "evening"]
@@ -302,12 +302,12 @@ clopidogrel:
   topics:
     uses:
       section: indications_and_usage
-      find: ["arterial", "stroke"]
+      find: [peripheral arterial disease, history of recent]
       text: "Clopidogrel lowers the risk of heart attack and stroke. It is for people with unstable chest pain, a recent heart attack or stroke, or narrowed leg arteries."
     dose:
       section: dosage_and_administration
       find: ["300 mg", "75 mg"]
-      text: "The usual adult dose of clopidogrel is 75 mg once a day. For a heart attack or unstable chest pain, treatment begins with one 300 mg dose. Follow the dose on your own prescription."
+      text: "The usual adult dose of clopidogrel is 75 mg once a day. If it is started during a heart attack or unstable chest pain, the prescriber may give one 300 mg dose first. Follow the dose on your own prescription."
     howToTake:
       section: spl_medguide
       find: ["instructed", "aspirin"]

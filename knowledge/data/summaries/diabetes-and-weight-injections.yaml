@@ -352,7 +352,7 @@ insulin lispro:
       text: "Insulin lispro is a fast-acting insulin that controls blood sugar in adults and children with diabetes."
     dose:
       section: dosage_and_administration
-      find: ["needs", "goal"]
+      find: [Individualize, converting]
       text: "Insulin lispro has no standard dose. Your prescriber sets it from your needs, your blood sugar readings and your goals. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration

@@ -201,7 +201,7 @@ empagliflozin:
     uses:
       section: indications_and_usage
       find: ["hospitalization", "diabetes"]
-      text: "Empagliflozin lowers blood sugar in type 2 diabetes. It also lowers the risk of hospital stays and heart-related death in adults with heart failure or chronic kidney disease, and slows the loss of kidney function."
+      text: "Empagliflozin lowers blood sugar in type 2 diabetes. It also lowers the risk of hospital stays and heart-related death in adults with heart failure or chronic kidney disease, and slows the loss of kidney function. It is not recommended for blood sugar in type 1 diabetes."
     dose:
       section: dosage_and_administration
       find: ["adults", "morning"]
@@ -286,7 +286,7 @@ dapagliflozin:
     uses:
       section: indications_and_usage
       find: ["hospitalization", "diabetes"]
-      text: "Dapagliflozin lowers blood sugar in adults with type 2 diabetes, and lowers the chance of a hospital stay for heart failure in those at risk. Other dapagliflozin labels may list more uses."
+      text: "Dapagliflozin lowers blood sugar in adults with type 2 diabetes, and lowers the chance of a hospital stay for heart failure in those at risk. It is not recommended for blood sugar in type 1 diabetes. Other dapagliflozin labels may list more uses."
     dose:
       section: dosage_and_administration
       find: ["10 mg", "5 mg"]
@@ -342,7 +342,7 @@ dapagliflozin:
     children:
       section: pediatric_use
       find: ["effectiveness", "established"]
-      text: "Dapagliflozin is not approved for children under 10."
+      text: "This dapagliflozin label gives no directions for children, and it has not been shown to work under age 10. Ask your child's prescriber."
   commonEffects: [nasopharyngitis]
   cautions:
     - about: [insulins, sulfonylureas, meglitinides]
@@ -376,7 +376,7 @@ sitagliptin:
     dose:
       section: dosage_and_administration
       find: ["100 mg", "dose"]
-      text: "The usual adult dose of sitagliptin is 100 mg once a day. With kidney disease it is cut to 50 mg or 25 mg. Follow the dose on your own prescription."
+      text: "The usual adult dose of sitagliptin is 100 mg once a day. It is cut to 50 mg with moderate kidney disease, and to 25 mg with severe kidney disease. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["without", "once"]
@@ -498,7 +498,7 @@ glipizide:
     pregnancy:
       section: nonteratogenic_effects
       find: ["pregnancy", "severe"]
-      text: "Drugs like glipizide can cause long, severe low blood sugar in a newborn, so it is stopped a month or more before the due date. Tell your prescriber if you are or may be pregnant."
+      text: "Drugs like glipizide can cause long, severe low blood sugar in a newborn. Your prescriber should stop it a month or more before the due date. Tell them if you are or may be pregnant."
     breastfeeding:
       section: nursing_mothers
       find: ["sulfonylurea", "hypoglycemia"]
@@ -528,7 +528,7 @@ glipizide:
     - about: [colesevelam]
       section: drug_interactions
       find: ["colesevelam", "absorption"]
-      text: "Take glipizide 4 hours or more before colesevelam, which can block its absorption."
+      text: "Take glipizide 4 hours or more before colesevelam, which can lower its absorption."
     - about: [alcohol]
       section: precautions
       find: ["alcohol", "likely"]
@@ -592,7 +592,7 @@ glimepiride:
     pregnancy:
       section: pregnancy
       find: ["pregnancy", "defects"]
-      text: "Glimepiride has not been linked to birth defects, but it can cause low blood sugar in a newborn. It is stopped two weeks or more before the due date. Tell your prescriber if you are or may be pregnant."
+      text: "A few studies have not linked glimepiride to birth defects, but it can cause low blood sugar in a newborn. Your prescriber should stop it two weeks or more before the due date. Tell them if you are or may be pregnant."
     breastfeeding:
       section: information_for_patients
       find: ["breastfeeding", "sleepiness"]
@@ -622,7 +622,7 @@ glimepiride:
     - about: [colesevelam]
       section: drug_interactions
       find: ["colesevelam", "absorption"]
-      text: "Take glimepiride 4 hours or more before colesevelam, which can block its absorption."
+      text: "Take glimepiride 4 hours or more before colesevelam, which can lower its absorption."
     - about: [g6pd-deficiency]
       section: warnings_and_cautions
       find: ["deficient", "dehydrogenase"]

@@ -207,7 +207,7 @@ valsartan:
       text: "Valsartan is an ARB that treats high blood pressure. It also treats heart failure, and lowers the risk of death in adults whose heart was weakened by a heart attack."
     dose:
       section: dosage_and_administration
-      find: ["adults", "160 mg"]
+      find: [starting dose, 320 mg]
       text: "For high blood pressure, adults start valsartan tablets at 80 mg or 160 mg once a day, up to 320 mg. For heart failure it is 40 mg twice a day, rising to at most 160 mg twice a day. Follow the dose on your own prescription."
     howToTake:
       section: spl_patient_package_insert
@@ -240,7 +240,7 @@ valsartan:
     stopping:
       section: spl_patient_package_insert
       find: ["creatinine", "effects"]
-      text: "Talk to your prescriber before you stop valsartan, even if it gives you side effects."
+      text: "Do not stop valsartan without talking to your prescriber."
     howItWorks:
       section: mechanism_of_action
       find: ["blocks", "angiotensin"]
@@ -395,7 +395,7 @@ benazepril:
     sideEffects:
       section: adverse_reactions
       find: ["dizziness", "headache"]
-      text: "Side effects of benazepril include headache, dizziness, sleepiness and cough. They are usually mild and pass."
+      text: "Side effects of benazepril include headache, dizziness and sleepiness, which are usually mild. Headache and cough are the main reasons that people come off it."
     warnings:
       section: warnings_and_cautions
       find: ["tongue", "fatal"]
@@ -429,14 +429,13 @@ benazepril:
       find: ["benazeprilat", "amounts"]
       text: "Only tiny amounts of benazepril get into breast milk. Tell your prescriber if you breastfeed."
     children:
-      section: dosage_and_administration
-      find: ["studied", "recommended"]
-      text: "Benazepril is not recommended for children under 6."
+      section: use_in_specific_populations
+      find: [Infants, less than 6 years]
+      text: "Benazepril is not approved for children under 6."
     overdose:
       section: overdosage
       find: ["manifestation", "disturbances"]
       text: "Too much benazepril can cause very low blood pressure. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
-  commonEffects: [headache, dizziness, cough]
   cautions:
     - about: [sacubitril]
       section: contraindications
@@ -477,7 +476,7 @@ lisinopril and hydrochlorothiazide:
     dose:
       section: dosage_and_administration
       find: ["20 mg", "12.5 mg"]
-      text: "Adults usually start lisinopril with hydrochlorothiazide at 10 mg/12.5 mg or 20 mg/12.5 mg once a day, after one drug alone was not enough. The water pill part is usually not raised for 2 to 3 weeks. Follow the dose on your own prescription."
+      text: "Adults usually start lisinopril with hydrochlorothiazide at 10 mg/12.5 mg or 20 mg/12.5 mg once a day, after one drug alone was not enough. The limit is 80 mg of lisinopril and 50 mg of hydrochlorothiazide a day. Follow the dose on your own prescription."
     sideEffects:
       section: adverse_reactions
       find: ["dizziness", "headache"]
@@ -501,7 +500,7 @@ lisinopril and hydrochlorothiazide:
     whoShouldNot:
       section: contraindications
       find: ["angioedema", "inhibitor"]
-      text: "Do not take lisinopril with hydrochlorothiazide if you are allergic to either one or to sulfa drugs, make no urine, or have had angioedema that was inherited, unexplained or from an ACE inhibitor. It must not be taken within 36 hours of sacubitril/valsartan."
+      text: "Do not take lisinopril with hydrochlorothiazide if you are allergic to either one or to sulfa drugs, make no urine, or have had angioedema that was inherited, unexplained or from an ACE inhibitor. It must not be taken within 36 hours of sacubitril/valsartan, or with aliskiren if you have diabetes."
     howItWorks:
       section: mechanism_of_action
       find: ["angiotensin", "enzyme"]
@@ -559,7 +558,7 @@ sacubitril and valsartan:
     dose:
       section: dosage_and_administration
       find: ["103 mg", "51 mg"]
-      text: "Adults usually start sacubitril/valsartan at 49/51 mg twice a day, and move up to 97/103 mg twice a day after 2 to 4 weeks. Some people start on half the usual dose. Follow the dose on your own prescription."
+      text: "Adults usually start sacubitril/valsartan at 49/51 mg twice a day, and move up to 97/103 mg twice a day after 2 to 4 weeks. Some people start on half the usual starting dose. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["switching", "inhibitor"]
@@ -598,7 +597,7 @@ sacubitril and valsartan:
       text: "Keep sacubitril/valsartan at 68°F to 77°F, somewhere dry."
     pregnancy:
       section: boxed_warning
-      find: ["prescribing", "pregnancy"]
+      find: [injury and death]
       text: "Sacubitril/valsartan has a boxed warning: it can injure or kill an unborn baby. If you are or may be pregnant, call your prescriber right away, because it should be stopped as soon as possible."
     breastfeeding:
       section: information_for_patients
@@ -636,5 +635,5 @@ sacubitril and valsartan:
       text: "Sacubitril/valsartan raises the risk of lithium poisoning."
     - about: [pregnancy]
       section: boxed_warning
-      find: ["prescribing", "pregnancy"]
+      find: [injury and death]
       text: "Sacubitril/valsartan can injure or kill an unborn baby. Call your prescriber right away if you are pregnant."

@@ -41,7 +41,7 @@ metoprolol tartrate:
     whoShouldNot:
       section: contraindications
       find: ["pacemaker", "pressure"]
-      text: "Do not take metoprolol tartrate if you have a very slow pulse, serious heart block, sick sinus syndrome without a pacemaker, uncontrolled heart failure, heart shock, a top blood pressure number under 100, or an allergy to it."
+      text: "Metoprolol tartrate is not for people with serious heart block, a very slow pulse, or sick sinus syndrome and no pacemaker. Nor is it for uncontrolled heart failure, shock from a failing heart, a top blood pressure number under 100, or an allergy to it. If you already take it and this fits you, call your prescriber."
     stopping:
       section: warnings_and_cautions
       find: ["weeks", "heart"]
@@ -61,7 +61,7 @@ metoprolol tartrate:
     pregnancy:
       section: pregnancy
       find: ["pregnancy", "untreated"]
-      text: "Studies have not linked metoprolol to birth defects, but a newborn may have a slow pulse, low blood sugar or weak breathing. Untreated high blood pressure is also a risk. Tell your prescriber if you are or may be pregnant."
+      text: "Studies have not linked metoprolol to birth defects, though some report slow growth or early birth. A newborn may have a slow pulse, low blood sugar or weak breathing. Untreated high blood pressure is also a risk. Tell your prescriber if you are or may be pregnant."
     breastfeeding:
       section: use_in_specific_populations
       find: ["breastmilk", "breastfed"]
@@ -87,7 +87,7 @@ metoprolol tartrate:
     - about: [bradycardia, heart-block, sick-sinus, cardiogenic-shock]
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Metoprolol must not be taken with a very slow pulse, serious heart block, heart shock, or sick sinus syndrome without a pacemaker."
+      text: "Metoprolol must not be taken with a very slow pulse, serious heart block, shock from a failing heart, or sick sinus syndrome without a pacemaker."
     - about: [asthma]
       section: warnings_and_cautions
       find: ["blockers", "disease"]
@@ -141,7 +141,7 @@ metoprolol succinate:
     whoShouldNot:
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Do not take metoprolol succinate if you have a very slow pulse, serious heart block, sick sinus syndrome without a pacemaker, uncontrolled heart failure, heart shock, or an allergy to it."
+      text: "Metoprolol succinate is not for people with serious heart block, a very slow pulse, or sick sinus syndrome and no pacemaker. Nor is it for uncontrolled heart failure, shock from a failing heart, or an allergy to it. If you already take it and this fits you, call your prescriber."
     stopping:
       section: warnings_and_cautions
       find: ["weeks", "heart"]
@@ -161,7 +161,7 @@ metoprolol succinate:
     pregnancy:
       section: pregnancy
       find: ["untreated", "pregnancy"]
-      text: "Studies have not linked metoprolol to birth defects, but a newborn may have a slow pulse, low blood sugar or weak breathing. Untreated high blood pressure is also a risk. Tell your prescriber if you are or may be pregnant."
+      text: "Studies have not linked metoprolol to birth defects, though some report slow growth or early birth. A newborn may have a slow pulse, low blood sugar or weak breathing. Untreated high blood pressure is also a risk. Tell your prescriber if you are or may be pregnant."
     breastfeeding:
       section: use_in_specific_populations
       find: ["breastmilk", "breastfed"]
@@ -187,7 +187,7 @@ metoprolol succinate:
     - about: [bradycardia, heart-block, sick-sinus, cardiogenic-shock]
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Metoprolol must not be taken with a very slow pulse, serious heart block, heart shock, or sick sinus syndrome without a pacemaker."
+      text: "Metoprolol must not be taken with a very slow pulse, serious heart block, shock from a failing heart, or sick sinus syndrome without a pacemaker."
     - about: [asthma]
       section: warnings_and_cautions
       find: ["blockers", "disease"]
@@ -223,7 +223,7 @@ carvedilol:
     sideEffects:
       section: adverse_reactions
       find: ["dizziness", "diarrhea"]
-      text: "The most common side effects of carvedilol are dizziness, tiredness, low blood pressure, diarrhea, high blood sugar, weakness, a slow pulse and weight gain."
+      text: "In people with a weak heart, the most common side effects of carvedilol are dizziness, tiredness, low blood pressure, diarrhea, high blood sugar, weakness, a slow pulse and weight gain."
     warnings:
       section: warnings_and_cautions
       find: ["discontinuation", "exacerbation"]
@@ -239,7 +239,7 @@ carvedilol:
     whoShouldNot:
       section: contraindications
       find: ["asthmaticus", "syndrome"]
-      text: "Do not take carvedilol if you have asthma, serious heart block, sick sinus syndrome, a very slow pulse without a pacemaker, heart shock, heart failure that needs IV medicine, severe liver disease, or a serious allergy to it."
+      text: "Carvedilol is not for people with asthma, serious heart block, sick sinus syndrome, or a very slow pulse without a pacemaker. Nor is it for shock from a failing heart, heart failure that needs IV medicine, severe liver disease, or a serious allergy to it. If you already take it and this fits you, call your prescriber."
     stopping:
       section: warnings_and_cautions
       find: ["weeks", "over"]
@@ -313,7 +313,7 @@ atenolol:
     dose:
       section: dosage_and_administration
       find: ["unlikely", "100 mg"]
-      text: "Adults start atenolol at 50 mg once a day, and can go up to 100 mg. More than that is unlikely to help blood pressure, but some people with chest pain need 200 mg. Follow the dose on your own prescription."
+      text: "For high blood pressure or chest pain, adults start atenolol at 50 mg once a day and can go up to 100 mg. Some with chest pain need 200 mg. People who are older or have kidney disease may need less. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["hypertension", "increasing"]
@@ -333,7 +333,7 @@ atenolol:
     whoShouldNot:
       section: contraindications
       find: ["failure", "heart"]
-      text: "Do not take atenolol if you have a slow pulse, serious heart block, heart shock, uncontrolled heart failure, or an allergy to it."
+      text: "Atenolol is not for people with a slow pulse, serious heart block, uncontrolled heart failure, shock from a failing heart, or an allergy to it. If you already take it and this fits you, call your prescriber."
     stopping:
       section: boxed_warning
       find: ["discontinuation", "exacerbation"]
@@ -386,7 +386,7 @@ atenolol:
     - about: [bradycardia, heart-block, cardiogenic-shock]
       section: contraindications
       find: ["heart", "block"]
-      text: "Atenolol must not be taken with a slow pulse, serious heart block or heart shock."
+      text: "Atenolol must not be taken with a slow pulse, serious heart block or shock from a failing heart."
     - about: [pregnancy]
       section: warnings
       find: ["harm", "thyrotoxicosis"]
@@ -431,7 +431,7 @@ propranolol extended release:
     whoShouldNot:
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Do not take propranolol if you have asthma, heart shock, uncontrolled heart failure or an allergy to it. Without a pacemaker, it is also ruled out by a slow pulse, sick sinus syndrome or serious heart block."
+      text: "Propranolol is not for people with asthma, uncontrolled heart failure, shock from a failing heart, or an allergy to it. Without a pacemaker, it is also ruled out by a slow pulse, sick sinus syndrome or serious heart block. If you already take it and this fits you, call your prescriber."
     stopping:
       section: warnings_and_cautions
       find: ["weeks", "heart"]
@@ -462,8 +462,8 @@ propranolol extended release:
       text: "Inderal XL, a long-acting form of propranolol, is not approved for children."
     overdose:
       section: overdosage
-      find: ["significantly", "appropriately"]
-      text: "Too much propranolol can cause very low blood pressure and a slow pulse. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
+      find: [Serious bradycardia]
+      text: "Too much propranolol can cause very low blood pressure and a dangerously slow pulse. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
   commonEffects: [fatigue, constipation]
   cautions:
     - about: [asthma]
@@ -505,7 +505,7 @@ nebivolol:
     dose:
       section: dosage_and_administration
       find: ["more", "40 mg"]
-      text: "Most adults start nebivolol at 5 mg once a day, or 2.5 mg with kidney or liver disease. It can be raised every 2 weeks, to no more than 40 mg a day. Follow the dose on your own prescription."
+      text: "Most adults start nebivolol at 5 mg once a day, or 2.5 mg with severe kidney disease or moderate liver disease. It can be raised every 2 weeks, to no more than 40 mg a day. Follow the dose on your own prescription."
     howToTake:
       section: information_for_patients
       find: ["without", "take"]
@@ -533,7 +533,7 @@ nebivolol:
     whoShouldNot:
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Do not take nebivolol if you have a very slow pulse, serious heart block, sick sinus syndrome without a pacemaker, uncontrolled heart failure, heart shock, severe liver disease, or an allergy to it."
+      text: "Nebivolol is not for people with a very slow pulse, serious heart block, or sick sinus syndrome without a pacemaker. Nor is it for uncontrolled heart failure, shock from a failing heart, severe liver disease, or an allergy to it. If you already take it and this fits you, call your prescriber."
     stopping:
       section: warnings_and_cautions
       find: ["worsens", "weeks"]
@@ -583,4 +583,4 @@ nebivolol:
     - about: [bradycardia, heart-block, sick-sinus, cardiogenic-shock]
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Nebivolol must not be taken with a very slow pulse, serious heart block, heart shock, or sick sinus syndrome without a pacemaker."
+      text: "Nebivolol must not be taken with a very slow pulse, serious heart block, shock from a failing heart, or sick sinus syndrome without a pacemaker."

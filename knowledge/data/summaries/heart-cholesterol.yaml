@@ -410,9 +410,9 @@ lovastatin:
       find: ["itraconazole", "ketoconazole"]
       text: "Many drugs make muscle damage from lovastatin more likely. They include clarithromycin, erythromycin, itraconazole, ketoconazole, some HIV drugs, gemfibrozil, cyclosporine, diltiazem and verapamil. So does grapefruit juice."
     food:
-      section: drug_interactions
-      find: ["grapefruit", "juice"]
-      text: "Grapefruit juice slows the body's removal of lovastatin, which raises the risk of muscle damage."
+      section: warnings
+      find: [Avoid grapefruit juice]
+      text: "Avoid grapefruit juice while you take lovastatin. It raises the risk of muscle damage."
     alcohol:
       section: warnings
       find: ["hyperbilirubinemia", "caution"]

@@ -65,7 +65,6 @@ amlodipine:
       section: overdosage
       find: ["cause", "vasodilation"]
       text: "Too much amlodipine can cause very low blood pressure and a fast pulse. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
-  commonEffects: [fatigue, nausea, somnolence]
   cautions:
     - about: [simvastatin]
       section: drug_interactions
@@ -94,7 +93,7 @@ diltiazem:
     uses:
       section: indications_and_usage
       find: ["angina", "spasm"]
-      text: "Regular diltiazem tablets treat long-term chest pain (angina), including the kind caused by spasms of the heart's arteries."
+      text: "Regular diltiazem tablets treat long-term chest pain (angina), including the kind caused by spasms of the heart's arteries. Extended-release diltiazem has its own label, with more uses."
     dose:
       section: dosage_and_administration
       find: ["30 mg", "times"]
@@ -102,7 +101,7 @@ diltiazem:
     howToTake:
       section: dosage_and_administration
       find: ["bedtime", "meals"]
-      text: "Regular diltiazem tablets are taken before meals and at bedtime. They can be swallowed whole, crushed or chewed; this does not apply to extended-release forms."
+      text: "Regular diltiazem tablets are taken before meals and at bedtime. Only the regular tablets may be crushed or chewed, so check first that yours are not extended-release."
     sideEffects:
       section: adverse_reactions
       find: ["dizziness", "headache"]
@@ -118,7 +117,7 @@ diltiazem:
     whoShouldNot:
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Do not take diltiazem if you have sick sinus syndrome or serious heart block without a pacemaker, a top blood pressure number under 90, a heart attack with fluid in the lungs, or an allergy to it."
+      text: "Diltiazem is not for people who have sick sinus syndrome or serious heart block and no pacemaker. Nor is it for a top blood pressure number under 90, a heart attack with fluid in the lungs, or an allergy to it."
     howItWorks:
       section: clinical_pharmacology
       find: ["calcium", "muscle"]
@@ -126,7 +125,7 @@ diltiazem:
     pregnancy:
       section: pregnancy
       find: ["pregnant", "studies"]
-      text: "Diltiazem has not been well studied in pregnancy, and is used only when the benefit outweighs the risk. Tell your prescriber if you are or may be pregnant."
+      text: "Diltiazem has not been well studied in pregnancy, and high doses harmed unborn animals. It is used only when the benefit outweighs the risk. Tell your prescriber if you are or may be pregnant."
     breastfeeding:
       section: nursing_mothers
       find: ["feeding", "breast"]
@@ -205,7 +204,7 @@ diltiazem extended release:
     whoShouldNot:
       section: contraindications
       find: ["pacemaker", "syndrome"]
-      text: "Do not take diltiazem if you have sick sinus syndrome or serious heart block without a pacemaker, a top blood pressure number under 90, a heart attack with fluid in the lungs, or an allergy to it."
+      text: "Diltiazem is not for people who have sick sinus syndrome or serious heart block and no pacemaker. Nor is it for a top blood pressure number under 90, a heart attack with fluid in the lungs, or an allergy to it."
     howItWorks:
       section: clinical_pharmacology
       find: ["calcium", "muscle"]
@@ -221,7 +220,7 @@ diltiazem extended release:
     pregnancy:
       section: precautions
       find: ["pregnant", "studies"]
-      text: "Diltiazem has not been well studied in pregnancy, and is used only when the benefit outweighs the risk. Tell your prescriber if you are or may be pregnant."
+      text: "Diltiazem has not been well studied in pregnancy, and high doses harmed unborn animals. It is used only when the benefit outweighs the risk. Tell your prescriber if you are or may be pregnant."
     breastfeeding:
       section: precautions
       find: ["feeding", "breast"]
@@ -404,7 +403,7 @@ isosorbide mononitrate:
     pregnancy:
       section: precautions
       find: ["pregnancy", "pregnant"]
-      text: "Isosorbide mononitrate did not harm unborn animals, but it has not been well studied in people. Tell your prescriber if you are or may be pregnant."
+      text: "Isosorbide mononitrate has not been well studied in pregnant people. In animals it caused no birth defects, but very high doses led to stillbirths. Tell your prescriber if you are or may be pregnant."
     breastfeeding:
       section: precautions
       find: ["whether", "milk"]
@@ -502,7 +501,7 @@ clonidine:
     overdose:
       section: overdosage
       find: ["hypertension", "irritability"]
-      text: "Too much clonidine can cause extreme sleepiness, a slow pulse, low blood pressure and weak breathing. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
+      text: "Too much clonidine can cause extreme sleepiness, a slow pulse, low blood pressure and weak breathing. Even one tablet can poison a child. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
   commonEffects: [dry mouth, drowsiness, constipation]
   cautions:
     - about: [alcohol, barbiturates, sedating]
@@ -583,7 +582,7 @@ prazosin:
       text: "Prazosin is not approved for children."
     overdose:
       section: overdosage
-      find: ["pressure", "blood"]
+      find: [Restoration of blood pressure]
       text: "Too much prazosin can cause extreme sleepiness and low blood pressure. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
   commonEffects: [headache, drowsiness, nausea]
   cautions:
@@ -669,7 +668,7 @@ doxazosin:
       text: "Doxazosin is not approved for children."
     overdose:
       section: overdosage
-      find: ["blood", "accidentally"]
+      find: [most likely manifestation]
       text: "Too much doxazosin can cause dangerously low blood pressure. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
   commonEffects: [fatigue]
   cautions:

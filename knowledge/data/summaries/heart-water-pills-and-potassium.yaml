@@ -376,12 +376,12 @@ potassium chloride extended release:
       text: "Potassium chloride treats and prevents low potassium, when changing your diet or lowering your water pill is not enough."
     dose:
       section: dosage_and_administration
-      find: ["typical", "adults"]
+      find: [Typical dose range, 40 to 100]
       text: "To prevent low potassium, adults typically take 20 mEq of extended-release potassium chloride a day. To treat it, they take 40 to 100 mEq a day, split up so that no dose is over 40 mEq. Blood tests guide the dose. Follow the dose on your own prescription."
     howToTake:
       section: dosage_and_administration
       find: ["swallowing", "capsules"]
-      text: "Take extended-release potassium chloride capsules with a meal and a whole glass of water. If they are hard to swallow, sprinkle the contents on a spoonful of cool, soft food and swallow it right away without chewing."
+      text: "Take extended-release potassium chloride capsules with a meal and a whole glass of water. If they are hard to swallow, sprinkle the contents on a spoonful of cool, soft food and swallow it right away without chewing. Tablets have their own directions."
     sideEffects:
       section: adverse_reactions
       find: ["vomiting", "diarrhea"]

@@ -28,7 +28,7 @@ levothyroxine:
     interactions:
       section: drug_interactions
       find: ["binders", "calcium"]
-      text: "Calcium, iron and bile acid binders block levothyroxine, so take them 4 hours or more apart. Antacids, sucralfate and acid blockers such as omeprazole can also lower its absorption. It can strengthen blood thinners and raise your need for diabetes medicine."
+      text: "Calcium, iron and bile acid binders block levothyroxine, so take them 4 hours or more apart. Antacids, sucralfate and acid blockers such as omeprazole can also lower its absorption. It can strengthen blood thinners such as warfarin, and raise your need for diabetes medicine."
     food:
       section: drug_interactions
       find: ["cottonseed", "adjustments"]
@@ -125,7 +125,7 @@ liothyronine:
     interactions:
       section: drug_interactions
       find: ["cholestyramine", "hours"]
-      text: "Take liothyronine 4 hours or more before bile acid binders such as cholestyramine. It can strengthen blood thinners, weaken digoxin and raise your need for diabetes medicine."
+      text: "Take liothyronine 4 hours or more before bile acid binders such as cholestyramine. It can strengthen blood thinners such as warfarin, weaken digoxin and raise your need for diabetes medicine."
     whoShouldNot:
       section: contraindications
       find: ["adrenal", "contraindicated"]

@@ -37,7 +37,7 @@ aspirin:
     whoShouldNot:
       section: warnings
       find: ["fever", "allergic"]
-      text: "Do not take aspirin if you are allergic to it or to another pain or fever medicine. Ask a doctor first if you have stomach trouble, bleeding problems, asthma, high blood pressure, cirrhosis, or heart or kidney disease."
+      text: "Do not take aspirin if you are allergic to it or to another pain or fever medicine. It is not for a child or teen with chickenpox or a flu-like illness. Ask a doctor first if you have stomach trouble, bleeding problems, asthma, high blood pressure, cirrhosis, or heart or kidney disease."
     storage:
       section: storage_and_handling
       find: ["between", "information"]
@@ -45,7 +45,7 @@ aspirin:
     pregnancy:
       section: pregnancy_or_breast_feeding
       find: ["professional", "pregnancy"]
-      text: "Ask a health professional before taking aspirin in pregnancy. In the last 3 months, take it only if a doctor clearly tells you to, since it can harm the baby or cause trouble during birth."
+      text: "Ask a health professional before taking aspirin at any stage of pregnancy. Later in pregnancy it can harm the baby or cause trouble during birth, so take it only if a doctor clearly tells you to."
     breastfeeding:
       section: pregnancy_or_breast_feeding
       find: ["professional", "feeding"]
@@ -96,7 +96,7 @@ aspirin low dose:
     dose:
       section: dosage_and_administration
       find: ["directed", "every"]
-      text: "If you take low-dose aspirin daily for your heart, take only what your doctor told you: the label gives no dose for that. Its directions are for short-term pain alone, when an adult takes 4 to 8 low-dose tablets every 4 hours, up to 48 in 24 hours."
+      text: "If you take low-dose aspirin daily for your heart, take only what your doctor told you: the label gives no dose for that. Only for short-term pain, an adult takes 4 to 8 tablets every 4 hours, up to 48 in 24 hours. Never take that much as a daily heart dose."
     howToTake:
       section: dosage_and_administration
       find: ["glass", "water"]
@@ -120,7 +120,7 @@ aspirin low dose:
     whoShouldNot:
       section: warnings
       find: ["fever", "allergic"]
-      text: "Do not take aspirin if you are allergic to it or to another pain or fever medicine. Ask a doctor first if you have stomach trouble, bleeding problems, asthma, high blood pressure, cirrhosis, or heart or kidney disease."
+      text: "Do not take aspirin if you are allergic to it or to another pain or fever medicine. It is not for a child or teen with chickenpox or a flu-like illness. Ask a doctor first if you have stomach trouble, bleeding problems, asthma, high blood pressure, cirrhosis, or heart or kidney disease."
     onset:
       section: indications_and_usage
       find: ["headaches", "symptoms"]
@@ -132,7 +132,7 @@ aspirin low dose:
     pregnancy:
       section: pregnancy_or_breast_feeding
       find: ["professional", "pregnancy"]
-      text: "Ask a health professional before taking aspirin in pregnancy. In the last 3 months, take it only if a doctor clearly tells you to, since it can harm the baby or cause trouble during birth."
+      text: "Ask a health professional before taking aspirin at any stage of pregnancy. Later in pregnancy it can harm the baby or cause trouble during birth, so take it only if a doctor clearly tells you to."
     breastfeeding:
       section: pregnancy_or_breast_feeding
       find: ["professional", "feeding"]

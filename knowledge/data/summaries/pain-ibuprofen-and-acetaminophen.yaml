@@ -150,7 +150,7 @@ ibuprofen:
     children:
       section: pediatric_use
       find: ["effectiveness", "established"]
-      text: "Prescription ibuprofen tablets have not been tested enough in children to be approved for them."
+      text: "Prescription ibuprofen tablets are not approved for children. Children's ibuprofen products have their own labels."
   commonEffects: [nausea, heartburn]
   cautions:
     - about: [vitamin-k-antagonists]
