@@ -39,7 +39,7 @@ ibuprofen:
       maxDailyMg: 1200
       fromMonths: 6
       note: Half this dose may do for a fever under 102.5°F. Ask the doctor first if the child is vomiting or not drinking.
-      source: FDA labeling of prescription ibuprofen suspension, with the over-the-counter adult limits as ceilings.
+      source: FDA labeling of prescription ibuprofen suspension, which gives this dose for 6 months to 2 years. We use it for older children too, with the over-the-counter adult limits as ceilings.
       label:
         setId: 91573be8-238a-4942-963e-d5234311e580
         name: Ibuprofen oral suspension

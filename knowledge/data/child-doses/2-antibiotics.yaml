@@ -56,7 +56,7 @@ amoxicillin-clavulanate:
       maxSingleMg: 875
       maxDailyMg: 1750
       fromMonths: 3
-      note: The strengths hold different shares of clavulanate, so one cannot stand in for another.
+      note: The bottle shows two numbers, such as 400 mg/57 mg in 5 mL. The larger is the amoxicillin. The strengths hold different shares of clavulanate, so one cannot stand in for another.
       source: FDA labeling of amoxicillin with clavulanate.
       label:
         setId: 00cf4429-e37c-4490-b22d-3cd796124296
@@ -65,7 +65,7 @@ amoxicillin-clavulanate:
         find: [Otitis media, 45 mg/kg/day]
         text: Ear, sinus and chest infections take 45 mg/kg a day, in doses 12 hours apart.
     - indication: Stubborn ear infection, 600 mg/5 mL liquid
-      words: [stubborn, recurrent, persistent]
+      # No `words`: "recurrent" or "persistent" would pick this double dose for any infection.
       mgPerKg: 90
       per: day
       dosesPerDay: 2
@@ -74,7 +74,7 @@ amoxicillin-clavulanate:
       fromMonths: 3
       underMonths: 156
       liquids: [{ mg: 600, mL: 5 }]
-      note: Only the 600 mg/5 mL liquid is made for this dose, and its label stops at 40 kg.
+      note: Only the 600 mg/5 mL liquid is made for this dose. Its label gives no dose above 40 kg (88 lb), so ask the prescriber for a heavier child.
       source: FDA labeling of amoxicillin with clavulanate, 600 mg/5 mL.
       label:
         setId: e83f43dd-f79e-4166-9bee-9427e235c876
@@ -266,21 +266,28 @@ clarithromycin:
   ingredients: [clarithromycin]
   liquids: [{ mg: 125, mL: 5 }, { mg: 250, mL: 5 }]
   regimens:
-    - indication: Ear, sinus, throat or chest infection
-      words: [ear, otitis, aom, sinus, sinusitis, strep, throat, pharyngitis, chest, pneumonia]
-      mgPerKg: 15
-      per: day
-      dosesPerDay: 2
+    - <<: &clarithromycin
+        mgPerKg: 15
+        per: day
+        dosesPerDay: 2
+        fromMonths: 6
+        source: FDA labeling of clarithromycin.
+        label:
+          setId: 00038c95-b2c8-4245-b671-6af177b3a00e
+          name: Clarithromycin
+          section: dosage_and_administration
+          find: [15 mg/kg/day]
+          text: A child usually gets 15 mg/kg a day, in doses 12 hours apart, for 10 days.
+      indication: Ear or sinus infection
+      words: [ear, otitis, aom, sinus, sinusitis]
       maxSingleMg: 500
       maxDailyMg: 1000
-      fromMonths: 6
-      source: FDA labeling of clarithromycin.
-      label:
-        setId: 00038c95-b2c8-4245-b671-6af177b3a00e
-        name: Clarithromycin
-        section: dosage_and_administration
-        find: [15 mg/kg/day]
-        text: A child usually gets 15 mg/kg a day, in doses 12 hours apart, for 10 days.
+    - <<: *clarithromycin
+      indication: Strep throat or pneumonia
+      words: [strep, throat, pharyngitis, tonsillitis, chest, pneumonia]
+      maxSingleMg: 250
+      maxDailyMg: 500
+      note: The ceiling is the label's adult dose for these infections. Some prescribers go higher for pneumonia.
 
 clindamycin:
   ingredients: [clindamycin]
@@ -317,6 +324,7 @@ sulfamethoxazole-trimethoprim:
       maxSingleMg: 160
       maxDailyMg: 320
       fromMonths: 2
+      note: The bottle shows two numbers, such as 200 mg/40 mg in 5 mL. The smaller is the trimethoprim. This dose treats an infection; one to prevent infections is different.
       source: FDA labeling of sulfamethoxazole with trimethoprim.
       label:
         setId: f59d0c04-9c66-4d53-a0e1-cb55570deb62
@@ -337,8 +345,9 @@ nitrofurantoin:
       dosesPerDay: 4
       maxSingleMg: 100
       maxDailyMg: 400
-      fromMonths: 1
-      note: Give it with food. This is not the dose of Macrobid, which is a twice-daily capsule for age 12 and over.
+      # The label allows 1 month, but the age rule against newborn jaundice and anemia runs to 2.
+      fromMonths: 2
+      note: Give it with food. This dose treats an infection; one to prevent infections is much lower. It is not the dose of Macrobid, which is a twice-daily capsule for age 12 and over.
       source: FDA labeling of nitrofurantoin suspension.
       label:
         setId: 00af0dea-ac7b-43f2-9f51-2a9f9e7f7d21

@@ -33,7 +33,7 @@ oseltamivir:
       maxDailyMg: 60
       fromMonths: 1
       underMonths: 12
-      note: The course is 5 days. A baby who was born early needs a lower dose.
+      note: This dose treats flu, and the label has none to prevent it at this age. The course is 5 days. A baby who was born early needs a lower dose.
       source: FDA labeling of oseltamivir, with its dose for a small one-year-old as the ceiling.
       label:
         setId: 809f859e-0852-80d3-1a67-da87ed399c15
@@ -100,7 +100,7 @@ fluconazole:
           find: [oropharyngeal candidiasis in children, 3 mg/kg once daily]
           text: Thrush takes 6 mg/kg on the first day, then 3 mg/kg a day for at least 2 weeks.
       indication: Thrush, from day 2
-      words: [thrush, yeast, candidiasis]
+      words: [thrush, candidiasis]
       mgPerKg: 3
       maxSingleMg: 100
       maxDailyMg: 100
