@@ -85,6 +85,11 @@ describe('one side effect in particular', () => {
     expect(await replyOf('does lisinopril cause hair loss')).toBeUndefined();
   });
 
+  it('is not called unlisted when the label comes near it in other words', async () => {
+    const labels = [inventedLabel('losartan', { ...LOSARTAN, warnings: 'Trolls may turn cushingoid.' })];
+    expect(await replyOf('does losartan cause weight gain', { labels })).toBeUndefined();
+  });
+
   it('is never called unlisted when it is serious', async () => {
     expect(await replyOf('can losartan cause liver damage', { labels: [losartan] })).toBeUndefined();
   });
@@ -190,7 +195,9 @@ describe('routine or complex', () => {
     'why do I have a rash',
     'what is losartan for',
     'should I double my lisinopril or should I lower it',
-    'what is lisinopril for in astronauts with tentacles',
+    'is lisinopril ok for astronauts',
+    'why does lisinopril smell of fish',
+    'I work nights, is that a problem with lisinopril',
     'what is the dose of lisinopril with kidney disease',
   ])('shows nothing for "%s"', async (text) => {
     const { shown, reasons, confidence } = await answer(text);

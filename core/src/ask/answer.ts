@@ -27,12 +27,14 @@ export interface ComposedAnswer {
   confidence: number;
   /** All that the check finds about the question's medicines. */
   findings: Finding[];
+  /** Those that must reach the asker even though no answer is shown. */
+  warnings: Finding[];
   /** Left out unless it is confident and cited. */
   shown?: { parts: Extract<MessageParts, { type: 'answer' }>; citations: Citation[] };
   suggestedTool?: SuggestedTool;
 }
 
-export const isGrave = ({ kind, severity }: Finding): boolean =>
+const isGrave = ({ kind, severity }: Finding): boolean =>
   kind === 'allergy' || (severity === 'major' && kind !== 'food');
 
 function distinctBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Item[] {
@@ -159,7 +161,11 @@ export async function composeAnswer(
     findings,
     suggestedTool: tool && { tool, drug: medicine?.name },
   };
-  if (!reply?.citations.length || confidence < CONFIDENT) return answer;
+  if (!reply?.citations.length || confidence < CONFIDENT)
+    return {
+      ...answer,
+      warnings: findings.filter(({ kind, severity }) => kind === 'allergy' || severity !== 'minor'),
+    };
 
   const forYou = forYouText(question, record, { findings, told: reply.told ?? [], checks });
   // Directions must not be read before the reason not to follow them.
@@ -172,6 +178,7 @@ export async function composeAnswer(
   const notes = [...new Set([...question.notes, ...(reply.notes ?? [])])];
   return {
     ...answer,
+    warnings: [],
     shown: {
       parts: { type: 'answer', reply: paragraphs(caution, reply.text), notes, forYou, findings },
       citations: reply.citations,

@@ -1,3 +1,3 @@
-export { composeAnswer, CONFIDENT, isGrave, type ComposedAnswer } from './answer';
+export { composeAnswer, CONFIDENT, type ComposedAnswer } from './answer';
 export { readQuestion } from './reading/read-question';
 export type { LabelLibrary, ReadQuestion } from './types';

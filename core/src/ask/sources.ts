@@ -1,4 +1,4 @@
-import type { MedicineType, Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
+import type { Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import type { Label } from '../labels/label';
 import { genericNameOf } from '../names/describe-product';
@@ -35,9 +35,9 @@ async function openAs(
   pack: Pack,
   library: LabelLibrary,
   medicine: AskedMedicine,
-  type: MedicineType,
+  { type, form }: Pick<AskedMedicine, 'type' | 'form'>,
 ): Promise<Source> {
-  const { product, properName: name, form } = medicine;
+  const { product, properName: name } = medicine;
   const source: Source = {};
 
   const found = library.find(product, { name, type, form });
@@ -73,11 +73,14 @@ export async function openSource(
   medicine: AskedMedicine,
 ): Promise<Source> {
   const isExact = ({ summary, imported }: Source) => summary?.exact || imported?.exact;
-  const usual = await openAs(pack, library, medicine, medicine.type);
-  if (isExact(usual) || medicine.type !== 'otc' || !medicine.strength) return usual;
-  // A strength that is not on the shelf, such as ibuprofen 800 mg, is the prescription product's.
-  const prescribed = await openAs(pack, library, medicine, 'rx');
-  return isExact(prescribed) ? prescribed : usual;
+  const usual = await openAs(pack, library, medicine, medicine);
+  if (isExact(usual) || medicine.type !== 'otc') return usual;
+  // A strength that the usual shelf product lacks may be that of the prescription product, or of another form.
+  for (const other of [{ type: 'rx' }, { form: 'capsule' }, { form: 'tablet' }] as const) {
+    const source = await openAs(pack, library, medicine, { ...medicine, ...other });
+    if (isExact(source) && (medicine.strength || 'form' in other)) return source;
+  }
+  return usual;
 }
 
 export const setIdsOf = ({ imported, summary }: Source): string[] =>

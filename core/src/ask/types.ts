@@ -45,6 +45,8 @@ export interface Ask {
   medicines: AskedMedicine[];
   /** The words of its sentence that nothing explains, and that may make it another question. */
   specifics: string[];
+  /** Its topic is so loosely worded, or only hinted at, that one such word is enough. */
+  loose: boolean;
 }
 
 /** Whom a question is about, by its wording and the record. */

@@ -89,7 +89,7 @@ export const threadSchema = questionSchema.extend({
   messages: z.array(messageSchema),
   emergency: z.boolean(),
   notices: z.array(threadNoticeSchema),
-  /** Allergies and major findings about the medicines asked about, when no answer is shown to carry them. */
+  /** Allergies and all but minor findings about the medicines asked about, when no answer is shown to carry them. */
   warnings: z.array(findingSchema),
   suggestedTool: suggestedToolSchema.nullable(),
   suggestedProfile: suggestedProfileSchema.nullable(),

@@ -45,11 +45,12 @@ extra dose:
   overrides: true
   by: pharmacist
   asks:
-    - (took|taken|gave|given|had) .. (double|twice|extra|too (much|many)|two doses|wrong)
+    - (took|taken|gave|given|had) .. (double|twice(?! (a|per|daily))|extra(?! strength)|too (much|many)|two doses|wrong)
     - SYMPTOM (right |soon |just )?after .. (another|again|retake)
     - doubled|(accidentally|mistakenly) (took|gave)|(took|gave) .. by (mistake|accident)
 
 overdose:
+  hints: ['too (much|many)|toxic']
   asks:
     - overdos\w*|over dose|od on|poisoning|toxicity
     - (happens?|if) .. (too (much|many)|double (dose|does|the dose)|extra (dose|$pill))
@@ -63,7 +64,11 @@ overdose:
       unless: \b(mice|rats|dogs|animals?|LD ?50)\b|dialy
     - sections: [keep_out_of_reach_of_children, warnings, spl_medguide, spl_patient_package_insert]
       says: in case of (accidental )?overdose|take too much
+    - sections: [overdosage]
+      unless: \b(mice|rats|dogs|animals?|LD ?50)\b
+      opening: 450
   lead: 'On an overdose, the label for {drug} says:'
+  closesNotes: true
   closing: If anyone has taken too much, call Poison Help now at 1-800-222-1222, even if they feel well.
 
 breastfeeding:

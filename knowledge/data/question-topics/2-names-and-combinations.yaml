@@ -15,7 +15,8 @@ sameness:
   asks:
     - DRUG .. (same(?! (time|day))|generic|brand|another name) .. DRUG
     - DRUG (and|or) DRUG .. (same(?! (time|day))|different)
-    - difference .. DRUG .. DRUG|DRUG versus DRUG|^is DRUG (an? |just )?DRUG$
+    - (differences?|differ|different|compare|comparison|similar|alike|same(?! (time|day))) .. DRUG .. DRUG|DRUG .. (compared?|similar|differ|different|like) .. DRUG|DRUG (and |or )?DRUG .. (differences?|compared|similar|alike)
+    - DRUG versus DRUG|^is DRUG (an? |just )?DRUG$
   words: between name thing
 
 length of use:
@@ -44,11 +45,11 @@ interaction:
   by: check
   asks:
     - (?<!foods? (that |can |will )?)(interact\w*|interfer\w*)|react with|reacts with|clash\w*|compatible|conflict\w*
-    - (DRUG|CLASS|MINE) .. (with|and|plus|while|when|if|after|before|on|or) .. (DRUG|CLASS|MINE)
+    - (DRUG|CLASS|MINE) .. (with|and|plus|while|when|if|after|before|on) .. (DRUG|CLASS|MINE)
     - together|mix|mixed|mixing|combine|combined|combining|combination|at the same time|on top of|alternate|alternating
     - (DRUG|CLASS) (DRUG|CLASS)|(DRUG|CLASS) .. ($causes|cancel|cancels|stop|stops) .. (DRUG|CLASS|MINE)
     - ($medicine|supplements|what) .. (avoid|not (to )?take|not be taken|not (to )?use) .. (DRUG|MINE)
-  words: between dangerous harmful bad allowed problem problems issue issues risk risks apart wait long soon same supplements vitamins side effects along less effective work working
+  words: absorption absorbed ingredient counteract cancel reaction reactions occur happens increase decrease levels taken time concurrently simultaneously between dangerous harmful bad allowed problem problems issue issues risk risks apart wait long soon same supplements vitamins side effects along less effective work working
   notes: [interactions]
   places:
     - sections: [ask_doctor_or_pharmacist, do_not_use]

@@ -1,4 +1,5 @@
 stopping:
+  hints: ['stop|stopping|stopped|quit|quitting|discontinu\w*|cessation']
   asks:
     - (stop|stopping|stopped|quit|quitting|discontinue|discontinuing|discontinuation of) (taking |using |use of |my |the |off )*(DRUG|it|CLASS)
     - (come|coming|get|getting|go|going|wean|weaning|taper|tapering) (myself |yourself )?off|wean\w*|taper\w*|cold turkey|withdrawals?
@@ -29,6 +30,7 @@ dependence:
   lead: 'On dependence, the label for {drug} says:'
 
 storage:
+  hints: ['kept|where .. keep']
   asks:
     - store|stored|storing|storage|refrigerat\w*|fridge|freez\w*|frozen|temperature|left .. (out|car|sun|heat)|(keep|kept) .. (cold|cool|bathroom)
   words: long stay kept temperature opened opening open
@@ -38,6 +40,8 @@ storage:
     - sections: [storage_and_handling, how_supplied, spl_medguide, spl_patient_package_insert, other_safety_information, spl_unclassified_section]
       says: store[d]? (\w+ ){0,6}(at|between|in|below)|refrigerat
       prefer: ['°|degrees|temperature']
+    - sections: [storage_and_handling]
+      opening: 450
   lead: 'On storage, the label for {drug} says:'
 
 shelf life:

@@ -1,11 +1,11 @@
 driving:
-  asks: [drive|driving|operate machinery]
+  asks: [(?<!sex )drive|driving|operate machinery]
   words: car work affect
   notes: [warnings, sideEffects, alcohol, howToTake]
-  noteSays: driv
+  noteSays: (?<!sex )driv
   places:
     - sections: [when_using, spl_medguide, spl_patient_package_insert, information_for_patients, warnings_and_cautions, warnings, precautions]
-      says: driv(e|ing)\b
+      says: (?<!sex |respiratory )driv(e|ing)\b
       prefer: [do not|should not|caution|careful|until, '^.{0,30}driv']
   lead: 'On driving, the label for {drug} says:'
 
@@ -94,7 +94,15 @@ long use:
       quotes: 2
   lead: 'On long use, the label for {drug} says:'
 
+named effect:
+  by: effect
+  asks:
+    - DRUG .. (cause|causes|causing|make (me|you|him|her)|makes (me|you)) .. (SYMPTOM|CONDITION)|how (much|many|often) (is )?SYMPTOM
+  words: side effect effects problems problem issues high higher low large
+  tool: side-effects
+
 common side effects:
+  hints: ['effects|reactions?|symptoms|complications']
   asks:
     - ^(?!.*(SYMPTOM|CONDITION)).*(side (effects?|affects?)|adverse (effects?|reactions?|events?))
     - what .. expect|^(?!.*(SYMPTOM|CONDITION)).*((bad|negative|ill|unwanted|harmful) effects|what are the effects of|reactions? (to|from) DRUG|what (problems|symptoms) .. cause)
@@ -111,6 +119,10 @@ common side effects:
       says: nausea|headache|dizz|rash|burning|irritation|diarrhea|drows
       prefer: [nausea, headache, greater than|frequent|common]
       unless: table \d|placebo
+    - sections: [adverse_reactions]
+      unless: discussed|described|widely varying|report SUSPECTED
+      opening: 600
   lead: 'On side effects, the label for {drug} says:'
+  closesNotes: true
   closing: Tell the prescriber or a pharmacist about any effect that is severe or does not go away.
   tool: side-effects

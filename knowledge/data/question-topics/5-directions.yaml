@@ -58,7 +58,7 @@ strengths:
 highest dose:
   asks:
     - max|maximum|highest|(high|large|largest|strongest) $dose|upper limit|limit|the most .. $take|most DRUG|too (much|many|high)|how (much|many) .. (safely|in (a|one|24) (day|hours)|(a|per) day|at (once|a time|one time))
-    - (can|may) (i|you) $take $amount (DRUG|$pill|$unit|of)|$take (more|another|extra)
+    - (can|may) (i|you) $take $amount (\d+ )?(DRUG|$pill|$unit|of)|$take (more|another|extra)
   words: amount allowed recommended
   exact: true
   dosing: true
@@ -77,7 +77,7 @@ highest dose:
 time of day:
   asks:
     - (what|which|best|right|good) time|time of (the )?day|(morning|night|evening|bedtime|am) or .. (morning|night|evening|bedtime|pm)
-    - when (to|should (i|you|one)|do (i|you)|can i|am i supposed to|is (it )?best to) $take|when .. DRUG be (taken|given|used)|DRUG when to $take
+    - when (to|should (i|you|one)|do (i|you)|can i|am i supposed to|is (it )?best to) (take|give|apply|inject)|when .. DRUG be (taken|given|used)|DRUG when to take
     - $take .. (at night|in the morning|at bedtime|before bed|in the evening)
   words: bed bedtime matter
   exact: true
@@ -95,7 +95,7 @@ time of day:
   tool: schedule
 
 how often:
-  asks: [how (often|frequently)|how many times|how (far|many hours|long) .. (apart|between)|(once|twice|times) (a|per) day or|every how|how soon .. (again|another)]
+  asks: [how (often|frequently)|how many times|how (far|many hours|long) .. (apart|between)|(once|twice|times) (a|per) day or|(be taken|$take) .. (once|twice|times) (a day|per day|daily)$|every how|how soon .. (again|another)]
   words: wait
   exact: true
   dosing: true
@@ -112,6 +112,7 @@ how often:
   tool: schedule
 
 dose:
+  hints: ['$dose|amount|$amount $unit']
   asks:
     - how (much|many)(?! .. (cost|water))|what $dose|(is|are) .. $amount $unit .. (ok|safe|normal|high|low|lot|enough)
     - (normal|usual|typical|recommended|standard|safe|right|correct|starting|start|average|daily|adult|lowest|low|minimum|proper|effective|therapeutic|what is the) ($dose|amount)
@@ -123,13 +124,14 @@ dose:
   notes: [dose]
   places:
     - sections: [dosage_and_administration]
-      says: (\d|one|two)\s?(mg|mcg|g\b|grams?|units|mEq|mL|tablets?|capsules?|caplets?|softgels?|drops?|sprays?|inhalations?|puffs?|teaspoon|tablespoon).{0,80}(daily|day|once|twice|times|every|bedtime|week|dose\b|maximum)|(dose|dosage|dosing)( \w+){0,5}:? \d[\d.,]*( to [\d.,]+)? ?(mg|mcg|g\b|units)|apply
+      says: (\d|one|two)\s?(mg|mcg|g\b|grams?|units|mEq|mL|tablets?|capsules?|caplets?|softgels?|gelcaps?|drops?|sprays?|inhalations?|puffs?|teaspoon|tablespoon).{0,80}(daily|day|once|twice|times|every|bedtime|week|dose\b|maximum)|(dose|dosage|dosing)( \w+){0,5}:? \d[\d.,]*( to [\d.,]+)? ?(mg|mcg|g\b|units)|apply
       unless: *not-usual
       opening: 900
   lead: 'The dose depends on what it is taken for. The label for {drug} says:'
   closing: *own-directions
 
 how to take:
+  hints: ['administer\w*|administration|how .. $take']
   asks:
     - how (to|do (i|you|we)|should (i|you|one|we)|can i|am i supposed to) (\w+ ){0,2}($take|put|insert|instill)
     - how (is|should|are) DRUG .. (taken|given|used|administered|applied|injected)|directions|instructions|(best|right|proper|correct) way to $take

@@ -1,4 +1,5 @@
 appearance:
+  hints: ['look|looks|color|colors|colour|shape|shaped|round|oval|oblong|scored|picture|identify|identification|(blue|white|pink|yellow|orange|green|red|brown|purple|peach) ($pill|DRUG)|DRUG (blue|white|pink|yellow|orange|green|red|brown|purple|peach)']
   asks: ['looks? like|what (color|colour|shape)|(color|colour|shape) (of|is)|imprint\w*|markings?|appearance']
   exact: true
   places:
@@ -63,6 +64,7 @@ class:
   lead: 'The label for {drug} says:'
 
 how it works:
+  hints: ['DRUG (work|works|acts?)|action|function']
   asks:
     - how (\w+ ){0,2}(DRUG|it) (\w+ )?(work|works|act|acts|help|helps|function|functions)|mechanism|mode of action|action of|therapeutic (effect|action)
     - what (does|do) DRUG do (to|in) .. (body|brain)
@@ -84,7 +86,7 @@ use for:
   by: use
   asks:
     - (help|helps|treat|treats|cure|cures|relieve|relieves|prevent|prevents|good|work|works|used|prescribed|effective)( (with|for|to|against|in|treat|treating|a|an|my|the))* (SYMPTOM|CONDITION)
-    - $take (DRUG|it) (for|to treat)( (a|an|my|the))? (SYMPTOM|CONDITION)|DRUG (ok |safe )?for( (a|an|my))? SYMPTOM
+    - $take (DRUG|it) (for|to treat)( (a|an|my|the))? (SYMPTOM|CONDITION)|DRUG (ok |safe )?for( (a|an|my))?( \w+)? SYMPTOM
 
 effect:
   by: effect
@@ -113,12 +115,12 @@ warnings:
   lead: 'Among its warnings, the label for {drug} says:'
 
 uses:
+  hints: ['treat|treats|treating|treatment|used|uses|prescribed|reason|what .. for']
   asks:
-    - (used|prescribed|good|taken|given|indicated|meant|use|uses) (for|to treat)|what .. DRUG .. for$|what .. (it|this) for$|uses (of|for)|DRUG uses?$|purpose|indications?|benefits?
-    - what (does|do|will|can|is) (DRUG|it) (do|treat|treating|help|cure|prevent)|what (conditions?|diseases?|illness) .. (treat|treats|for)
+    - (used|prescribed|good|taken|given|indicated|meant|use|uses) (for|to treat)|what (\w+ )?(is|are) (the |this |a )?($medicine |$pill )?DRUG( \w+){0,2} for$|what .. (it|this) for$|uses (of|for)|DRUG uses?$|purpose|indications?|benefits?
+    - what (does|do|will|can|is) (DRUG|it) (do(?! (to|with|if|when))|treat|treating|help|cure|prevent)|what (conditions?|diseases?|illness) .. (treat|treats|for)
     - why .. ($take|prescribe|prescribed|on|need) .. DRUG|why (is )?DRUG|who (should|needs to) $take|for what$
-  words: condition conditions treat treats treatment illness disease diseases
-  loose: true
+  words: condition conditions treat treats treatment illness disease diseases medical
   notes: [uses]
   places: &uses
     - sections: [indications_and_usage]
@@ -151,6 +153,7 @@ children:
 overview:
   asks:
     - (what (exactly )?(is|are)|tell me( more)? about|(info|information|facts|details) (on|about|for)|explain|define|what (is|are) (the|this|a) ($medicine|$pill)( called)?) DRUG
+    - what ($medicine|$pill) is DRUG
     - ^(about )?DRUG|DRUG what is it|^what is (it|this)$
   words: blue white pink yellow orange green
   loose: true

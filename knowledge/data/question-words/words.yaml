@@ -103,14 +103,14 @@ spelled: [effects, dosage, maximum, interact, interaction, interactions, togethe
 
 # Parts and measures of the body: as it is asked > as labels name it > the condition of someone who has trouble with it.
 body-parts:
-  - kidneys > kidney, renal > kidney-disease
-  - liver > liver, hepatic, hepatotoxicity > liver-disease
-  - heart > heart, cardiac, cardiovascular > heart-disease
-  - lungs > lung, pulmonary, respiratory > lung-disease
-  - stomach > stomach, gastrointestinal
-  - bones > bone, fracture, osteoporosis
-  - eyes > vision, visual, ocular
-  - teeth > tooth, teeth
+  - the kidneys > kidney, renal > kidney-disease
+  - the liver > liver, hepatic, hepatotoxicity > liver-disease
+  - the heart > heart, cardiac, cardiovascular > heart-disease
+  - the lungs > lung, pulmonary, respiratory > lung-disease
+  - the stomach > stomach, gastrointestinal
+  - the bones > bone, fracture, osteoporosis
+  - the eyes > vision, visual, ocular
+  - the teeth > tooth, teeth
   - blood pressure > blood pressure, hypertension, hypotension
   - blood sugar > blood sugar, blood glucose, hyperglycemia, hypoglycemia
   - weight > weight gain, weight loss, weight increased, weight decreased
@@ -118,6 +118,24 @@ body-parts:
   - mood > mood, depression
   - periods > menstrual, menstruation, amenorrhea
   - fertility > fertility, infertility, sperm
+
+# A symptom > other words by which a label may come near it. A label that has one is not said to leave the symptom out.
+near-symptoms:
+  - weight-gain > cushingoid, increased appetite, obesity, weight change, changes in weight
+  - weight-loss > decreased appetite, anorexia, weight change, changes in weight
+  - more-appetite > cushingoid, weight gain, appetite change
+  - sleepiness > fatigue, lethargy, sleep disturbance
+  - tiredness > somnolence, drowsiness, lethargy, malaise, asthenia
+  - insomnia > sleep disturbance, sleep disorder, nightmare
+  - anxiety > nervousness, agitation, restlessness, psychic derangement
+  - irritability > agitation, nervousness, mood, psychic derangement
+  - mood-swings > mood, emotional, psychic derangement
+  - dizziness > vertigo, lightheadedness, syncope
+  - nausea > vomiting, gastrointestinal disturbance, dyspepsia
+  - low-sex-drive > impotence, sexual
+  - erection-problems > libido, sexual
+  - hair-loss > hair
+  - itching > rash, urticaria
 
 # Words for a form, wherever in the question they stand.
 forms: [ophthalmic, patch, patches, cream, ointment, gel, lotion, shampoo, injection, injections, inject, shot, shots, inhaler, inhalation, nebulizer, drops, eye, ear, nasal, spray, rinse, mouthwash, suppository, rectal, vaginal, topical, transdermal, liquid, syrup, er, xr, xl, sr]

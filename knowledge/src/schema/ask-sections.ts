@@ -37,6 +37,8 @@ export type LabelPlace = z.infer<typeof placeSchema>;
 /** One thing that people ask about a medicine. Of the topics that a sentence matches, the first wins. */
 const questionTopicSchema = z.strictObject({
   asks: z.array(questionPatternSchema).min(1),
+  /** Single words that point to it. They count only when no topic's `asks` match. */
+  hints: questionPatternSchema.array().optional(),
   /** Symptoms whose wording names this topic rather than a complaint. */
   symptoms: z.array(referenceTo('symptoms')).optional(),
   /** Further words that belong to such a question. */
@@ -76,8 +78,9 @@ const questionTopicSchema = z.strictObject({
   instead: text.optional(),
   /** Stands before a quote; {drug} is the label's product, {generic} its ingredients, {use} a sentence on its use. */
   lead: text.optional(),
-  /** Closes every reply. */
+  /** Closes a quote. A summary's note gives its own advice, so it gets this only with `closesNotes`. */
   closing: text.optional(),
+  closesNotes: z.boolean().optional(),
   tool: z.enum(['interactions', 'side-effects', 'schedule']).optional(),
 });
 export type QuestionTopic = z.infer<typeof questionTopicSchema>;

@@ -1,4 +1,4 @@
-import { composeAnswer, isGrave, readQuestion, screenForEmergency } from '@medq/core';
+import { composeAnswer, readQuestion, screenForEmergency } from '@medq/core';
 import type {
   ComplexityReason,
   ComposedAnswer,
@@ -34,7 +34,7 @@ export interface Answer {
   timeSensitive: boolean;
   /** Between the medicines that the question names and the record. The pharmacist sees them. */
   findings: Finding[];
-  /** The allergies and major findings among them, when no answer is shown to carry them. */
+  /** The allergies and the moderate and major findings among them, when no answer is shown to carry them. */
   warnings: Finding[];
   /** The emergency message, the answer, or neither. */
   messages: MessageDraft[];
@@ -72,7 +72,6 @@ export async function answerQuestion(labels: LabelStore, asked: Asked): Promise<
     reasons: asked.requestPharmacist ? [...reasons, 'requested'] : reasons,
     emergency: emergency !== undefined,
     timeSensitive: question.timeSensitive,
-    warnings: shown ? [] : answer.findings.filter(isGrave),
     messages: emergency ? [alarmOf(emergency)] : shown ? [messageOf(shown)] : [],
     suggestedProfile: question.patient.someoneElse,
   };

@@ -65,7 +65,12 @@ export function markAilments({ knowledge: { pack }, text, tokens }: Draft): stri
 export function markDrinking({ knowledge: { pack }, tokens }: Draft): void {
   const drink = tokens.find(({ word }) => /^dr[ia]nk/.test(word));
   const alcohol = pack.questionFoods.alcohol;
-  if (!drink || !alcohol || tokens.some(({ food }) => food) || !states(pack, 'drinking', wordsIn(tokens)))
+  if (
+    !drink ||
+    !alcohol ||
+    tokens.some(({ food, word }) => food ?? /^(water|fluids?|tea|soda)$/.test(word)) ||
+    !states(pack, 'drinking', wordsIn(tokens))
+  )
     return;
   mark(tokens, drink, { word: 'FOOD', food: { name: 'alcohol', ...alcohol } });
 }

@@ -45,7 +45,11 @@ function unexplained(pack: Pack, topic: QuestionTopic, tokens: readonly Token[])
     .map(({ word }) => word)
     .filter((word) => !ALWAYS_EXPLAINED.some((group) => wordSetOf(pack, group).has(word)));
   if (left.length === 0) return [];
-  const patterns = [topic.asks, ...STATEMENTS.map((what) => questionWords(pack, `states-${what}`))];
+  const patterns = [
+    topic.asks,
+    topic.hints ?? topic.asks,
+    ...STATEMENTS.map((what) => questionWords(pack, `states-${what}`)),
+  ];
   const explained = new Set([
     ...patterns.flatMap((one) => wordsMatched(pack, one, wordsIn(tokens))),
     ...(topic.words?.split(' ') ?? []),
@@ -53,12 +57,20 @@ function unexplained(pack: Pack, topic: QuestionTopic, tokens: readonly Token[])
   return [...new Set(left.filter((word) => !explained.has(word) && !matchesAny(pack, topic.asks, word)))];
 }
 
+/** The one topic that the words hint at. Hints of two topics settle nothing. */
+function hintedTopic(pack: Pack, tokens: readonly Token[]): QuestionTopic | undefined {
+  const hinted = topicsOf(pack).filter(({ hints }) => hints && matchesAny(pack, hints, wordsIn(tokens)));
+  return hinted.length === 1 ? hinted[0] : undefined;
+}
+
 /** What is asked, once for each sentence that asks something different. `symptoms` are those that name a topic. */
 export function readAsks(pack: Pack, tokens: readonly Token[], symptoms: readonly string[]): Ask[] {
   const topics = topicsOf(pack);
   const topicOf = (clause: readonly Token[], among = topics) => {
     const words = wordsIn(clause);
-    return among.find(({ asks }) => matchesAny(pack, asks, words));
+    const topic = among.find(({ asks }) => matchesAny(pack, asks, words));
+    // The last topic is the vaguest reading of all, so even a hint says more.
+    return (topic === topics.at(-1) && hintedTopic(pack, clause)) || topic;
   };
   const askOf = (topic: QuestionTopic, clause: readonly Token[]): Ask => {
     const own = medicinesIn(clause);
@@ -66,6 +78,7 @@ export function readAsks(pack: Pack, tokens: readonly Token[], symptoms: readonl
       topic,
       medicines: own.length > 0 ? own : medicinesIn(tokens),
       specifics: unexplained(pack, topic, clause),
+      loose: topic.loose === true || !matchesAny(pack, topic.asks, wordsIn(clause)),
     };
   };
 
@@ -93,14 +106,15 @@ export function readAsks(pack: Pack, tokens: readonly Token[], symptoms: readonl
   const topic =
     topicOf(tokens) ??
     distinct[0]?.topic ??
-    topics.find((one) => one.symptoms?.some((id) => symptoms.includes(id)));
+    topics.find((one) => one.symptoms?.some((id) => symptoms.includes(id))) ??
+    hintedTopic(pack, tokens);
   if (!topic) return [];
-  const asking = questions.length > 0 && !topic.loose ? questions.flat() : tokens;
-  const explainedByAll = unexplained(pack, topic, tokens);
+  const ask = askOf(topic, tokens);
+  const asking = questions.length > 0 && !ask.loose ? questions.flat() : tokens;
   return [
     {
-      ...askOf(topic, tokens),
-      specifics: unexplained(pack, topic, asking).filter((word) => explainedByAll.includes(word)),
+      ...ask,
+      specifics: unexplained(pack, topic, asking).filter((word) => ask.specifics.includes(word)),
     },
   ];
 }

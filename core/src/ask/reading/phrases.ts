@@ -61,7 +61,7 @@ export const foodsIn = finderOf<AskedFood>((pack) =>
 export const bodyPartsIn = finderOf<Ailment>((pack) =>
   questionWords(pack, 'body-parts').map((line) => {
     const [name = '', terms = '', conditionId] = line.split(' > ');
-    return [{ name: `the ${name}`, terms: terms.split(', '), conditionId }, [name]] as const;
+    return [{ name, terms: terms.split(', '), conditionId }, [name.replace(/^the /, '')]] as const;
   }),
 );
 

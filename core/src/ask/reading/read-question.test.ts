@@ -22,7 +22,7 @@ describe('what a question asks', () => {
     ['does losartan have to be taken on an empty stomach', 'with food'],
     ['I forgot my losartan, can I take two now?', 'missed dose'],
     ['losartan side efects', 'common side effects'],
-    ['losartan makes me sleepy', 'effect'],
+    ['losartan makes me sleepy', 'named effect'],
     ['is losartan hard on the kidneys', 'effect'],
     ['Can I take Advil and Tylenol at the same time?', 'interaction'],
     ['is Advil the same as ibuprofen', 'sameness'],

@@ -1,7 +1,7 @@
 import type { Knowledge, PersonRecord } from '../../check/types';
 import type { Profile, ProfileRecord } from '../../contracts/profile';
 import { questionWords, states, wordsMatched } from '../patterns';
-import type { ReadQuestion } from '../types';
+import type { Ask, ReadQuestion } from '../types';
 import { markAilments, markAllergies, markDrinking, statedConditions } from './ailments';
 import { medicinesIn, readAsks } from './asks';
 import {
@@ -13,7 +13,7 @@ import {
   type Draft,
 } from './medicines';
 import { readPatient } from './patient';
-import { mark, tokensOf, wordsIn, type Token } from './tokens';
+import { mark, respelled, tokensOf, wordsIn, type Token } from './tokens';
 
 const NO_RECORD: PersonRecord = { medications: [], allergies: [], conditions: [] };
 
@@ -67,7 +67,11 @@ export function readQuestion(
   const topicSymptoms = markAilments(draft);
   markDrinking(draft);
 
-  const asks = readAsks(pack, tokens, topicSymptoms);
+  const asTyped = readAsks(pack, tokens, topicSymptoms);
+  const isClear = (reading: Ask[]) =>
+    reading.length > 0 && reading.every(({ specifics }) => specifics.length === 0);
+  const mended = isClear(asTyped) ? asTyped : readAsks(pack, respelled(pack, tokens), topicSymptoms);
+  const asks = isClear(mended) ? mended : asTyped;
   const named = medicinesIn(tokens);
   const meansAll = aboutWholeRecord && named.length === 0 && asks[0]?.topic.by === 'check';
   const all = meansAll ? draft.taken.map((entry) => fromRecord(knowledge, entry)) : [];

@@ -21,6 +21,7 @@ export interface Token extends Place {
 }
 
 const SHORTEST_CORRECTED = 6;
+const SHORTEST_RESPELLED = 5;
 
 const rewritesOf = perPack(
   (pack) =>
@@ -55,6 +56,22 @@ export function tokensOf(pack: Pack, text: string): Token[] {
       return words.map((one, index) => ({ word: one, start, end, gap: index === 0 ? gap : ' ' }));
     },
   );
+}
+
+const vocabularyOf = perPack((pack) => {
+  const topics = Object.values(pack.questionTopics).flatMap(({ asks, words = '' }) => [...asks, words]);
+  return new Set([...topics, ...questionWords(pack, 'fillers')].join(' ').match(/[a-z]{4,}/g));
+});
+
+/** Mends one slip in any word of the lexicon. It can turn a real word into another, so it is only a second reading. */
+export function respelled(pack: Pack, tokens: readonly Token[]): Token[] {
+  const vocabulary = vocabularyOf(pack);
+  return tokens.map((token) => {
+    const { word } = token;
+    if (isMarked(token) || word.length < SHORTEST_RESPELLED || vocabulary.has(word)) return token;
+    const isNear = (known: string) => known[0] === word[0] && slipsBetween(word, known) === 1;
+    return { ...token, word: [...vocabulary].find(isNear) ?? word };
+  });
 }
 
 export const wordsIn = (tokens: readonly Token[]): string => tokens.map(({ word }) => word).join(' ');

@@ -2,7 +2,8 @@ import type { LabelPlace, Pack, SummaryNote } from '@medq/knowledge';
 import type { Label } from '../../labels/label';
 import { findSymptoms, withImplied } from '../../emergency/symptoms/find-symptoms';
 import { commonEffectsOf } from '../../side-effects/common-effects';
-import { anyTerm, labelPattern } from '../patterns';
+import { capitalise } from '../../wording';
+import { anyTerm, labelPattern, questionWords } from '../patterns';
 import { findQuotes, neverSays } from '../quotes';
 import { perLabel } from '../sources';
 import type { Ailment, AskedMedicine, Quote, Reply, Setting, Source } from '../types';
@@ -55,7 +56,7 @@ function listedReply(setting: Setting, medicine: AskedMedicine, ailment: Ailment
 
   const common = commonEffectsOf(pack, medicine.product, imported?.label)?.get(ailment.symptomId ?? '');
   if (common && (summary || imported)) {
-    const text = `Yes, it can. The label for ${medicine.name} lists ${ailment.name} among its common side effects.`;
+    const text = `${capitalise(medicine.name)} can cause ${ailment.name}: its label lists that among the common side effects.`;
     return {
       text: paragraphs(text, sideEffects && noteNames(pack, sideEffects, ailment) && sideEffects.text),
       citations: [common],
@@ -86,7 +87,12 @@ function isUnlisted(pack: Pack, label: Label, { symptomId = '', terms }: Ailment
   const { mild, label: labelTerms } = pack.symptoms[symptomId] ?? {};
   if (!mild || !labelTerms || !label.sections.includes('adverse_reactions')) return false;
   const related = withImplied(pack, [symptomId]);
-  const allTerms = [...terms, ...related.flatMap((id) => pack.symptoms[id]?.label ?? [])];
+  const near = questionWords(pack, 'near-symptoms').find((line) => line.startsWith(`${symptomId} > `));
+  const allTerms = [
+    ...terms,
+    ...(near?.split(' > ')[1]?.split(', ') ?? []),
+    ...related.flatMap((id) => pack.symptoms[id]?.label ?? []),
+  ];
   return neverSays(label, anyTerm(allTerms)) && !related.some((id) => symptomsListed(label, pack).has(id));
 }
 
@@ -165,6 +171,6 @@ export function useReply(setting: Setting, medicine: AskedMedicine): Reply | und
   const uses = topicReply(setting, topicNamed(setting.knowledge.pack, 'uses'), medicine);
   if (uses && findSymptoms(setting.knowledge.pack, uses.text).some(({ id }) => id === ailment.symptomId))
     return uses;
-  const doubt = `The app did not find ${ailment.name} among these uses. A prescriber or pharmacist can say whether it suits.`;
+  const doubt = `The app did not find ${ailment.name} among the uses on the label. A prescriber or pharmacist can say whether it suits.`;
   return uses && { ...uses, text: paragraphs(uses.text, doubt), confidence: uses.confidence - 0.15 };
 }

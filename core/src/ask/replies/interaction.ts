@@ -9,7 +9,7 @@ import { anyTerm } from '../patterns';
 import { findQuotes } from '../quotes';
 import { perLabel, setIdsOf } from '../sources';
 import type { AskedMedicine, Reply, Setting } from '../types';
-import { CONFIDENCE, otherWarningsReply, paragraphs, quoting, topicReply } from './topic';
+import { CONFIDENCE, holdsAll, otherWarningsReply, paragraphs, quoting, topicReply } from './topic';
 
 const FINDINGS_TOLD = 3;
 
@@ -79,6 +79,30 @@ const STUDIED: LabelPlace = {
 const quotesNaming = perLabel((label, ingredient: string) =>
   findQuotes(label, { ...STUDIED, says: anyTerm([ingredient]) }),
 );
+
+const WARNED_OF: LabelPlace = {
+  sections: [
+    'drug_interactions',
+    'contraindications',
+    'do_not_use',
+    'ask_doctor',
+    'ask_doctor_or_pharmacist',
+  ],
+  unless: 'table \\d|figure \\d',
+};
+
+/** Something that the app does not know, such as walnuts, but that the label names among its interactions. */
+export function namedInLabelReply(
+  setting: Setting,
+  medicine: AskedMedicine,
+  words: readonly string[],
+): Reply | undefined {
+  const label = setting.sourceOf(medicine).imported?.label;
+  if (!label || words.length === 0) return undefined;
+  const quotes = findQuotes(label, WARNED_OF, { also: holdsAll(words), focus: new RegExp(words[0]!, 'i') });
+  const reply = quoting(`On “${words.join(' ')}”, the label for ${medicine.name} says:`, quotes);
+  return reply && { ...reply, confidence: CONFIDENCE.absence };
+}
 
 /** Never "it is safe": it says what was checked, and cites what the label does warn about. */
 function nothingFoundReply(

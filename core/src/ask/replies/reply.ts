@@ -5,7 +5,7 @@ import { childDoseReply, childrenReply, hasCalculator, statesAmount } from './ch
 import { withClassReply } from './drug-class';
 import { effectReply, listedUseReply, useReply } from './effect';
 import { foodReply } from './food';
-import { interactionReply } from './interaction';
+import { interactionReply, namedInLabelReply } from './interaction';
 import { classReply, containingReply, namesReply, samenessReply } from './identity';
 import { bodyPartReply, suitabilityReply } from './suitability';
 import { holdsAll, paragraphs, specificReply, topicNamed, topicReply } from './topic';
@@ -33,14 +33,18 @@ function withTopicDoubts(
   return withDoubts(withDoubts(reply, used, DOUBT.word), unused, DOUBT.smallTalk);
 }
 
-function plainReply(setting: Setting, { topic, specifics }: Ask, medicine: AskedMedicine): Reply | undefined {
+function plainReply(
+  setting: Setting,
+  { topic, specifics, loose }: Ask,
+  medicine: AskedMedicine,
+): Reply | undefined {
   const reply = topicReply(setting, topic, medicine);
-  const general = topic.loose
+  const general = loose
     ? withDoubts(reply, specifics, DOUBT.looseWord)
     : withTopicDoubts(reply, specifics, setting.sourceOf(medicine).imported?.label);
   const isCovered = general && holdsAll(specifics)(general.text);
   const specific =
-    specifics.length > 0 && !isCovered && !topic.loose
+    specifics.length > 0 && !isCovered && !loose
       ? specificReply(setting, topic, medicine, specifics)
       : undefined;
   // The usual dose may be wrong for someone with a condition, or for a use that the label does not have.
@@ -108,6 +112,12 @@ function anyReply(setting: Setting, ask: Ask): Reply | undefined {
   if (topic.by === 'containing' || topic.by === 'contained') {
     return withDoubts(containingReply(setting, medicines, topic.by === 'contained'), specifics, DOUBT.word);
   }
+  const named =
+    topic.by === 'check' &&
+    question.medicines.length === 1 &&
+    question.classes.length === 0 &&
+    namedInLabelReply(setting, medicines[0]!, specifics);
+  if (named) return named;
   const namesSeveral = question.medicines.length + question.classes.length > 1;
   if (topic.by === 'check' || (topic.by === 'suitability' && (namesSeveral || question.aboutWholeRecord))) {
     const reply =

@@ -61,18 +61,23 @@ const closed = (reply: Reply | undefined, { closing, tool }: QuestionTopic): Rep
 function fromSummary(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {
   const { summary } = setting.sourceOf(medicine);
   if (!summary || (topic.exact && !summary.exact)) return undefined;
-  const note = (topic.notes ?? [])
+  const fitting = (topic.notes ?? [])
     .flatMap((name) => summary.summary.topics[name] ?? [])
-    .find(({ text }) => !topic.noteSays || labelPattern(topic.noteSays).test(text));
+    .filter(({ text }) => !topic.noteSays || labelPattern(topic.noteSays).test(text));
+  const isInPlace = ({ section }: SummaryNote) =>
+    topic.places?.some(({ sections }) => sections.includes(section));
+  const note = (topic.noteSays && fitting.find(isInPlace)) || fitting[0];
   const notes = summary.exact
     ? []
     : [otherFormNote(medicine, summary.summary.label.name, summary.summary.release)];
   if (!note) return undefined;
-  // A summary's directions say for themselves to follow the prescription, but not always which strength they count in.
+  // Shelf directions count tablets, and do not always say of which strength.
   const { type, label } = summary.summary;
   const strength = `These directions are for ${label.name}. Check that your package has the same strength.`;
   const closing =
-    topic.dosing && type === 'otc' ? strength : !/your (own )?prescription/.test(note.text) && topic.closing;
+    topic.dosing && type === 'otc' && /\d (tablet|cap|softgel)/.test(note.text)
+      ? strength
+      : topic.closesNotes && topic.closing;
   return { ...fromNote(summary, note), text: paragraphs(note.text, closing), notes, tool: topic.tool };
 }
 
