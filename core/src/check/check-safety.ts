@@ -74,3 +74,14 @@ export function checkSafety(
     labelsSearched: knowledge.labelFor !== undefined,
   };
 }
+
+const lastChecks = new WeakMap<PersonRecord, { knowledge: Knowledge; day: string; result: CheckResult }>();
+
+/** The check of a record that is never modified in place. Its result stands until the labels or the date change. */
+export function checkRecord(knowledge: Knowledge, record: PersonRecord, now: Date): CheckResult {
+  const [last, day] = [lastChecks.get(record), now.toDateString()];
+  if (last?.knowledge === knowledge && last.day === day) return last.result;
+  const result = checkSafety(knowledge, record, now);
+  lastChecks.set(record, { knowledge, day, result });
+  return result;
+}

@@ -1,7 +1,6 @@
 import type { Pack } from '@medq/knowledge';
 import { dailyAmounts, describeQuantity } from '../record';
 import { bestFirst, supportIn } from './cite';
-import { classesIn } from './claims';
 import { fill, type Concern } from './concern';
 import { firstFitting } from './drug-rules';
 import type { Medicine, MedicinePart } from './medicines';
@@ -63,7 +62,7 @@ function sameIngredient(
 }
 
 function sameClass(pack: Pack, pair: [Medicine, Medicine], x: MedicinePart, y: MedicinePart): Concern[] {
-  const classId = classesIn(pack, x.traits).find((id) => pack.classes[id]!.duplicate && y.traits.has(id));
+  const classId = x.exclusiveClasses.find((id) => y.exclusiveClasses.includes(id));
   const { name, duplicate } = (classId && pack.classes[classId]) || {};
   if (!classId || !duplicate) return [];
   return [

@@ -11,26 +11,33 @@ const rulesAbout = perTraits((pack, traits) =>
   Object.values(pack.foodRules).flatMap((group) => firstFitting(group, traits, 'oral') ?? []),
 );
 
-/** One finding for each medicine that some food or drink matters to. */
-export function foodFindings(pack: Pack, medicines: readonly Medicine[]): Finding[] {
-  return medicines.flatMap((medicine) => {
-    const foods = new Set<string>();
-    const concerns = medicine.parts.flatMap(({ id, traits, phrase }) =>
-      rulesAbout(pack, traits)
-        .filter(({ lingers }) => lingers || !medicine.washingOut)
-        .map((rule): Concern => {
-          foods.add(rule.food);
-          return {
-            severity: rule.severity,
-            title: rule.title,
-            why: fill(rule.why, phrase),
-            advice: fill(rule.advice, id),
-            watchFor: rule.watchFor,
-            source: rule.source,
-            citations: bestFirst(supportIn(pack, medicine, { subjects: rule.namedAs ?? [] })),
-          };
-        }),
-    );
-    return concerns.length > 0 ? [findingFrom('food', [medicine], concerns, [...foods])] : [];
-  });
+function foodFinding(pack: Pack, medicine: Medicine): Finding | undefined {
+  const foods = new Set<string>();
+  const concerns = medicine.parts.flatMap(({ id, traits, phrase }) =>
+    rulesAbout(pack, traits)
+      .filter(({ lingers }) => lingers || !medicine.washingOut)
+      .map((rule): Concern => {
+        foods.add(rule.food);
+        return {
+          severity: rule.severity,
+          title: rule.title,
+          why: fill(rule.why, phrase),
+          advice: fill(rule.advice, id),
+          watchFor: rule.watchFor,
+          source: rule.source,
+          citations: bestFirst(supportIn(pack, medicine, { subjects: rule.namedAs ?? [] })),
+        };
+      }),
+  );
+  return concerns.length > 0 ? findingFrom('food', [medicine], concerns, [...foods]) : undefined;
 }
+
+/** It depends on the medicine alone, whose parts stay the same objects from check to check. */
+const found = new WeakMap<Medicine['parts'], Finding | undefined>();
+
+/** One finding for each medicine that some food or drink matters to. */
+export const foodFindings = (pack: Pack, medicines: readonly Medicine[]): Finding[] =>
+  medicines.flatMap((medicine) => {
+    if (!found.has(medicine.parts)) found.set(medicine.parts, foodFinding(pack, medicine));
+    return found.get(medicine.parts) ?? [];
+  });

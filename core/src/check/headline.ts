@@ -23,7 +23,7 @@ export function headline(result: CheckResult): Headline {
   const major = first('major');
   const gaps = notFullyChecked(result);
 
-  if (allergy) {
+  if (allergy && (allergy.severity === 'major' || !major)) {
     const text = `Call the prescriber or a pharmacist before taking ${allergy.involves[0]}: it may set off an allergy.`;
     return { level: 'allergy', text };
   }

@@ -1,5 +1,5 @@
 export { resolveAllergy, searchAllergens, type AllergyReading, type NamedAllergen } from './allergy-names';
-export { checkSafety, inReadingOrder } from './check-safety';
+export { checkRecord, checkSafety, inReadingOrder } from './check-safety';
 export { SEVERITY_RANK } from './concern';
 export { conditionsOf, resolveCondition, searchConditions, type NamedCondition } from './condition-names';
 export * from './headline';

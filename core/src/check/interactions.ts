@@ -1,7 +1,7 @@
 import type { Pack } from '@medq/knowledge';
 import { bestFirst, supportIn } from './cite';
 import { claimAbout } from './claims';
-import { fill, type Concern } from './concern';
+import { fill, SEVERITY_RANK, type Concern } from './concern';
 import { labelConcerns } from './label-warnings';
 import type { Medicine, MedicinePart } from './medicines';
 import { rulesBetween, type RuleMatch } from './rule-index';
@@ -45,28 +45,24 @@ function concernOf(pack: Pack, { mechanism, rule }: RuleMatch, a: Side, b: Side)
 export function interactionConcerns(pack: Pack, first: Medicine, second: Medicine): Concern[] {
   if (first.washingOut && second.washingOut) return [];
   const concerns: Concern[] = [];
-  let ruleSpoke = false;
   for (const x of first.parts) {
     for (const y of second.parts) {
       // The same ingredient twice is a duplicate, not an interaction.
       if (x.id === y.id) continue;
-      for (const match of rulesBetween(pack, x.traits, y.traits)) {
+      for (const match of rulesBetween(pack, x.sides, y.sides)) {
         const [one, other] = [
           { medicine: first, part: x },
           { medicine: second, part: y },
         ];
         const [a, b] = match.reversed ? [other, one] : [one, other];
         if (!survivesWashout(match, a, b)) continue;
-        ruleSpoke = true;
         const concern = concernOf(pack, match, a, b);
         if (concern) concerns.push(concern);
       }
     }
   }
-  if (first.washingOut || second.washingOut || concerns.some(({ severity }) => severity === 'major'))
-    return concerns;
-  return concerns.concat(
-    labelConcerns(pack, first, second, ruleSpoke),
-    labelConcerns(pack, second, first, ruleSpoke),
-  );
+  if (first.washingOut || second.washingOut) return concerns;
+  const ruled = concerns.reduce((worst, { severity }) => Math.max(worst, SEVERITY_RANK[severity]), 0);
+  concerns.push(...labelConcerns(pack, first, second, ruled), ...labelConcerns(pack, second, first, ruled));
+  return concerns;
 }

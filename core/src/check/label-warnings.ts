@@ -1,8 +1,9 @@
 import type { Pack, Severity } from '@medq/knowledge';
-import type { Mention, Tone } from '../labels/evidence';
+import { TONES, type LabelEvidence, type Mention, type Tone } from '../labels/evidence';
+import { memoised } from '../memoised';
+import { perPack } from '../pack/per-pack';
 import { quoteOf } from './cite';
-import { classesIn } from './claims';
-import type { Concern } from './concern';
+import { SEVERITY_RANK, type Concern } from './concern';
 import type { Medicine } from './medicines';
 
 const READING: Record<Tone, { severity: Severity; title: string; verb: string }> = {
@@ -21,44 +22,63 @@ const READING: Record<Tone, { severity: Severity; title: string; verb: string }>
   mention: { severity: 'minor', title: 'Named in the label', verb: 'names, among its warnings,' },
 };
 
-const outranksRules = ({ tone }: Mention) => tone === 'contraindicated' || tone === 'boxed';
+const rankOf = ({ tone }: Mention) => TONES.indexOf(tone);
 
-/** The gravest passage that is about taking the label's drug with this one. */
-function gravest(mentions: readonly Mention[] | undefined): Mention | undefined {
-  const warnings = mentions?.filter(({ aboutCombining }) => aboutCombining);
-  return warnings?.find(outranksRules) ?? warnings?.[0];
+/** A label's gravest warning about each thing that it names, and the classes that it advises against. */
+const warningsIn = perPack((pack) =>
+  memoised((mentions: LabelEvidence['mentions']) => {
+    const byId = new Map<string, Mention>();
+    for (const [id, all] of mentions) {
+      const [gravest] = all
+        .filter(({ aboutCombining }) => aboutCombining)
+        .sort((x, y) => rankOf(x) - rankOf(y));
+      if (gravest) byId.set(id, gravest);
+    }
+    const barredClasses = [...byId].filter(
+      ([id, mention]) => Object.hasOwn(pack.classes, id) && rankOf(mention) <= TONES.indexOf('avoid'),
+    );
+    return { byId, barredClasses };
+  }),
+);
+
+function concernFrom({ name, label }: Medicine, mention: Mention, named: string): Concern {
+  const { severity, title, verb } = READING[mention.tone];
+  return {
+    severity,
+    title,
+    why: `The label for ${name} ${verb} ${named}.`,
+    source: `The label for ${label!.drug}`,
+    citations: [quoteOf(label!, mention)],
+    fromLabel: true,
+  };
 }
 
 /**
- * What one medicine's label says of another. Once a rule has spoken, only a contraindication or a boxed warning that
- * names the drug is added. A mention of its class alone is minor, since most of those do not apply to the member.
+ * What one medicine's label says of another, beyond the rules' worst finding (`ruled`, 0 for none). Once a rule has
+ * spoken, only a graver ban or boxed warning that names the drug is added. A mention of its class alone is minor,
+ * since most of those do not apply to the member.
  */
-export function labelConcerns(pack: Pack, subject: Medicine, other: Medicine, ruleSpoke: boolean): Concern[] {
-  const { label } = subject;
-  if (!label) return [];
-  const concernFrom = (mention: Mention, named: string, severity: Severity): Concern => ({
-    severity,
-    title: READING[mention.tone].title,
-    why: `The label for ${subject.name} ${READING[mention.tone].verb} ${named}.`,
-    source: `The label for ${label.drug}`,
-    citations: [quoteOf(label, mention)],
-    fromLabel: true,
-  });
-
-  return other.parts.flatMap((part) => {
-    if (subject.product.ingredients.includes(part.id)) return [];
-    // A label that names ketoconazole does not mean the shampoo.
-    const named = part.traits.has(part.id) ? gravest(label.mentions.get(part.id)) : undefined;
-    if (named && (!ruleSpoke || outranksRules(named))) {
-      return [concernFrom(named, part.phrase, READING[named.tone].severity)];
+export function labelConcerns(pack: Pack, subject: Medicine, other: Medicine, ruled: number): Concern[] {
+  if (!subject.label) return [];
+  const { byId, barredClasses } = warningsIn(pack)(subject.label.mentions);
+  const concerns: Concern[] = [];
+  for (const { id, traits, phrase } of other.parts) {
+    const named = byId.get(id);
+    const barred = ruled === 0 && barredClasses.find(([classId]) => traits.has(classId));
+    if (!(named || barred) || subject.product.ingredients.includes(id)) continue;
+    // A label that names ketoconazole does not mean the shampoo, which lacks that trait.
+    if (named && traits.has(id)) {
+      const adds =
+        ruled === 0 || (named.tone !== 'caution' && SEVERITY_RANK[READING[named.tone].severity] > ruled);
+      if (adds) concerns.push(concernFrom(subject, named, phrase));
+    } else if (barred) {
+      const group = `${pack.classes[barred[0]]!.name}, the group that ${phrase} belongs to`;
+      concerns.push({
+        ...concernFrom(subject, barred[1], group),
+        severity: 'minor',
+        title: READING.mention.title,
+      });
     }
-    if (ruleSpoke) return [];
-    for (const classId of classesIn(pack, part.traits)) {
-      const mention = gravest(label.mentions.get(classId));
-      if (!mention || mention.tone === 'mention' || mention.tone === 'caution') continue;
-      const group = `${pack.classes[classId]!.name}, the group that ${part.phrase} belongs to`;
-      return [{ ...concernFrom(mention, group, 'minor'), title: READING.mention.title }];
-    }
-    return [];
-  });
+  }
+  return concerns;
 }

@@ -3,8 +3,11 @@ import { daysSince } from '../calendar-date';
 import type { CheckedItem } from '../contracts/check';
 import type { Product } from '../contracts/product';
 import type { LabelEvidence } from '../labels/evidence';
+import { memoised } from '../memoised';
 import type { Resolution } from '../names/types';
 import { entryOf, traitsOf, type Traits } from '../pack/traits';
+import { classesIn } from './claims';
+import { sidesOf, type Sides } from './rule-index';
 import type { Knowledge, MedicineEntry, PersonRecord } from './types';
 
 /** One ingredient of a medicine. */
@@ -13,6 +16,9 @@ export interface MedicinePart {
   traits: Traits;
   /** How a finding names it: "warfarin", "ibuprofen (in Advil PM)". */
   phrase: string;
+  sides: Sides;
+  /** Its classes whose members are not doubled up, narrowest first. */
+  exclusiveClasses: string[];
 }
 
 /** A recognized medicine that is in the body: being taken, or stopped and not yet washed out. */
@@ -35,7 +41,14 @@ function partOf(pack: Pack, id: string, entry: MedicineEntry, product: Product):
   const isNamed = product.ingredients.length === 1 && entry.name.toLowerCase().includes(id);
   const remarks = [isNamed ? '' : `in ${entry.name}`, entry.active === false ? 'recently stopped' : ''];
   const remark = remarks.filter(Boolean).join(', ');
-  return { id, traits: traitsOf(pack, id, product), phrase: remark ? `${id} (${remark})` : id };
+  const traits = traitsOf(pack, id, product);
+  return {
+    id,
+    traits,
+    phrase: remark ? `${id} (${remark})` : id,
+    sides: sidesOf(pack, traits),
+    exclusiveClasses: classesIn(pack, traits).filter((classId) => pack.classes[classId]!.duplicate),
+  };
 }
 
 function stillActing(pack: Pack, entry: MedicineEntry, product: Product, now: Date): string[] {
@@ -53,12 +66,45 @@ function noteOn(medicine: Medicine, resolution: Resolution): string | undefined 
   return `Checked as the ${medicine.product.route} form. If yours is another, add that to its name.`;
 }
 
+type Description = Pick<Medicine, 'parts' | 'label'> & Pick<CheckedItem, 'coverage'>;
+
+const descriptions = memoised((_: Knowledge) => new WeakMap<Product, Description & { key: string }>());
+
+/** A product is met again at every check, nearly always under the same name, so its last description is kept. */
+function describe(
+  knowledge: Knowledge,
+  entry: MedicineEntry,
+  product: Product,
+  acting: string[],
+  resolution: Resolution,
+): Description {
+  const key = entry.active === false ? `${entry.name}\n${acting.join()}` : entry.name;
+  const known = descriptions(knowledge).get(product);
+  if (known?.key === key) return known;
+
+  const { pack, labelFor } = knowledge;
+  const hint =
+    resolution.status === 'recognised' ? { name: resolution.displayName, type: resolution.type } : {};
+  const label = labelFor?.(product, hint);
+  const byRules = product.ingredients.every((id) => hasProperties(pack, id));
+  const coverage = byRules ? 'rules' : label ? 'label' : 'none';
+  const fresh = {
+    key,
+    parts: acting.map((id) => partOf(pack, id, entry, product)),
+    label,
+    coverage,
+  } as const;
+  descriptions(knowledge).set(product, fresh);
+  return fresh;
+}
+
 /** Resolves the entries. An entry that is stopped and washed out is in neither list. */
 export function readMedicines(
-  { pack, resolver, labelFor }: Knowledge,
+  knowledge: Knowledge,
   entries: readonly MedicineEntry[],
   now: Date,
 ): { medicines: Medicine[]; items: CheckedItem[] } {
+  const { pack, resolver } = knowledge;
   const medicines: Medicine[] = [];
   const items: CheckedItem[] = [];
   for (const entry of entries) {
@@ -72,20 +118,18 @@ export function readMedicines(
       if (!washingOut) items.push({ name, status, ingredients: [], suggestions, coverage: 'none' });
       continue;
     }
-    const parts = stillActing(pack, entry, product, now).map((id) => partOf(pack, id, entry, product));
-    if (parts.length === 0) continue;
+    const acting = stillActing(pack, entry, product, now);
+    if (acting.length === 0) continue;
 
-    const hint =
-      resolution.status === 'recognised' ? { name: resolution.displayName, type: resolution.type } : {};
-    const medicine = { entry, name, product, parts, washingOut, label: labelFor?.(product, hint) };
-    const byRules = product.ingredients.every((id) => hasProperties(pack, id));
+    const { parts, label, coverage } = describe(knowledge, entry, product, acting, resolution);
+    const medicine = { entry, name, product, parts, washingOut, label };
     medicines.push(medicine);
     items.push({
       name,
       status: 'recognised',
       ingredients: product.ingredients,
       suggestions: [],
-      coverage: byRules ? 'rules' : medicine.label ? 'label' : 'none',
+      coverage,
       note: noteOn(medicine, resolution),
     });
   }

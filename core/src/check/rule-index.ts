@@ -1,6 +1,6 @@
 import type { Mechanism, Pack } from '@medq/knowledge';
 import { perPack } from '../pack/per-pack';
-import { matchingSelector, type Traits } from '../pack/traits';
+import { matchingSelector } from '../pack/traits';
 import { perTraits } from './per-traits';
 
 export interface IndexedRule {
@@ -11,7 +11,7 @@ export interface IndexedRule {
 }
 
 /** The rules whose sides an ingredient fits, as bit sets, so that a pair costs a few ANDs. */
-interface Sides {
+export interface Sides {
   a: Uint32Array;
   b: Uint32Array;
 }
@@ -22,7 +22,7 @@ const allRules = perPack((pack): IndexedRule[] =>
     .map((entry, order) => ({ ...entry, order })),
 );
 
-const sidesOf = perTraits((pack, traits): Sides => {
+export const sidesOf = perTraits((pack, traits): Sides => {
   const rules = allRules(pack);
   const bitsOf = (side: keyof Sides) => {
     const bits = new Uint32Array(Math.ceil(rules.length / 32));
@@ -52,9 +52,9 @@ export interface RuleMatch extends IndexedRule {
 }
 
 /** The rules that speak for two ingredients, exceptions (`severity: none`) included. */
-export function rulesBetween(pack: Pack, first: Traits, second: Traits): RuleMatch[] {
+export function rulesBetween(pack: Pack, x: Sides, y: Sides): RuleMatch[] {
+  if (x.a.every((bits, word) => ((bits & y.b[word]!) | (x.b[word]! & y.a[word]!)) === 0)) return [];
   const rules = allRules(pack);
-  const [x, y] = [sidesOf(pack, first), sidesOf(pack, second)];
   const matches: RuleMatch[] = firstRules(rules, x, y).map((indexed) => ({ ...indexed, reversed: false }));
   for (const indexed of firstRules(rules, y, x)) {
     const rival = indexed.mechanism.mutual

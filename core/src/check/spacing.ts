@@ -2,7 +2,7 @@ import type { Pack } from '@medq/knowledge';
 import type { Product } from '../contracts/product';
 import { traitsOf } from '../pack/traits';
 import { fill } from './concern';
-import { rulesBetween } from './rule-index';
+import { rulesBetween, sidesOf } from './rule-index';
 
 export interface Spacing {
   /** The gap that is enough in either order. */
@@ -15,14 +15,11 @@ export interface Spacing {
 
 /** The longest gaps that any rule wants between doses of two products. */
 export function spacingBetween(pack: Pack, first: Product, second: Product): Spacing | undefined {
+  const sides = (id: string, product: Product) => sidesOf(pack, traitsOf(pack, id, product));
   const spacings: Spacing[] = [];
   for (const x of first.ingredients) {
     for (const y of second.ingredients.filter((id) => id !== x)) {
-      for (const { mechanism, rule, reversed } of rulesBetween(
-        pack,
-        traitsOf(pack, x, first),
-        traitsOf(pack, y, second),
-      )) {
+      for (const { mechanism, rule, reversed } of rulesBetween(pack, sides(x, first), sides(y, second))) {
         if (!rule.hoursApart) continue;
         const { hoursApart: hours, hoursBefore = hours } = rule;
         const reason = reversed

@@ -1,4 +1,10 @@
-import { checkRequestSchema, checkResultSchema, checkSafety, type PersonRecord } from '@medq/core';
+import {
+  checkRecord,
+  checkRequestSchema,
+  checkResultSchema,
+  checkSafety,
+  type PersonRecord,
+} from '@medq/core';
 import type { Routes } from '../http/routes';
 import { loadRecord } from '../record/load';
 
@@ -17,11 +23,11 @@ export const checkRoutes: Routes = async (app, { db, clock, labels }) => {
     },
     async ({ session, body: { profileId, items = [] } }) => {
       const person = profileId ? await loadRecord(db, session.user.id, profileId) : NOBODY;
-      return checkSafety(
-        labels.knowledge(),
-        { ...person, medications: [...person.medications, ...items] },
-        clock(),
-      );
+      const [knowledge, now] = [labels.knowledge(), clock()];
+      if (items.length > 0) {
+        return checkSafety(knowledge, { ...person, medications: [...person.medications, ...items] }, now);
+      }
+      return checkRecord(knowledge, person, now);
     },
   );
 };
