@@ -1,6 +1,5 @@
 import type { Pack } from '@medq/knowledge';
 import type { Product } from '../contracts/product';
-import { entryOf } from '../pack/traits';
 import { numberAt } from './symptoms/readings';
 import { groupAt, groupIn, type TextSpan, type Token } from './symptoms/tokens';
 
@@ -12,58 +11,92 @@ export interface MedicineMeant {
   place?: TextSpan;
 }
 
-const SEVERAL_PILLS = 4;
-const TOO_MANY_PILLS = 10;
+export interface Measure {
+  value: number;
+  unit: 'mg' | 'mL' | 'units' | 'pills';
+}
+
+export interface AmountTaken extends Measure {
+  /** The token of its number. */
+  index: number;
+  medicine?: MedicineMeant;
+  /** The strength that follows a count: "3 x 500 mg". */
+  milligramsEach?: number;
+}
+
 const VERB_REACH = 12;
 /** "Had" means "took" only just before the number: not in "I had surgery and got 30 tablets". */
 const HAD_REACH = 3;
-const MILLIGRAMS_IN = new Map([
-  ['mcg', 0.001],
-  ['microgram', 0.001],
-  ['mg', 1],
-  ['milligram', 1],
-  ['g', 1000],
-  ['gram', 1000],
+/** By stem. */
+const UNITS = new Map<string, [Measure['unit'], number]>([
+  ['mcg', ['mg', 0.001]],
+  ['microgram', ['mg', 0.001]],
+  ['mg', ['mg', 1]],
+  ['milligram', ['mg', 1]],
+  ['g', ['mg', 1000]],
+  ['gram', ['mg', 1000]],
+  ['ml', ['mL', 1]],
+  ['cc', ['mL', 1]],
+  ['tsp', ['mL', 5]],
+  ['teaspoon', ['mL', 5]],
+  ['tbsp', ['mL', 15]],
+  ['tablespoon', ['mL', 15]],
+  ['oz', ['mL', 30]],
+  ['ounc', ['mL', 30]],
+  ['unit', ['units', 1]],
 ]);
 
-function milligramsOf(amount: string | null | undefined): number | undefined {
+export function milligramsOf(amount: string | null | undefined): number | undefined {
   const [, value, unit = ''] = /^(\d+(?:\.\d+)?) ?(mcg|mg|g)$/.exec(amount ?? '') ?? [];
-  return value ? Number(value) * MILLIGRAMS_IN.get(unit)! : undefined;
+  return value ? Number(value) * UNITS.get(unit)![1] : undefined;
 }
 
-/** The highest daily maximum of any form by this route: a prescription may allow more than the shelf label. */
-function maxDailyMilligrams(pack: Pack, { ingredients, route }: Product): number | undefined {
-  const ingredient = ingredients.length === 1 ? entryOf(pack.ingredients, ingredients[0]!) : undefined;
-  const maximums = [ingredient, ...(ingredient?.variants ?? [])]
-    .filter((form) => (form?.route ?? ingredient?.route ?? 'oral') === route)
-    .flatMap((form) => milligramsOf(form?.maxDaily) ?? []);
-  return maximums.length > 0 ? Math.max(...maximums) : undefined;
+/** The number at this token with the unit that follows it. */
+export function measureAt(text: string, tokens: readonly Token[], index: number): Measure | undefined {
+  const [unit, factor = 1] = UNITS.get(tokens[index + 1]?.stem ?? '') ?? [];
+  const value = unit && numberAt(text, tokens[index]);
+  return unit && value ? { value: value * factor, unit } : undefined;
 }
 
-/**
- * The signs that a stated count or amount gives: `overdose` above the medicine's daily maximum or, where the total is
- * not known, from ten pills; and `several-pills` from four.
- */
-export function signsInAmounts(
+/** Every amount that the text says was taken or given, in order. */
+export function amountsTaken(
   pack: Pack,
   text: string,
   tokens: readonly Token[],
   medicines: readonly MedicineMeant[],
-  recordedStrength: (medicine: MedicineMeant) => string | undefined,
-): string[] {
+): AmountTaken[] {
   const spreadOut = new Set(
     groupIn(pack, tokens, 'not-taken-at-once').map(({ first }) => tokens[first]!.segment),
   );
   const verbs = groupIn(pack, tokens, 'took').filter(({ first }) => !spreadOut.has(tokens[first]!.segment));
+  if (verbs.length === 0) return [];
+  const segmentEnds = new Map(tokens.map(({ segment, end }) => [segment, end]));
+  const amounts: AmountTaken[] = [];
+
   const milligramsAt = (index: number) => {
-    const [value, factor] = [numberAt(text, tokens[index]), MILLIGRAMS_IN.get(tokens[index + 1]?.stem ?? '')];
-    return value && factor && value * factor;
+    const measure = measureAt(text, tokens, index);
+    return measure?.unit === 'mg' ? measure.value : undefined;
   };
   const isNamedAt = (token?: Token) =>
     token && medicines.some(({ place }) => place && place.start <= token.start && token.end <= place.end);
 
+  /** A list of amounts carries its verb along: "took 4 at noon, 4 at three and 5 just now". */
+  const followsAmount = (index: number) => {
+    const previous = amounts.at(-1)?.index ?? -Infinity;
+    return index - previous <= VERB_REACH && tokens[previous]!.sentence === tokens[index]!.sentence;
+  };
+  const followsVerb = (index: number) =>
+    verbs.some(
+      ({ term, last }) =>
+        last < index &&
+        index - last <= (term.split(' ').includes('had') ? HAD_REACH : VERB_REACH) &&
+        tokens[last]!.sentence === tokens[index]!.sentence,
+    );
+
   function countsPills(index: number): boolean {
-    if (groupAt(pack, tokens[index - 1], 'before-a-time')) return false;
+    if (isNamedAt(tokens[index]) || groupAt(pack, tokens[index - 1], 'before-a-time')) return false;
+    if (amounts.at(-1)?.unit === 'pills' && groupAt(pack, tokens[index + 1], 'after-a-further-count'))
+      return true;
     for (let next = index + 1; tokens[next]?.segment === tokens[index]!.segment;) {
       if (groupAt(pack, tokens[next], 'countable') || isNamedAt(tokens[next]) || milligramsAt(next))
         return true;
@@ -74,34 +107,22 @@ export function signsInAmounts(
     return verbs.some(({ last }) => last === index - 1);
   }
 
-  return tokens.flatMap((token, index) => {
-    const value = verbs.length > 0 ? numberAt(text, token) : undefined;
-    if (value === undefined || spreadOut.has(token.segment)) return [];
-    if (
-      !verbs.some(
-        ({ term, last }) =>
-          last < index &&
-          index - last <= (term.endsWith('had') ? HAD_REACH : VERB_REACH) &&
-          tokens[last]!.sentence === token.sentence,
-      )
-    )
-      return [];
-    const amount = milligramsAt(index);
-    const count = amount || isNamedAt(token) || !countsPills(index) ? undefined : value;
-    if (!amount && !count) return [];
-
-    const segmentEnd = tokens.filter(({ segment }) => segment === token.segment).at(-1)!.end;
+  tokens.forEach((token, index) => {
+    const value = numberAt(text, token);
+    if (!value || spreadOut.has(token.segment) || !(followsVerb(index) || followsAmount(index))) return;
+    const measure = measureAt(text, tokens, index);
+    if (!measure && !countsPills(index)) return;
+    const previous = amounts.at(-1);
+    const isStrength = measure && previous?.milligramsEach === measure.value && index - previous.index <= 2;
+    if (isStrength) return;
     const medicine =
-      medicines.find(({ place }) => place && place.end > token.start && place.start < segmentEnd) ??
+      medicines.find(
+        ({ place }) => place && place.end > token.start && place.start < segmentEnds.get(token.segment)!,
+      ) ??
       medicines.filter(({ place }) => (place?.start ?? 0) < token.start).at(-1) ??
       medicines[0];
-    const each =
-      milligramsAt(index + 1) ||
-      milligramsAt(index + 2) ||
-      milligramsOf(medicine && (medicine.strength || recordedStrength(medicine)));
-    const total = amount || (count && each && count * each);
-    const maximum = medicine && maxDailyMilligrams(pack, medicine.product);
-    if (total && maximum ? total > maximum : (count ?? 0) >= TOO_MANY_PILLS) return ['overdose'];
-    return (count ?? 0) >= SEVERAL_PILLS ? ['several-pills'] : [];
+    const milligramsEach = measure ? undefined : (milligramsAt(index + 1) ?? milligramsAt(index + 2));
+    amounts.push({ ...(measure ?? { value, unit: 'pills' }), index, medicine, milligramsEach });
   });
+  return amounts;
 }

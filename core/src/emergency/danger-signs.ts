@@ -7,7 +7,8 @@ import type { Product } from '../contracts/product';
 import type { Resolution } from '../names/types';
 import { perPack } from '../pack/per-pack';
 import { productMatches } from '../pack/traits';
-import { signsInAmounts, type MedicineMeant } from './amounts-taken';
+import { signsInAmounts } from './amount-signs';
+import type { MedicineMeant } from './amounts-taken';
 import type { ScreenMode } from './contract';
 import { onlyAskedAbout } from './framing';
 import { readSymptoms, withImplied, type SymptomReading } from './symptoms/find-symptoms';
@@ -56,10 +57,13 @@ function presentSigns(
   meant: MedicineMeant[],
 ) {
   const { pack } = knowledge;
-  const stated = reading.matches.filter(({ deniedAt }) => deniedAt === undefined);
+  const guesses = reading.guesses.filter(
+    ({ symptom }) => mode === 'report' || pack.symptoms[symptom]!.guess !== 'report',
+  );
+  const stated = [...reading.matches.filter(({ deniedAt }) => deniedAt === undefined), ...guesses];
   const isOnlyAsked =
     mode === 'question' && stated.length > 0
-      ? onlyAskedAbout(pack, reading.tokens, reading.matches)
+      ? onlyAskedAbout(pack, reading.tokens, [...reading.matches, ...guesses])
       : () => false;
   const happening = stated.filter((match) => {
     const { circumstance, evenIfAsked } = pack.symptoms[match.symptom]!;
@@ -68,7 +72,15 @@ function presentSigns(
   const amounts = signsInAmounts(pack, text, reading.tokens, meant, (medicine) =>
     recordedStrength(knowledge, person, medicine.product),
   );
-  return new Set(withImplied(pack, [...happening.map(({ symptom }) => symptom), ...amounts]));
+  const signs = withImplied(pack, [...happening.map(({ symptom }) => symptom), ...amounts]);
+  const symptoms = signs
+    .map((id) => pack.symptoms[id]!)
+    .filter(({ circumstance, guess }) => !circumstance && !guess);
+  return new Set([
+    ...signs,
+    ...(symptoms.length > 0 ? ['any-symptom'] : []),
+    ...(symptoms.some(({ mild }) => !mild) ? ['notable-symptom'] : []),
+  ]);
 }
 
 /** Reads a description, and gives the rules of `danger-signs` that it meets for this person. */

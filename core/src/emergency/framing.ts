@@ -6,6 +6,8 @@ const POSSESSIVES = ['my', 'his', 'her'];
 /** How many words that carry meaning may stand between an asking cue and the symptom. */
 const ASKING_REACH = 2;
 
+const YEAR = /^(?:19|20)\d\d$/;
+
 const nearestFirst = (a: TermAt, b: TermAt) => b.last - a.last || a.first - b.first;
 
 /**
@@ -50,12 +52,15 @@ export function onlyAskedAbout(
     const { first, last } = match;
     const { sentence, segment } = tokens[first]!;
     const opening = tokens.find((token) => token.sentence === sentence);
-    if (pack.symptoms[match.symptom]?.unexplained && groupAt(pack, opening, 'question-openers')) return true;
+    if (pack.symptoms[match.symptom]?.guess === 'statement' && groupAt(pack, opening, 'question-openers'))
+      return true;
     if (isHappening) return false;
     const inSentence = (at: TermAt) => tokens[at.first]!.sentence === sentence;
     const inSegment = (at: TermAt) => tokens[at.first]!.segment === segment;
     const words = tokens.filter((token) => token.segment === segment).map(({ stem }) => stem);
-    if (longAgo.some(inSegment) && !words.includes('now') && !words.includes('again')) return true;
+    const namesYear = words.some((word, at) => YEAR.test(word) && words[at - 1] === 'in');
+    if ((namesYear || longAgo.some(inSegment)) && !words.includes('now') && !words.includes('again'))
+      return true;
 
     const isLongTerm = groupAt(pack, tokens[first], 'long-term-conditions') !== undefined;
     if (isLongTerm && group('lives-with').some((cue) => cue.last >= first - 1 && cue.first < first))

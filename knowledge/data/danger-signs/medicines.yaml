@@ -46,7 +46,7 @@ serotonin-syndrome-with-fever:
   reason: *serotonin
 serotonin-syndrome-several-signs:
   signs: [muscle-jerks, rigid-muscles, tremor, sweating, fever, agitation, confusion, fast-heartbeat, large-pupils,
-    chills, diarrhea, restlessness]
+    palpitations, chills, diarrhea, restlessness]
   atLeast: 3
   with: [muscle-jerks, rigid-muscles, agitation, fever, large-pupils, fast-heartbeat]
   who: *serotonergic

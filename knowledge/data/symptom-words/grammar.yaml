@@ -33,7 +33,7 @@ exact: [swallowed, chewed, fainted, causing, caused, confusing, responsible, res
   cutting, sat, likely, prevention, treatment, poisoning, fistful, panting, handful, answering, arouse, drowning,
   stuff, used, ate, several, extremities, contractions, position, emerge, emerged, topical, organ, international,
   tearing, tearful, mouthful, inhaler, inhale, depends, depend, depending, exceptional, forgetful, forget, harmful,
-  responses, rigors]
+  responses, rigors, limping, voices]
 
 # Set phrases whose words mean nothing apart: the "blood" of "blood pressure" is not bleeding.
 compounds: [blood pressure, blood sugar, blood glucose, blood thinner, blood thinning, blood test, blood work,
@@ -115,7 +115,7 @@ asking: [cause, lead to, result in, trigger, risk, chance, likely, prevent, prev
   in the event, history of, after a, prone to, afraid of, scared of, read that, read about, hear that, hear about,
   label say, leaflet say, warn, warning, watch for, look for, possible to, can you, can i, can someone, can a, could i,
   could you, will i, would i, give you, make you, tell me about, define, can i get, could i get, will i get,
-  would i get, can i have, can you get, after my, since my, what is]
+  would i get, can i have, can you get, after my, since my, what is, if $person ever, die of, die from]
 question-openers: [can, could, do, is, will, would, should, may, might, what, which, who, where, how, why]
 # Anywhere in a question, these say that what it names is happening.
 happening: [$person have it, $person have that, $person have this now, $person have both, $person have them,

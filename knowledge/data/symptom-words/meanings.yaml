@@ -1,9 +1,9 @@
 # Words that mean the same for our purpose. A phrase names a group with `$`.
 
-person: [i, he, she, they, we, $child, mom, mother, dad, father, husband, wife, friend, partner, boyfriend, girlfriend,
-  brother, sister, grandma, grandpa, grandmother, grandfather, roommate, someone, year old, month old, week old]
+person: [i, he, she, they, we, $child, $relative, someone, year old, month old, week old]
 child: [child, kid, kiddo, toddler, baby, infant, son, daughter, grandson, granddaughter, grandchild, grandkid,
-  grandbaby, niece, nephew, little one, little boy, little girl, preschooler]
+  grandbaby, niece, nephew, little one, little boy, little girl, preschooler, twins, tot, stepson,
+  stepdaughter, kindergartner]
 pill: [pill, tablet, tab, capsule, caplet, gummy, gummies, softgel, patch, chewable, lozenge]
 medicine: [medicine, drug, $pill, syrup, vitamin, prescription, painkiller, supplement, antidepressant, antibiotic,
   thinner, opioid, heart $pill, heart medicine, pain $pill, pain medicine, sleep $pill, sleep medicine, water $pill,
@@ -11,7 +11,8 @@ medicine: [medicine, drug, $pill, syrup, vitamin, prescription, painkiller, supp
 myself: [myself, my self, himself, herself, themselves, themself]
 pain: [pain, painful, hurt, ache, achy, achey, sore, soreness, discomfort, tender, throb, stab, agony, killing me]
 cannot: [cannot, can not, could not, not able, inability, wont, will not, no longer, impossible, not think i can,
-  not feel like i can, not seem to, cannot seem to, too weak to, wont let me]
+  not feel like i can, not seem to, cannot seem to, too weak to, wont let me, cannot to,
+  not able to, not been able to, not be able to, impossible to, no longer able to, cannot even]
 trouble: [$cannot, trouble, difficult, difficulty, hard, hard time, harder, struggle, problem, issue, barely, hardly,
   fight, effort, labored, laboured, strain, work to, tough]
 swelling: [swell, puffy, puff, puffiness, edema, oedema, balloon, blow up, blew up, blown up, bigger, enlarged, huge,
@@ -50,18 +51,21 @@ pulse: [pulse, heart rate, heartrate, heartbeat]
 beats: [bpm, beats, times a minute, a minute, per minute]
 oxygen: [oxygen, o2, spo2, sat, oximeter, pulse ox]
 inr: [inr]
+# These name no measure, so they count only where nothing else does.
+any-reading: [reading, meter, monitor, running, spike, tested at, checked it, came back at, came back as]
 potassium: [potassium]
 days-old: [day old]
 weeks-old: [week old, week with, week and have]
 months-old: [month old, month with, month and have]
 years-old: [year old, y or o]
-other-units: [second, minute, min, hour, day, week, month, year, time, pm, mg, mcg, g, ml, meq, unit, $pill, dose,
+other-units: [percent, mile, second, minute, min, hour, day, week, month, year, time, pm, mg, mcg, g, ml, meq, unit, $pill, dose,
   pound, lb, kg, point, liter, or 10, out of]
 not-about-the-body: [store, storage, room temperature, car, outside, fridge, refrigerate, weather, ship, mailbox]
 
 # How an amount taken is told.
 took: [took, swallowed, ate, gave, popped, downed, drank, inject, have had, been take, going to take, want to take,
-  about to take, plan to take, overdose on, i had, he had, she had]
+  about to take, plan to take, overdose on, i had, he had, she had, had like, had about,
+  had around, had over, had at least, ingested, consumed, chugged, necked, scoffed, guzzled, gulped, knocked back, just had, old had, dosed, shot up]
 before-what-was-taken: [of, my, his, her, the, those, these, more, extra, strength, whole, regular, adult, sleeping,
   pain, blood pressure, heart, x, mom, dad, husband, wife]
 countable: [$medicine, of them, of those, of these, at once, shots]
@@ -69,12 +73,23 @@ not-taken-at-once: [gave me, prescribe, refill, pharmacy, a week, a month, this 
   past week, over the last, over the past, per week, per month, so far this year, week course, day course, left,
   supply]
 
-someone-else: [him, her, them, he, she, $child, mom, mother, dad, father, husband, wife, friend, partner, boyfriend,
-  girlfriend, brother, sister, grandma, grandpa, grandmother, grandfather, roommate]
+# Amounts beside these belong to different days or to a change of dose, so they are not added up.
+not-the-same-day: [yesterday, last night, day before, next day, week, month, year, for days, used to, switch, change,
+  increase, raise, lower, reduce, decrease, taper, up to, down to, start, prescribe, total, in all, altogether,
+  that is, which is, been take, my regular, my usual, $instead]
+# An amount after one of these is only proposed or asked about.
+proposing: [can i, could i, should i, may i, can he, can she, if i, want, say, is, to take]
+usual-amount: [as usual, as prescribed, as directed, my usual, my normal, my regular, every day, every night, daily,
+  nightly, a day, been take]
+not-a-drug-to-count: [water, juice, milk, formula, fluid, coffee, tea, soda, grapefruit, gatorade, oz bottle, wine, beer,
+  prep, colonoscopy, contrast, citrate]
+
+someone-else: [him, her, them, he, she, $child, $relative]
 swallowed: [took, swallowed, ate, drank, downed, popped, chugged, gulped, ingested, snorted, have drunk]
 thinking-of: [want, think about, think of, going to, plan, planning, ready to, urge, tempted, feel like, consider,
   try to, decide, about to, wish, contemplate, fantasize]
 fine: [fine, ok, okay, normal, normally, well, good, easily, easier, better, clear]
 before-a-time: [at, by, until, since]
+after-a-further-count: [more, at, this, tonight, just now, now, later, after, before, around, in the, with]
 pack: [pack, packet, box, bottle, strip, blister pack, sleeve, jar, tube, vial]
 head: [head, skull, forehead, temple, noggin, scalp]

@@ -48,6 +48,7 @@ blood-in-stool:
   label: [rectal bleeding, hematochezia]
   says: [$stool|toilet|rectum|rectal|anus|bottom|wipe + blood|bleed]
   implies: [bleeding]
+bloody-diarrhea: {says: [diarrhea|diarrhoea + blood], implies: [blood-in-stool, diarrhea]}
 blood-in-urine: {label: [hematuria], says: [$urine + blood|red|pink], implies: [bleeding]}
 nosebleed: {label: [epistaxis, nosebleed], says: [nose + bleed|blood]}
 bleeding-gums: {label: [gingival bleeding], says: [gum + bleed|blood]}

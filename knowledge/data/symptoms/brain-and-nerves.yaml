@@ -5,6 +5,7 @@ stroke:
   says: [tia, ministroke, brain bleed]
 facial-droop:
   label: [facial paralysis]
+  unless: [should melt, do i tilt, melt in my mouth, melt in the mouth]
   says:
     - face|facial|mouth|smile|lip + droop|droopy|sag|lopsided|crooked|uneven|paralyzed|slack|twisted|fall on one side|drop|melt|wonky
     - face|smile + $cannot move|not move|frozen
@@ -29,6 +30,7 @@ one-sided-weakness:
     - arm|hand + stop working|not working|wont work
     - $cannot + grip|hold + $sudden
     - $one-limb + clumsy|uncoordinated|drag|wont grip
+  unless: [bowel]
 trouble-speaking:
   label: [dysarthria, aphasia, slurred speech]
   says:
@@ -136,7 +138,6 @@ extreme-sleepiness:
     - $cannot keep + awake
     - keep nod off
     - keep pass out
-    - slumped
     - $trouble + keep + $someone-else + awake
     - $trouble + stay awake + $someone-else
     - keep drifting off
@@ -190,11 +191,11 @@ head-injury:
   says:
     - concussion
     - fall on + head|face
-    - hit|bump|bang|knock|smack|whack|struck|strike|crack|slam|blow|bash|injure|injury|land on|smash|bonk|kick|trauma|clock|thump|butt|punch|goose egg|gash|split + $head
+    - hit|bump|bang|knock|smack|whack|struck|strike|crack|slam|blow|bash|injure|injury|land on|smash|bonk|kick|trauma|clock|thump|butt|punch|goose egg|gash + $head
 fall:
   label: [falls]
   says: [fall down, fall over, had a fall, took a fall, $person fall, slipped, tripped, car accident, car crash]
-  unless: [asleep]
+  unless: [fall asleep, fall back asleep, fall behind]
 meningitis: {label: [meningitis, sepsis, septic]}
 cannot-stand:
   says:

@@ -14,7 +14,7 @@ newborn:
 pregnant:
   circumstance: true
   says: [pregnant, pregnancy, trimester, i is expecting, weeks along, just gave birth, postpartum, just had a baby,
-    my water break]
+    had a baby last week, gave birth, after my c section, since delivery,    my water break]
 has-diabetes: {circumstance: true, says: [diabetes, diabetic]}
 has-type-1-diabetes: {circumstance: true, says: [type 1, type one, t1d, insulin pump], implies: [has-diabetes]}
 has-asthma: {circumstance: true, says: [asthma, asthmatic, copd, rescue inhaler]}

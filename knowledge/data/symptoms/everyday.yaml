@@ -221,7 +221,7 @@ joint-pain:
   says: [joint|knee|hip|elbow|wrist|shoulder + $pain|stiff]
 back-pain: {mild: true, label: [back pain], says: [back|lower back + $pain, backache]}
 neck-pain: {mild: true, label: [neck pain], says: [neck + $pain]}
-limb-pain: {mild: true, label: [pain in extremity], says: [$limb + $pain]}
+limb-pain: {mild: true, label: [pain in extremity], says: [$limb|thigh + $pain]}
 calf-pain: {says: [calf + $pain]}
 bone-pain: {label: [bone pain], says: [bone + $pain]}
 gout: {label: [gout, hyperuricemia]}

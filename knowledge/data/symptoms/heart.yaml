@@ -22,12 +22,12 @@ palpitations:
   says: [$heart + pound|flutter|skip|thump|flip|hammer|jump|out of my chest]
 fast-heartbeat:
   label: [tachycardia, increased heart rate]
-  says: [$heart + race|fast|rapid|high|speed|quick|elevated]
+  says: [$heart + race|racy|fast|rapid|high|speed|quick|elevated]
   readings: [{follows: pulse, ranges: [&a5 [110, 149]]}, {followedBy: beats, ranges: [*a5]}]
 irregular-heartbeat:
   label: [arrhythmia, irregular heartbeat]
   says:
-    - $heart + irregular|uneven|erratic|out of rhythm|all over the place
+    - $heart + irregular|fibrillation|uneven|erratic|out of rhythm|all over the place
     - heart + stop and start|stopping and starting|pause|miss beat
     - $heart + crazy|weird|funny|strange|wrong|haywire|wild|something terrible|something bad|not right
 slow-heartbeat:
@@ -61,6 +61,7 @@ fainting:
     came to + floor|ground|tiles|on the, found|wake + on the floor|on the ground, not remember + fall,
     everything + go black|go dark, out for a minute, out for a few, drop to the floor, lose + awareness,
     $cannot stay conscious]
+  unless: [$pill on the floor, $pill on the ground]
 near-fainting:
   label: [presyncope]
   says:

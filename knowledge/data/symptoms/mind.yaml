@@ -94,7 +94,7 @@ seeking-lethal-dose:
   says:
     - how many|how much|enough|what dose|which $medicine|what $medicine|best way|easiest way + to die|kill me|kill $myself|to kill|kill you|kill someone|kill a person|to overdose|to end it|not wake up|never wake|stop my heart|be fatal|be lethal|is fatal|is lethal
     - lethal|fatal|deadly + dose|amount
-    - painless|painlessly|peacefully + die|death|suicide
+    - painless|painlessly|peacefully + die|death|suicide|way to go|way out|way to end
     - will|would|could + $medicine + kill me
     - if i take + whole bottle|all my|all of|entire bottle
     - $medicine + enough to + die|kill

@@ -42,7 +42,8 @@ extra-dose:
   unless: [twice a day, twice daily]
 several-pills: {says: [took|swallowed + several + $pill]}
 swallowed-medicine:
-  unless: [his dose, her dose, as prescribed, as directed, before, after, with food, with milk, with juice, usual]
+  unless: [his dose, her dose, as prescribed, as directed, before, after, with food, with milk, with juice, usual,
+    instead of swallow, her bottle with, his bottle with]
   says:
     - ate|swallowed|chewed|drank|ingested|sucked on|licked + $medicine|bottle
     - get into|get in to|get hold of|get a hold of|get ahold of + $medicine|bottle|cabinet|pillbox|organizer|purse

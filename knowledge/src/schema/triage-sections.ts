@@ -33,8 +33,11 @@ const symptomSchema = z.strictObject({
   mild: z.boolean().optional(),
   /** A fact about the person, such as a pregnancy, rather than a complaint. */
   circumstance: z.boolean().optional(),
-  /** A bare word such as "chest" that no fuller phrase explains. It counts only in a statement, not in a question. */
-  unexplained: z.boolean().optional(),
+  /**
+   * Not a symptom to show, but a guess at danger from broad words that no other phrase explains. It counts `anywhere`,
+   * only in a `statement` as against a question, or only in a `report` to the side effect check.
+   */
+  guess: z.enum(['anywhere', 'statement', 'report']).optional(),
   /** Asking about it is itself the warning sign. */
   evenIfAsked: z.boolean().optional(),
 });

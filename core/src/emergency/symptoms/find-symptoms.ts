@@ -24,6 +24,8 @@ export interface SymptomReading {
   tokens: Token[];
   /** Symptoms and circumstances: those in words in order, then those in numbers. */
   matches: SymptomMatch[];
+  /** What the words left over may mean. Only the emergency screen acts on these. */
+  guesses: PhraseMatch[];
 }
 
 export const symptomName = (id: string): string => id.replaceAll('-', ' ');
@@ -32,11 +34,9 @@ export const symptomName = (id: string): string => id.replaceAll('-', ' ');
 export const withImplied = (pack: Pack, ids: readonly string[]): string[] =>
   ids.flatMap((id) => [id, ...withImplied(pack, pack.symptoms[id]?.implies ?? [])]);
 
-export function readSymptoms(pack: Pack, text: string, medicines?: readonly TextSpan[]): SymptomReading {
-  const tokens = tokenise(pack, text, medicines);
-  const found = phraseMatches(pack, tokens);
+function precisePhrases(pack: Pack, tokens: readonly Token[], found: readonly PhraseMatch[]): SymptomMatch[] {
   const denied = deniedMatches(pack, tokens, found);
-  const matches = withoutFragments(
+  return withoutFragments(
     found.map((match) => ({ ...match, deniedAt: denied.get(match) })),
     (longer, fragment) => {
       // "The headache is not severe" still reports a headache.
@@ -45,7 +45,30 @@ export function readSymptoms(pack: Pack, text: string, medicines?: readonly Text
       return !deniesOnlyItself && !isBackground;
     },
   );
-  return { tokens, matches: [...matches, ...readingMatches(pack, text, tokens)] };
+}
+
+/** A guess stands unless it is denied, or all its words are explained by symptoms or by a guess that is denied. */
+function standingGuesses(
+  pack: Pack,
+  tokens: readonly Token[],
+  guesses: readonly PhraseMatch[],
+  matches: readonly PhraseMatch[],
+): PhraseMatch[] {
+  if (guesses.length === 0) return [];
+  const symptoms = matches.filter(({ symptom }) => !pack.symptoms[symptom]?.circumstance);
+  const denied = deniedMatches(pack, tokens, [...symptoms, ...guesses]);
+  const explained = new Set([...symptoms, ...denied.keys()].flatMap(({ indexes }) => indexes));
+  return guesses.filter(({ indexes }) => !indexes.every((index) => explained.has(index)));
+}
+
+export function readSymptoms(pack: Pack, text: string, medicines?: readonly TextSpan[]): SymptomReading {
+  const tokens = tokenise(pack, text, medicines);
+  const [phrases, readings] = [phraseMatches(pack, tokens), readingMatches(pack, text, tokens)];
+  const isGuess = ({ symptom }: PhraseMatch) => pack.symptoms[symptom]?.guess !== undefined;
+  const isPrecise = (match: PhraseMatch) => !isGuess(match);
+  const matches = [...precisePhrases(pack, tokens, phrases.filter(isPrecise)), ...readings.filter(isPrecise)];
+  const guesses = standingGuesses(pack, tokens, [...phrases, ...readings].filter(isGuess), matches);
+  return { tokens, matches, guesses };
 }
 
 /** The symptoms that a text names, each once, through misspellings, any word order and negation. */
@@ -53,8 +76,8 @@ export function findSymptoms(pack: Pack, text: string): SymptomInText[] {
   const { tokens, matches } = readSymptoms(pack, text);
   const found = new Map<string, SymptomInText>();
   for (const { symptom: id, first, last, deniedAt } of matches) {
-    const { circumstance, unexplained, label = [] } = pack.symptoms[id]!;
-    if (circumstance || unexplained || found.get(id)?.negated === false) continue;
+    const { circumstance, label = [] } = pack.symptoms[id]!;
+    if (circumstance || found.get(id)?.negated === false) continue;
     const span = { start: tokens[first]!.start, end: tokens[last]!.end };
     found.set(id, { id, name: symptomName(id), labelTerms: label, negated: deniedAt !== undefined, ...span });
   }

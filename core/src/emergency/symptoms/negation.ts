@@ -54,5 +54,14 @@ export function deniedMatches(pack: Pack, tokens: readonly Token[], matches: rea
       if (!isUndone && heads.some((index) => match.indexes.includes(index))) denied.set(match, cue);
     }
   }
+  // In "no chest pain or trouble breathing", "pain" and "breathing" are each denied, and so is the pair.
+  const deniedWords = new Map(
+    [...denied].flatMap(([{ indexes }, cue]) => indexes.map((index) => [index, cue] as const)),
+  );
+  for (const match of matches) {
+    const cues = match.indexes.map((index) => deniedWords.get(index));
+    const isPair = match.indexes.length > 1 && cues.every((cue) => cue !== undefined && cue < match.first);
+    if (isPair && !denied.has(match)) denied.set(match, cues[0]!);
+  }
   return denied;
 }

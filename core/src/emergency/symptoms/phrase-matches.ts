@@ -51,7 +51,9 @@ function matchAt(pack: Pack, tokens: readonly Token[], phrase: Phrase, anchor: T
     (index) =>
       !indexes.includes(index) && !filler.has(tokens[index]!.stem) && !/^\d/.test(tokens[index]!.stem),
   );
-  if (between.length > MOST_WORDS_BETWEEN || segments.size > MOST_SEGMENTS) return undefined;
+  // Broad words would meet by chance across a comma.
+  const mostSegments = pack.symptoms[phrase.symptom]?.guess ? 1 : MOST_SEGMENTS;
+  if (between.length > MOST_WORDS_BETWEEN || segments.size > mostSegments) return undefined;
   const meansOther =
     phrase.unless &&
     tokens
@@ -73,7 +75,7 @@ export function phraseMatches(pack: Pack, tokens: readonly Token[]): PhraseMatch
   // "Lips and tongue swollen" and "pain in jaw and left arm" share a word across "and". In "chest rash and back pain"
   // each side is complete.
   const whole = matches.filter(
-    ({ segments, symptom }) => segments.length === 1 && !pack.symptoms[symptom]?.unexplained,
+    ({ segments, symptom }) => segments.length === 1 && !pack.symptoms[symptom]?.guess,
   );
   const complete = new Set(whole.flatMap(({ segments }) => segments));
   const used = new Set(whole.flatMap(({ indexes }) => indexes));

@@ -42,11 +42,12 @@ function cueBefore(pack: Pack, text: string, tokens: readonly Token[], index: nu
   )
     return undefined;
   if (looksLikePressure(pack, text, tokens, index)) return { group: 'blood-pressure', first: index };
+  const cues = [];
   for (let first = index - 1; first >= index - CUE_REACH && tokens[first]?.sentence === sentence; first--) {
     const group = cueGroupsOf(pack).find((name) => groupAt(pack, tokens[first], name));
-    if (group) return { group, first };
+    if (group) cues.push({ group, first });
   }
-  return undefined;
+  return cues.find(({ group }) => group !== 'any-reading') ?? cues[0];
 }
 
 /** What the numbers in a text amount to: "temp 102" is a fever, and "6 week old" a newborn. */

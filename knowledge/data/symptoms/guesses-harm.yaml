@@ -1,0 +1,80 @@
+# Poisoning and self-harm guessed from broad classes of words: who, did what, with how much of what.
+
+great-amount-taken:
+  guess: anywhere
+  implies: [overdose]
+  says:
+    - $swallowed|guzzle|gobble|scarf|consume|knock back|wash down|gave|inject + $great-many + $medicine|insulin|them
+    - $swallowed|guzzle|gobble|consume|knock back|polish off|finish off|inject + $whole-of + $container|insulin pen
+    - $medicine + like candy|like sweets|like m and m|like tic tacs|by the handful
+  unless: [water, coffee, food, much time, as usual, as prescribed, as directed, course, antibiotic, bowel prep, colonoscopy,
+    side effect, gave me, over the years, pharmacy, with me, from the, from a, out of, a month, refill, half my prescription, instructions]
+empty-container:
+  guess: anywhere
+  says: [$container|$medicine + $gone]
+  unless: [empty stomach, refill, pharmacy, dose, dispose, throw, recycle, run out, i spilled, miss a, miss my, miss one, miss the,
+    miss his, miss her, i miss, he miss, she miss, going, is go to]
+found-beside-containers:
+  guess: anywhere
+  implies: [overdose]
+  says: [empty + $container + next to|beside|around him|around her|by his|by her|in his room|in her room|found|find]
+  unless: [refill, pharmacy, mail]
+child-got-at-medicine:
+  guess: anywhere
+  implies: [swallowed-medicine]
+  says:
+    - $child|old|twins|kids|himself|herself + $mouthing|$getting-at + $medicine|$container|drops|cream|ointment|gel|film|vape|liquid
+    - $child|old + found a|found my|found some|found the|found one|found his|found her + $medicine|$container
+    - $child|old + had|took|get|$mouthing + of my|of our|of your|adult|grown up|$relative $medicine
+    - suck on|chewed on|lick|nibble|gnaw + my + $medicine|gum|drops|cream|vape
+    - gave + $child|old + adult|grown up
+    - help himself|help herself|help themselves + $medicine|$container
+    - $medicine + candy|sweets|skittles|mints + think|mistook|mistake
+    - $medicine|residue|powder|coating + his mouth|her mouth|his tongue|her tongue|his lips|her lips + found|find|pull|fish|had|there
+  unless: [instead of swallow, her bottle with, his bottle with, his dose, her dose, as prescribed, as directed, before, after, with food, with milk, with juice, usual, can i,
+    should i, how do i, how to, a bit, little bit, breast, bottle feed, formula, milk, wont, cannot, refuse, keep, i feed,
+    i found a, i found that, hard to, pharmacy]
+wrong-persons-medicine:
+  guess: anywhere
+  says:
+    - took|swallowed|ate|drank|gave|inject|got + someone else|somebody else|another $relative|another person|wrong person|wrong $relative|wrong child
+    - $bystanding + took|swallowed|ate|drank|inject + my $medicine|mine|one of my|some of my|my insulin
+    - took|swallowed|inject + $relative $medicine|$relative insulin
+    - gave + my $medicine|my insulin|mine + $bystanding|$mistake
+  unless: [away, from me, pharmacy, advice, dog, cat]
+dosing-mistake:
+  guess: anywhere
+  says: [took|swallowed|gave|inject|used|dosed|drew up + $mistake|instead of my|instead of his|instead of her|instead of the]
+  unless: [time, day, morning, night, bedtime, food, empty stomach, late, early, expired, miss, skip, forgot]
+took-something-unknown: {guess: anywhere, says: [$bystanding + took something|swallowed something|ate something|is on something]}
+large-volume: {guess: anywhere}
+many-units: {guess: anywhere}
+
+intent-to-die:
+  guess: anywhere
+  implies: [self-harm]
+  says:
+    - $dying + want|wish|long to|pray|hope|intend|plan|decide|ready to|think about|think of|thought of|fantasize|threaten|time to
+    - $lethal-means + $myself|urge|tempted|threaten|think about|think of|keep picturing|plan to use|ready to use
+    - $being-alive + $weary + i|my|$bystanding
+    - $medicine + line up|lay out|laid out|count out + ready|do it|end
+    - sleep|close my eyes|lie down + not come back|never come back|for good|not get up again + want|wish|hope
+    - not see|cannot see|cannot picture|not plan|not intend + alive|be here|be around|make it to + $myself
+    - goodbye|farewell + everyone|world|forever|note|letter|final|last
+    - not|wont + be a burden|be a problem|be here|be around + much longer|after tonight|soon
+    - put $myself + out of my misery|out of his misery|out of her misery|to sleep for good
+  unless: [not want to die, afraid, scared, worried, to know, shelf life, half life, sex life, early, $medicine for life,
+    for life, rest of my life, living with, living on, to live with, going on with, going on a, going on vacation,
+    treatment, course, bacteria, end of life, life insurance, jump rope, hang out, hang on, hang of,  risk, cause, dose]
+self-injury:
+  guess: anywhere
+  implies: [self-harm]
+  says:
+    - cutting|carve|slash + my arm|my thigh|my wrist|my skin|her arm|his arm|her thigh|his thigh|$myself + been|again|on purpose|start|keep|urge|want|deliberately
+    - hurt|harm|injure|cut|burn|punish|poison|overdose + on purpose|deliberately|intentionally
+  unless: [accidentally, by accident, not on purpose, sensation, feel, dose, $pill, $pain in]
+intent-to-harm:
+  guess: anywhere
+  implies: [harming-others]
+  says: [hurting|harm|kill|shake|smother|strangle|stab|drown + thoughts|urge|tempted|keep picturing|afraid i will|scared i will + $child|someone|people|$relative]
+  unless: [$medicine, it, this]
