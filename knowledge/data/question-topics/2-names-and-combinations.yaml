@@ -22,7 +22,7 @@ sameness:
 length of use:
   asks:
     - how (long|many (days|weeks|months|years)) (can|should|do|does|will|must|may|to|is it (safe|ok) to)( (i|you|one|we|someone|a person))?( (safely|need to|have to))? ($take|be on|stay on|keep taking|continue)
-    - how long .. DRUG be (taken|used)
+    - how long (can|should|must|may|does|will) DRUG (need to |have to )?be (taken|used)
     - $may .. $take .. (forever|for life|for years|indefinitely|every (day|night))
   words: row straight
   exact: true

@@ -16,15 +16,12 @@ foods to avoid:
     - (foods?|eat|diet|fruits?) .. (interact\w*|interfer\w*|avoid|restrict\w*|stay away)|(avoid|not) (eat|eating)|(avoid|what|which|any) .. foods|diet|dietary
   words: eat eating ate drink drinking drank drinks glass cup avoid mix mixing interact interacts interaction interactions interfere interferes affect affects effect effects dangerous harmful together soon long wait party dinner weekend wedding okay allowed side consume
   notes: [food]
+  noteSays: avoid|grapefruit|dairy|milk|vitamin K|salt|potassium|soy|fiber|juice
   places:
     - sections: [spl_medguide, spl_patient_package_insert, information_for_patients, drug_interactions, dosage_and_administration]
       says: grapefruit|dairy|leafy|tyramine|salt substitute|(avoid|certain) foods|foods (that|such|high|rich)
-    - &with-food
-      sections: *directions
-      says: with or without (food|meals|a meal)|(take|taken|given?|administer|administered)\b.{0,90}(with (food|meals?|a meal|milk|breakfast|the \w+ meal)|empty stomach|(before|after) (a |the |each )?(meals?|eating|breakfast|food))|without regard to (food|meals)
-      disputed: [with or without food, '(take|taken|mg|daily|day),? (\w+ ){0,3}with (food|the evening meal)']
-      prefer: ['^\D*$']
-      unless: &for-children pediatric|children|infant|mg/kg|nasogastric
+  otherwise: with food
+  instead: The app found no food that the label says to avoid. This is what it says about meals.
   lead: 'On food, the label for {drug} says:'
 
 with food:
@@ -35,7 +32,12 @@ with food:
   exact: true
   notes: [food, howToTake]
   noteSays: food|meal|stomach|\beat|breakfast
-  places: [*with-food]
+  places:
+    - sections: *directions
+      says: with or without (food|meals|a meal)|(take|taken|given?|administer|administered)\b.{0,90}(with (food|meals?|a meal|milk|breakfast|the \w+ meal)|empty stomach|(before|after) (a |the |each )?(meals?|eating|breakfast|food))|without regard to (food|meals)
+      disputed: [with or without food, '(take|taken|mg|daily|day),? (\w+ ){0,3}with (food|the evening meal)']
+      prefer: ['^\D*$']
+      unless: &for-children pediatric|children|infant|mg/kg|nasogastric
   lead: 'On taking it with food, the label for {drug} says:'
   tool: schedule
 
@@ -50,6 +52,7 @@ strengths:
       says: \d\s?(mg|mcg|g|%|units|mEq|mL)
       opening: 700
     - sections: [description, how_supplied]
+      prefer: [each]
       says: (each .{0,90}contain|contain|available|supplied).{0,120}\d\s?(mg|mcg|g|%|units|mEq)
       fromMatch: true
   lead: 'The label for {drug} lists these strengths:'

@@ -117,7 +117,7 @@ warnings:
 uses:
   hints: ['treat|treats|treating|treatment|used|uses|prescribed|reason|what .. for']
   asks:
-    - (used|prescribed|good|taken|given|indicated|meant|use|uses) (for|to treat)|what (\w+ )?(is|are) (the |this |a )?($medicine |$pill )?DRUG( \w+){0,2} for$|what .. (it|this) for$|uses (of|for)|DRUG uses?$|purpose|indications?|benefits?
+    - (used|prescribed|good|indicated|meant|uses) (for|to treat)|(DRUG|it) (be )?(use|taken|given) (for|to treat)|$take (DRUG|it) for$|what (\w+ )?(is|are) (the |this |a )?($medicine |$pill )?DRUG( \w+){0,2} for$|what .. (it|this) for$|uses (of|for)|DRUG uses?$|purpose|indications?|benefits?
     - what (does|do|will|can|is) (DRUG|it) (do(?! (to|with|if|when))|treat|treating|help|cure|prevent)|what (conditions?|diseases?|illness) .. (treat|treats|for)
     - why .. ($take|prescribe|prescribed|on|need) .. DRUG|why (is )?DRUG|who (should|needs to) $take|for what$
   words: condition conditions treat treats treatment illness disease diseases medical

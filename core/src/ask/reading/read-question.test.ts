@@ -27,6 +27,7 @@ describe('what a question asks', () => {
     ['Can I take Advil and Tylenol at the same time?', 'interaction'],
     ['is Advil the same as ibuprofen', 'sameness'],
     ['can I drink on losartan', 'named food'],
+    ['how long before a meal should losartan be taken', 'with food'],
     ['who should not take losartan', 'who should not'],
     ['how do I come off sertraline', 'stopping'],
     ['how does losartan lower blood pressure', 'how it works'],

@@ -11,7 +11,7 @@ import { bodyPartReply, suitabilityReply } from './suitability';
 import { holdsAll, paragraphs, specificReply, topicNamed, topicReply } from './topic';
 
 /** What each unexplained word costs. After a loosely worded topic, one is enough to leave it to a pharmacist. */
-const DOUBT = { smallTalk: 0.06, word: 0.13, looseWord: 0.3 };
+const DOUBT = { smallTalk: 0.09, word: 0.13, looseWord: 0.3 };
 
 const doubted = (reply: Reply | undefined, doubt: number): Reply | undefined =>
   reply && { ...reply, confidence: reply.confidence - doubt };
