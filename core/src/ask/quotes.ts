@@ -93,7 +93,7 @@ function rank(label: Label, place: LabelPlace, also?: (text: string) => boolean)
             (!says || says.test(text)) &&
             !unless?.test(headed) &&
             !BOILERPLATE.test(text) &&
-            (!also || also(headed))
+            (!also || also(text))
           );
         })
         .map((sentence, order) => ({ sentence, score: scoreOf(sentence, place, order) })),

@@ -48,7 +48,7 @@ interaction:
     - (DRUG|CLASS|MINE) .. (with|and|plus|while|when|if|after|before|on) .. (DRUG|CLASS|MINE)
     - together|mix|mixed|mixing|combine|combined|combining|combination|at the same time|on top of|alternate|alternating
     - (DRUG|CLASS) (DRUG|CLASS)|(DRUG|CLASS) .. ($causes|cancel|cancels|stop|stops) .. (DRUG|CLASS|MINE)
-    - ($medicine|supplements|what) .. (avoid|not (to )?take|not be taken|not (to )?use) .. (DRUG|MINE)
+    - ($medicine|supplements|what(?! ((kinds?|types?) of )?(foods?|fruits?))) .. (avoid|not (to )?take|not be taken|not (to )?use) .. (DRUG|MINE)
   words: absorption absorbed ingredient counteract cancel reaction reactions occur happens increase decrease levels taken time concurrently simultaneously between dangerous harmful bad allowed problem problems issue issues risk risks apart wait long soon same supplements vitamins side effects along less effective work working
   notes: [interactions]
   places:

@@ -28,6 +28,7 @@ describe('what a question asks', () => {
     ['is Advil the same as ibuprofen', 'sameness'],
     ['can I drink on losartan', 'named food'],
     ['how long before a meal should losartan be taken', 'with food'],
+    ['what foods should I avoid on losartan', 'foods to avoid'],
     ['who should not take losartan', 'who should not'],
     ['how do I come off sertraline', 'stopping'],
     ['how does losartan lower blood pressure', 'how it works'],
