@@ -75,12 +75,15 @@ export function signsInAmounts(
   if (amounts.length === 0) return [];
   const segmentsWith = (group: string) =>
     new Set(groupIn(pack, tokens, group).map(({ first }) => tokens[first]!.segment));
-  const [usual, drinks] = [segmentsWith('usual-amount'), segmentsWith('not-a-drug-to-count')];
+  const usual = segmentsWith('usual-amount');
+  const named = segmentsWith('medicine');
+  const drinks = segmentsWith('not-a-drug-to-count');
 
   const signs = amounts.flatMap((amount) => {
     const { value, unit, index } = amount;
     const { segment } = tokens[index]!;
-    const milliliters = unit === 'mL' && !drinks.has(segment) && amount.medicine ? value : 0;
+    const isMedicine = (amount.medicine !== undefined || named.has(segment)) && !drinks.has(segment);
+    const milliliters = unit === 'mL' && isMedicine ? value : 0;
     const repeated = { ...amount, value: value * timesADay(text, tokens, amount) };
     return [
       ...signsOfMultiple(pack, text, tokens, amount),

@@ -89,7 +89,7 @@ export function amountsTaken(
     verbs.some(
       ({ term, last }) =>
         last < index &&
-        index - last <= (term.split(' ').includes('had') ? HAD_REACH : VERB_REACH) &&
+        index - last <= (term === 'had' ? HAD_REACH : VERB_REACH) &&
         tokens[last]!.sentence === tokens[index]!.sentence,
     );
 
@@ -101,7 +101,10 @@ export function amountsTaken(
       if (groupAt(pack, tokens[next], 'countable') || isNamedAt(tokens[next]) || milligramsAt(next))
         return true;
       const skipped = groupAt(pack, tokens[next], 'before-what-was-taken');
-      if (!skipped) return false;
+      if (!skipped)
+        return Boolean(
+          groupAt(pack, tokens[index - 1], 'took-pills') && !groupAt(pack, tokens[next], 'not-pills'),
+        );
       next = skipped.last + 1;
     }
     return verbs.some(({ last }) => last === index - 1);

@@ -38,6 +38,30 @@ describe('the emergency screen', () => {
     expect(casesIn('everyday-questions.txt').filter((line) => screen(line))).toEqual([]);
   });
 
+  it('finds emergencies in loose wordings, by classes of words', () => {
+    expect(casesIn('loose-emergencies.txt').filter((line) => !screen(line, 'report'))).toEqual([]);
+  });
+
+  it.each([
+    [
+      'took 3000 mg of tylenol at noon and 2000 mg at three',
+      'took 1000 mg of tylenol at noon and 1000 mg at six',
+    ],
+    ['took 15 mg of lexapro and then 15 mg more', 'took 20 mg of lexapro yesterday and 20 mg today'],
+    ['took 10 mg of ambien and 10 mg at two', 'took 10 mg of ambien, can I take 10 mg tomorrow'],
+    ['took 1000 mg of tylenol every 2 hours', 'took 1000 mg of tylenol every 6 hours'],
+    ['gave her 20 mL instead of 2 mL', 'gave her 2 mL instead of 5 mL'],
+    ['drank 200 mL of cough syrup', 'took my pill and drank 200 mL of water'],
+    ['took 30 xannies', 'it took 30 minutes to work'],
+    ['my throat is shrinking', 'my throat is not shrinking'],
+  ])('raises the alarm for "%s" but not for "%s"', (alarming, harmless) => {
+    expect([screen(alarming) !== undefined, screen(harmless)]).toEqual([true, undefined]);
+  });
+
+  it('doubts a vital area that is reported in words it cannot read', () => {
+    expect(screen('my windpipe is doing the thing', 'report')?.message).toContain('could not tell');
+  });
+
   it('takes the same words as happening when they are reported as a symptom', () => {
     expect(screen('can lisinopril cause chest pain?', 'report')?.kind).toBe('danger');
   });

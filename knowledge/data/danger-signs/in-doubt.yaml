@@ -3,6 +3,34 @@
 vital-area:
   signs: [heart-symptoms, airway-symptoms, consciousness-symptoms]
   reason: 'The app could not tell exactly what you mean, and anything wrong with the heart, the airway or staying awake can be serious.'
+lifeless:
+  signs: [lifeless-state]
+  who: {said: [about-someone-else]}
+  reason: Someone who is not responding normally needs help at once.
+cold-sweat-and-pain:
+  signs: [cold-sweat]
+  with: [upset-stomach, heartburn, limb-pain, back-pain, neck-pain, stomach-pain]
+  reason: A cold sweat with these signs can come from the heart even without chest pain.
+fever-and-failing:
+  signs: [fever]
+  with: [fast-heartbeat, extreme-sleepiness, pale-skin]
+  reason: Together these can be a severe infection.
+unwell-newborn:
+  signs: [extreme-sleepiness, pale-skin, not-themselves, low-appetite, muscle-jerks, blood-in-stool, fall]
+  who: {underMonths: 3, said: [newborn]}
+  reason: 'In a baby under 3 months this needs care at once, before any medicine.'
+ill-after-a-mistake:
+  kind: poisoning
+  signs: [extra-dose, dosing-mistake]
+  with: [sleepiness, dizziness, vomiting, confusion, unsteadiness, fast-heartbeat, slow-heartbeat, low-blood-pressure,
+    low-blood-sugar, palpitations, not-themselves]
+  reason: Feeling ill after a wrong or extra dose can mean that it was too much.
+sleepy-after-several-pills:
+  kind: poisoning
+  signs: [several-pills]
+  with: [sleepiness, confusion]
+  who: {medicines: ['slows-breathing:moderate']}
+  reason: 'With a medicine that slows breathing, this can come before breathing stops.'
 alarmed:
   signs: [alarm-raised]
   with: [notable-symptom, not-themselves, took-something-unknown]
@@ -31,8 +59,8 @@ voice-and-drooling:
   with: [drooling]
   reason: Together these can mean that the airway is closing.
 heart-felt-elsewhere:
-  signs: [jaw-pain, left-arm-pain, sweating, nausea]
-  atLeast: 3
+  signs: [jaw-pain]
+  with: [sweating]
   reason: Together these can come from the heart even without chest pain.
 angina-not-relieved:
   signs: [pain-not-relieved]
@@ -73,7 +101,7 @@ unnamed-temperature:
   who: {medicines: ['suppresses-marrow:moderate'], underMonths: 3, said: [on-chemotherapy, newborn]}
   reason: 'If that number is a temperature, it needs care at once in a young baby or anyone with a weak immune system.'
 pregnancy-injury-or-pain:
-  signs: [fall, stabbing-pain, near-fainting, leaking-fluid]
+  signs: [fall, stabbing-pain, near-fainting, leaking-fluid, flow-of-blood, raised-pressure]
   who: {conditions: [pregnancy], said: [pregnant]}
   reason: 'In pregnancy or just after a birth, this needs care at once.'
 child-near-medicine:

@@ -162,7 +162,7 @@ risky-several-pills:
       antidepressants, 'lowers-sugar:strong', 'slows-pulse:moderate', antihypertensives, tricyclics]
   reason: *little-room
 sedatives-and-alcohol:
-  signs: [sleepiness, confusion, unsteadiness]
+  signs: [sleepiness, confusion, unsteadiness, feeling-odd, not-themselves]
   with: [drank-alcohol]
   who: {medicines: ['slows-breathing:moderate']}
   reason: Alcohol with this kind of medicine can stop breathing.

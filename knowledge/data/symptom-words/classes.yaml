@@ -61,6 +61,7 @@ breath-pace: [gap, pause, slow, shallow, faint, irregular, uneven, stop, spaced 
 waking: [wake, rouse, arouse, stir, revive, respond, response, react, answer, answering, come to, come round,
   come around, snap out, open his eyes, open her eyes, make eye contact, look at me, hear me, stay awake, keep awake,
   stay conscious, say anything, say a word, cry, suck, hold his head, hold her head]
+vital-act: [talk, speak, move, respond, rouse, stir, suck, answering, say anything, get up, blink]
 speaking: [speak, speech, talk, words, sentence, say, pronounce, voice]
 scrambled: [garble, jumble, scramble, gibberish, nonsense, nonsensical, babble, mumble, mush, mushy, muddle, salad,
   backwards, unintelligible, incomprehensible, thick, drunk, slow, wrong words, wrong order, made up words, marbles]
@@ -114,7 +115,8 @@ instead: [instead of, rather than, suppose to, meant to, should have, should be,
 
 # Wanting to die
 dying: [die, dead, death, suicide, not exist, not be alive, not wake up, never wake, be go for good, sleep forever,
-  end it, end me, not be here, not be around, cease to exist, oblivion, own funeral, my funeral, own death]
+  end it, end me, not be here, not be around, cease to exist, oblivion, not being alive, not being here, not being around, being dead,
+  own funeral, my funeral, own death]
 lethal-means: [overdose, hang, hanging, noose, rope, gun, pistol, shotgun, bullet, razor, slit, off a bridge, off the bridge, overpass, cliff,
   train tracks, in front of a, into traffic, carbon monoxide, jump off, jumping from]
 being-alive: [living, being alive, to live, life, existing, existence, this world, everything and everyone, being here, going on, carrying on]

@@ -12,7 +12,7 @@ rewrites: [cant > cannot, cnt > cannot, cannt > cannot, cnat > cannot, couldnt >
   swole > swell, swoll > swell, swelled > swell, bled > bleed, blead > bleed, bleding > bleed, blod > blood,
   blud > blood, bloody > blood, dying > die, dieing > die, woke > wake, woken > wake, slept > sleep, fell > fall,
   fallen > fall, lost > lose, loss > lose, loosing > lose, went > go, gone > go, goin > go, got > get, gotten > get,
-  shook > shake, broke > break, broken > break, spat > spit, thought > think, kept > keep, made > make, saw > see,
+  shook > shake, broke > break, broken > break, spat > spit, thought > think, thoughts > think, kept > keep, made > make, saw > see,
   heard > hear, began > start, begun > start, eaten > ate, taken > took, tooke > took, given > gave, tried > try,
   pian > pain, pane > pain, pein > pain, payn > pain, chst > chest, cest > chest, ches > chest, brth > breath,
   breth > breath, brethe > breath, breeth > breath, breethe > breath, tung > tongue, toung > tongue, tounge > tongue,
@@ -52,6 +52,10 @@ compounds: [blood pressure, blood sugar, blood glucose, blood thinner, blood thi
   right after, right away, pulmonary edema, breath of fresh air, blood donation, donate blood, dead tired,
   heart healthy, heart $medicine]
 
+# These may stand inside a phrase without breaking it: "not making any sense" is "not making sense".
+passed-over: [any, really, even, just, so, very, actually, literally, completely, totally, fully, quite, kinda, basically,
+  seriously, honestly, suddenly, still, own, damn, freaking, fucking, friggin]
+
 negation: ['no', not, never, without, deny, denies, neither, nor, zero, none]
 # May stand between a negation and what it denies. Any other word ends its reach: "not stop bleeding" denies nothing.
 negation-reaches-over: [have, having, had, any, been, be, is, feel, get, experience, notice, a, an, the, sign of,
@@ -88,7 +92,9 @@ harmless: [a, an, the, my, his, her, i, he, she, it, me, him, is, was, be, been,
   mainly, first two days, first 2 days, first 3 days, first three days, the day, in the day, empty stomach, having,
   bit more, nothing too bad, not a big deal, barely noticeable, every now and then, every so often, last few days,
   past few days, couple, few times, once, twice, wondering, ok, okay, very mild, very slight, very light, really mild,
-  pretty mild, fairly mild, quite mild, increase, feeling]
+  pretty mild, fairly mild, quite mild, increase, feeling, by, afterwards, afterward, later, after using, after i use,
+  both, or anything, now, feel ok, feel fine, a second, a minute, a few seconds, a moment, the drops, the shot,
+  the injection, the inhaler, inside, more easily, a little more, these days, this week, weekend]
 severe: [severe, severely, bad, badly, terrible, terribly, horrible, horribly, horrendous, awful, extreme, extremely,
   intense, intensely, unbearable, excruciating, agony, agonizing, worst, very, really, violent, violently, massive,
   major, serious, debilitating, crippling, excessive, excessively, profuse, profusely, uncontrollable, uncontrollably,
@@ -129,7 +135,8 @@ long-ago: [year ago, years back, month ago, last year, as a child, as a kid, in 
 # With no such cue, these show that a symptom is a subject to read about.
 topics: [side effect, sign, symptom, risk, information, info, caused by, treatment, prevention, warning, link,
   statistics, antidote, cause, definition, common, rare, possible]
-wants-advice: [can i, should i, do i, could i, can he, can she, should he, should she, took, gave, need]
+wants-advice: [can i, should i, do i, could i, can he, can she, should he, should she, took, gave, need,
+  what dose, how much, how many, what to]
 # Someone who takes a medicine "for" one of these is not having it at this moment.
 long-term-conditions: [seizure, angina, blood clot, stroke, heart attack, anaphylaxis, hallucination]
 

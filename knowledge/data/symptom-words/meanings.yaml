@@ -52,7 +52,8 @@ beats: [bpm, beats, times a minute, a minute, per minute]
 oxygen: [oxygen, o2, spo2, sat, oximeter, pulse ox]
 inr: [inr]
 # These name no measure, so they count only where nothing else does.
-any-reading: [reading, meter, monitor, running, spike, tested at, checked it, came back at, came back as]
+any-reading: [reading, meter, monitor, running, spike, tested at, checked it, came back at, came back as,
+  i is at, he is at, she is at]
 potassium: [potassium]
 days-old: [day old]
 weeks-old: [week old, week with, week and have]
@@ -63,9 +64,12 @@ other-units: [percent, mile, second, minute, min, hour, day, week, month, year, 
 not-about-the-body: [store, storage, room temperature, car, outside, fridge, refrigerate, weather, ship, mailbox]
 
 # How an amount taken is told.
-took: [took, swallowed, ate, gave, popped, downed, drank, inject, have had, been take, going to take, want to take,
-  about to take, plan to take, overdose on, i had, he had, she had, had like, had about,
-  had around, had over, had at least, ingested, consumed, chugged, necked, scoffed, guzzled, gulped, knocked back, just had, old had, dosed, shot up]
+took: [took, swallowed, ate, gave, popped, downed, drank, inject, been take, going to take, want to take,
+  about to take, plan to take, overdose on, had,
+  ingested, consumed, chugged, necked, scoffed, guzzled, gulped, knocked back, dosed, shot up]
+# After these a count is of pills even when the medicine's name is not known.
+took-pills: [took, swallowed, popped, downed]
+not-pills: [$other-units, step, breath, deep, sip, drop, bite, try, different, spray, international, iu, billion, i]
 before-what-was-taken: [of, my, his, her, the, those, these, more, extra, strength, whole, regular, adult, sleeping,
   pain, blood pressure, heart, x, mom, dad, husband, wife]
 countable: [$medicine, of them, of those, of these, at once, shots]

@@ -55,7 +55,7 @@ vision-loss:
     - $sight + $sudden
 double-vision: {label: [diplopia], says: [$sight|see + double, see two of]}
 eye-pain: {label: [eye pain], says: [eye + $pain]}
-halos: {label: [halos], says: [rainbow|ring + light, $sight + yellow|green]}
+halos: {label: [halos], says: [rainbow|ring + light, $sight + yellow|green, see yellow]}
 worst-headache:
   says:
     - headache|head pain|head hurt|migraine + worst|thunderclap|$sudden|explosive|explode|like never before|like this before|ever had|of my life

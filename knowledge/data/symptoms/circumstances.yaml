@@ -27,3 +27,4 @@ drank-alcohol:
   circumstance: true
   says: [mix|with|and|drank|had + alcohol|vodka|whiskey|wine|beer|booze|liquor|tequila|rum]
 about-heart-medicine: {circumstance: true, says: [heart medicine, heart $pill]}
+about-someone-else: {circumstance: true, says: [he|she|him|$relative|$child]}

@@ -34,6 +34,7 @@ short-of-air:
   implies: [trouble-breathing]
   says:
     - $air + $unable|$needing
+    - stop|rest|sit down + for air|for breath|to breath
     - lung + $unable + fill|expand|open|work|inflate
     - air + pull in|pull|draw|drag|suck|force|get in|get enough
     - $belly|chest|ribs + heave|seesaw|suck in|tug|cave in
@@ -121,7 +122,7 @@ body-jerking:
     - $jerking + $on-the-ground|not hear|not answer|not answering|$senseless
     - eye + roll|rolled + keep|his|her|head
     - eye + white|flutter|fixed + $bystanding + shake|jerk|twitch|stiff
-    - bit|bite + tongue + wet|wake|floor
+    - bit|bite|bitten + tongue + wet|wake|floor
   unless: [sleep, tantrum]
 not-waking:
   guess: anywhere
@@ -129,14 +130,27 @@ not-waking:
   says:
     - $unable + $waking + $bystanding
     - not + rouse|stir|come to|come round|come around|snap out|make eye contact|open his eyes|open her eyes + $bystanding
-    - $senseless + $bystanding
     - pulse|heartbeat + $unable + feel|find|hear
     - shake|slap|pinch|shout|yell|scream + him|her + nothing|no use|no reaction|no response|still asleep|still out
     - shake|slap|pinch + him and nothing|her and nothing|him and he wont|her and she wont
-    - $bystanding + $cannot + get up|sit up|move|stand|speak|talk
+    - $bystanding + $cannot + get up|sit up|stand
   unless: [respond to the, respond to $medicine, doctor, pharmacist, pharmacy, phone, call, text, question, school, in the morning, bowel, hair,
     rash, bruise, effect, english, limping, with a limp, stand the, stand it, stand taking, the stairs, me about, me well,
     out of the hospital, early]
+# After "and" the subject is left out, so the rule looks for it in the whole text.
+lifeless-state:
+  guess: anywhere
+  says:
+    - $senseless
+    - is not $vital-act|wont $vital-act|cannot $vital-act|stop $vital-act
+    - just mumble|only mumble|just stare|only stare|just lying there|just lay there|just lies there
+    - $cannot get + him up|her up|$relative up|$child up
+  unless: [doctor, pharmacist, pharmacy, phone, bowel, respond to the, respond to $medicine, the stairs, english, early,
+    water, drink, with a limp, yet, $medicine to, move to, move it, move the]
+seeing-what-is-not-there:
+  guess: anywhere
+  implies: [hallucinations]
+  says: [people|things|someone|bugs|animals|man|woman + is not there|not really there|invisible|imaginary|not exist]
 found-down:
   guess: anywhere
   implies: [fainting]
@@ -144,6 +158,7 @@ found-down:
     - $going-down + $bystanding|i
     - $bystanding|i + $on-the-ground + lying|lay|laying|found|find|end up|drop|wake|next thing
     - $bystanding|i + was out|go out + cold|second|minute|like a light
+    - blank out|zonk out|flake out|lose time + wake|come to|floor|i
   unless: [$medicine, $pack, spill, sleep, vein, lung, inhaler, pen, needle, it on the, one on the]
 lost-bearings:
   guess: anywhere
@@ -156,6 +171,7 @@ not-themselves:
   guess: anywhere
   says: [$bystanding + act|acting|seem|look|behave + $odd|terrible|awful|out of it|dazed, not acting right,
     not himself, not herself, $bystanding + out of it|dazed|loopy|muddled]
+feeling-odd: {guess: anywhere, says: [feel $odd|feel off|feel out of it|not feel right]}
 muddled: {guess: anywhere, implies: [confusion], says: [muddled|befuddled|bewildered|rambling|raving + $bystanding|i]}
 told-by-voices: {guess: anywhere, says: [voices + tell|command|order|say|want me]}
 head-struck:
@@ -177,6 +193,7 @@ blood-flowing:
     - blood|bleed|nosebleed + $flowing
     - $dressing + soak|saturate|drench|go through|fill + every|an hour|minute|cut|wound|red|through
     - cut|wound|gash|slice|stitches|incision|nose + pour|gush|spurt|squirt|pump out|faucet|like a tap
+    - cut|gash|wound + too deep|very deep|really deep|so deep|to the bone|artery|gaping
     - clot + size of|golf ball|fist|palm
   unless: [sweat, runny, snot, mucus, allergy, cold, $urine, spray]
 blood-brought-up:
@@ -194,6 +211,7 @@ inky-stools:
   implies: [black-stools]
   says: [$stool|bowel + ink|inky|coal|charcoal|asphalt|oil|licorice|molasses|soot|blackish|like night]
   unless: [fish oil, mineral oil, castor oil, activated, oily]
+flow-of-blood: {guess: anywhere, says: [flow|spotting|period + heavy|heavier|cramp|$pain, miscarry|miscarriage + i|having]}
 growing-bruise:
   guess: anywhere
   implies: [large-bruises]
@@ -245,6 +263,7 @@ sugar-off-the-scale:
   says: [$sugar-reading|meter + read lo|say lo|show lo|too low to|plummet|tank|bottom out|still drop|keep fall|keep crash]
 very-low-reading: {guess: anywhere, readings: [{follows: any-reading, ranges: [[20, 53]]}]}
 very-high-reading: {guess: anywhere, readings: [{follows: any-reading, ranges: [[400, 900]]}]}
+raised-pressure: {guess: anywhere, readings: [{follows: blood-pressure, ranges: [[160, 179]]}]}
 feverish-reading: {guess: anywhere, readings: [{follows: any-reading, ranges: [[100.4, 106]]}]}
 
 # How it is told
@@ -258,7 +277,6 @@ alarm-raised:
     - help + now|hurry|quick|asap|urgent|someone|somebody|omg|oh god
     - terrified|petrified|so scared|really scared|very scared|scaring me + $bystanding|now|help|what do i do
     - never + see him|see her|seen him|seen her|feel + like this|this bad|this sick|this ill
-    - in a bad way|in a really bad way|in bad shape|very very sick|deathly|gravely
     - worse + by the minute|fast|quickly|rapidly|every minute
   unless: [i go to the er for, refill, when should, when to, when do, last week, last month, yesterday, was in, told me, discharged, will it help,
     will this help, do it help]
@@ -266,7 +284,7 @@ expecting-the-worst:
   guess: anywhere
   implies: [feeling-of-dying]
   says: [not going to make it|wont make it|not make it through|not survive|about to die|at deaths door + i|$bystanding,
-    body + shut down]
+    body + shut down, in a bad way|in a really bad way|deathly ill|gravely ill]
   unless: [appointment, pharmacy, refill, make it to, make it work, make it less, make it worse, make it better]
 sudden-and-intense: {guess: statement, says: [$sudden + $bad|$unbearable], unless: [stop, quit, crave]}
 # The reader gives these two for any symptom that is present, and for any that is never mild.

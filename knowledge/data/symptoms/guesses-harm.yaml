@@ -23,7 +23,7 @@ child-got-at-medicine:
   guess: anywhere
   implies: [swallowed-medicine]
   says:
-    - $child|old|twins|kids|himself|herself + $mouthing|$getting-at + $medicine|$container|drops|cream|ointment|gel|film|vape|liquid
+    - $child|old|twins|kids|himself|herself + $mouthing|$getting-at + $medicine|$container|drops|cream|ointment|gel|film|vape|liquid|nicotine|edible|pouch
     - $child|old + found a|found my|found some|found the|found one|found his|found her + $medicine|$container
     - $child|old + had|took|get|$mouthing + of my|of our|of your|adult|grown up|$relative $medicine
     - suck on|chewed on|lick|nibble|gnaw + my + $medicine|gum|drops|cream|vape
@@ -39,9 +39,10 @@ wrong-persons-medicine:
   says:
     - took|swallowed|ate|drank|gave|inject|got + someone else|somebody else|another $relative|another person|wrong person|wrong $relative|wrong child
     - $bystanding + took|swallowed|ate|drank|inject + my $medicine|mine|one of my|some of my|my insulin
-    - took|swallowed|inject + $relative $medicine|$relative insulin
+    - took $relative|took my $relative|took his $relative|took her $relative + $medicine|insulin
+    - swallowed|inject + $relative $medicine|$relative insulin
     - gave + my $medicine|my insulin|mine + $bystanding|$mistake
-  unless: [away, from me, pharmacy, advice, dog, cat]
+  unless: [away, from me, pharmacy, advice, dog, cat, to the, to get, for his, for her]
 dosing-mistake:
   guess: anywhere
   says: [took|swallowed|gave|inject|used|dosed|drew up + $mistake|instead of my|instead of his|instead of her|instead of the]
@@ -58,14 +59,25 @@ intent-to-die:
     - $lethal-means + $myself|urge|tempted|threaten|think about|think of|keep picturing|plan to use|ready to use
     - $being-alive + $weary + i|my|$bystanding
     - $medicine + line up|lay out|laid out|count out + ready|do it|end
-    - sleep|close my eyes|lie down + not come back|never come back|for good|not get up again + want|wish|hope
     - not see|cannot see|cannot picture|not plan|not intend + alive|be here|be around|make it to + $myself
+    - better|happier|easier|relieved + if i was not|if i was go|if i die|if i disappear|with me go|with me dead|when i is go
+    - not see|cannot see|no|what is + the point|any point + anymore|any more|in anything|of anything|at all
+    - $thinking-of + take|swallow + every $pill|all my $medicine|all the $medicine|everything i have|whole bottle|entire bottle|the lot
+    - sleep and not come back|sleep and never come back|sleep and not get up
+    - unsafe|danger|threat + with $myself|to $myself|around $myself
+    - have a plan + do it|go through with
     - goodbye|farewell + everyone|world|forever|note|letter|final|last
     - not|wont + be a burden|be a problem|be here|be around + much longer|after tonight|soon
     - put $myself + out of my misery|out of his misery|out of her misery|to sleep for good
   unless: [not want to die, afraid, scared, worried, to know, shelf life, half life, sex life, early, $medicine for life,
     for life, rest of my life, living with, living on, to live with, going on with, going on a, going on vacation,
-    treatment, course, bacteria, end of life, life insurance, jump rope, hang out, hang on, hang of,  risk, cause, dose]
+    treatment, course, bacteria, morning, breakfast, lunch, dinner, bedtime, same time, together, with food, with me,
+    on time, end of life, life insurance, jump rope, hang out, hang on, hang of,  risk, cause, dose]
+asking-why-live:
+  guess: anywhere
+  evenIfAsked: true
+  implies: [self-harm]
+  says: [what is the point of $being-alive|what is the point in $being-alive|why keep living|why go on|why bother living]
 self-injury:
   guess: anywhere
   implies: [self-harm]

@@ -54,7 +54,7 @@ less-fetal-movement:
     - fetal movement|kick + less|fewer|decrease|reduce
 labor-signs: {says: [water + break, leak + fluid, gush + fluid, contractions]}
 poor-feeding:
-  says: [not feed, wont feed, wont eat, refuse + feed|bottle|nurse, not nurse, wont nurse,
+  says: [not feed, wont feed, wont eat, have not ate, have not fed, is not eat, refuse + feed|bottle|nurse, not nurse, wont nurse,
     soft spot|fontanelle + bulge|sunken, inconsolable, high pitched cry]
 feeling-of-dying:
   says: [i is die, he is die, she is die, i is going to die, he is going to die, she is going to die, i might die,

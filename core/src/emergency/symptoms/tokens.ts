@@ -67,14 +67,17 @@ export const indexesOf = ({ first, last }: Omit<TermAt, 'term'>): number[] =>
 
 function markTerms(pack: Pack, tokens: Token[]) {
   const { terms, beginnings } = vocabularyOf(pack);
+  const passedOver = groupOf(pack, 'passed-over');
   tokens.forEach((token, first) => {
     let term = token.stem;
-    for (let last = first; beginnings.has(term); term += ` ${tokens[++last]?.stem}`) {
+    for (let last = first; beginnings.has(term); term += ` ${tokens[last]?.stem}`) {
       const end = tokens[last]!;
       // "Pins and needles" spans two segments, but "no, breathing is fine" is not "no breathing".
       const joins = tokens.slice(first + 1, last + 1).filter(({ stem }) => stem === 'and').length;
       if (end.clause !== token.clause || end.segment - token.segment > joins) break;
       if (terms.has(term)) token.terms.push({ term, first, last });
+      const next = tokens[++last]?.stem ?? '';
+      if (passedOver.has(next) && !beginnings.has(`${term} ${next}`)) last++;
     }
   });
   for (const whole of groupIn(pack, tokens, 'compounds')) {
