@@ -65,6 +65,7 @@ amlodipine:
       section: overdosage
       find: ["cause", "vasodilation"]
       text: "Too much amlodipine can cause very low blood pressure and a fast pulse. If someone has taken too much, call Poison Control at 1-800-222-1222, or 911 if they collapse or struggle to breathe."
+  commonEffects: [edema, fatigue, nausea, abdominal pain, somnolence, dizziness, flushing]
   cautions:
     - about: [simvastatin]
       section: drug_interactions
