@@ -1,4 +1,5 @@
 import type { ListedThread } from '@medq/core';
+import type { Page } from '@playwright/test';
 import {
   addMedication,
   button,
@@ -20,6 +21,14 @@ import { ask, newLicense, queuedQuestion, rowWith } from './support/questions';
 const SAVED_FOR_LATER = "You're offline – saved to send later";
 const WARFARIN = 'what are the side effects of warfarin?';
 const isAsking = (url: URL) => url.pathname === '/questions' && url.search === '';
+
+/** Keeps questions from the server until the function that it returns is called. */
+async function holdQuestions(page: Page) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(isAsking, (route) => released.then(() => route.continue()));
+  return release;
+}
 
 test('a new user adds two medicines, sees their interaction, and gets a cited answer', async ({
   page,
@@ -47,6 +56,7 @@ test('a new user adds two medicines, sees their interaction, and gets a cited an
   await expect(page.getByRole('heading', { name: 'The app’s answer' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'For you' })).toBeVisible();
   await expect(findings(page, 'Major, interaction')).toContainText('ibuprofen');
+  await expect(shown(page, /^Major warning$/)).toBeInViewport();
   const citation = page.getByRole('group', { name: 'Citation' }).first();
   await expect(citation).toContainText(/warfarin/i);
   await expect(citation).toContainText(
@@ -130,13 +140,12 @@ test('a server failure keeps the text, a slow retry shows a spinner, and the que
   await expect(field(page, 'Your question')).toHaveValue(text);
   await expectAccessible(page);
 
-  const held = Promise.withResolvers<void>();
-  await page.route(isAsking, (route) => held.promise.then(() => route.continue()));
+  const release = await holdQuestions(page);
   const start = Date.now();
   await button(page, 'Try again').click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   expect(Date.now() - start).toBeGreaterThanOrEqual(8000);
-  held.resolve();
+  release();
   await expect(shown(page, 'Queued for a pharmacist')).toBeVisible();
   expect(await patient.api('GET', '/questions')).toHaveLength(1);
 });
@@ -144,12 +153,11 @@ test('a server failure keeps the text, a slow retry shows a spinner, and the que
 test('an emergency gets its call button before the server answers', async ({ page, patient }) => {
   await patient.addProfile();
   await signIn(page, patient);
-  const held = Promise.withResolvers<void>();
-  await page.route(isAsking, (route) => held.promise.then(() => route.continue()));
+  const release = await holdQuestions(page);
   await ask(page, 'my son swallowed a handful of my pills');
   await expect(button(page, 'Call 1-800-222-1222')).toBeInViewport();
 
-  held.resolve();
+  release();
   await expect(shown(page, /^Emergency$/)).toBeVisible();
   await expect(button(page, 'Call 1-800-222-1222')).toBeInViewport();
   await expect(shown(page, 'Reply due')).toHaveCount(0);

@@ -59,6 +59,7 @@ test('acceptance 4: a pharmacist claims and replies, and the thread updates live
   await button(desk, 'Claim and reply').click();
   await expect(shown(page, 'A pharmacist is on it')).toBeVisible();
   await expect(button(page, 'Cancel question')).toHaveCount(0);
+  await expect(field(desk, 'Your reply')).toBeInViewport();
   await field(desk, 'Your reply').fill(REPLY);
   await button(desk, 'Cite a label').click();
   await button(desk, 'Use lisinopril').click();
@@ -86,7 +87,7 @@ test('acceptance 4: a pharmacist claims and replies, and the thread updates live
   await button(page, 'Send follow-up').click();
   await expect(shown(page, 'Queued for a pharmacist')).toBeVisible();
   await rowWith(desk, text).click();
-  await expect(shown(desk, 'Is the generic the same?')).toBeVisible();
+  await expect(shown(desk, 'Is the generic the same?').first()).toBeInViewport();
   expect(await desk.evaluate('JSON.stringify(localStorage)')).not.toContain('lisinopril');
 });
 
@@ -153,7 +154,7 @@ test('the queue is oldest first, and marks what is overdue', async ({ page, pati
   const [first, second] = [await queued(patient), await queued(patient)];
   await page.clock.install({ time: Date.parse(second.dueAt!) + 90 * 60_000 });
   await signIn(page, await newPharmacist(server, newLicense(), { verified: true }));
-  await expect(rowWith(page, first.text)).toContainText(/Overdue.*1\sh 3\d\smin late/);
+  await expect(rowWith(page, first.text)).toContainText(/1\sh 3\d\smin late.*Overdue/);
   await expect(rowWith(page, first.text).or(rowWith(page, second.text))).toContainText([
     first.text,
     second.text,

@@ -25,6 +25,7 @@ test('language and units are saved, with no signal too, and the language is the 
   await expectAccessible(page);
   await button(page, 'Go back').click();
   await openTool(page, 'Label translation');
+  await button(page, 'Type the text instead').click();
   await expect(page.getByRole('combobox')).toHaveValue('es');
 });
 

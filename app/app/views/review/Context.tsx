@@ -3,7 +3,6 @@ import {
   type ContextSnapshot,
   formatWeight,
   inReadingOrder,
-  isGrave,
   listOf,
   type Medication,
 } from '@medq/core';
@@ -22,6 +21,7 @@ import type { PillProps } from '@/app/components/text/Pill';
 import { Text } from '@/app/components/text/Text';
 import { shownTime } from '@/app/times';
 import { countOf, shownAge, shownDate } from '@/app/wording';
+import { isSerious } from '../questions/status';
 import { statusPill } from '../record/medication/medication-pills';
 
 const joined = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
@@ -30,13 +30,13 @@ const personOf = ({ dob, takenAt, sex, weightKg }: ContextSnapshot) =>
   joined(shownAge(dob, new Date(takenAt)), sex, weightKg !== null && formatWeight(weightKg, 'kg'));
 
 function flagsOf({ pregnant, breastfeeding, allergies, findings, notChecked }: ContextSnapshot): PillProps[] {
-  const grave = findings.filter(isGrave).length;
+  const serious = findings.filter(isSerious).length;
   const flags: (PillProps | false)[] = [
     allergies.length > 0 && {
       label: `Allergic to ${listOf(allergies.map(({ substance }) => substance))}`,
       tone: 'allergy',
     },
-    grave > 0 && { label: countOf(grave, 'serious finding'), tone: 'major', icon: AlertOctagon },
+    serious > 0 && { label: countOf(serious, 'serious finding'), tone: 'major', icon: AlertOctagon },
     pregnant && { label: 'Pregnant', tone: 'moderate' },
     breastfeeding && { label: 'Breastfeeding', tone: 'moderate' },
     notChecked.length > 0 && {
@@ -84,7 +84,7 @@ function ContextSheet({ snapshot, onClose }: { snapshot: ContextSnapshot; onClos
         )}
       </Text>
       <Text variant="caption" tone="muted" className="-mt-item">
-        {`${joined(`Born ${shownDate(dob)}`, weightDate && `weighed ${shownDate(weightDate)}`)}\nThe record as it stood when they asked: ${shownTime(takenAt)}`}
+        {`${joined(`Born ${shownDate(dob)}`, weightDate && `weighed ${shownDate(weightDate)}`)}\nAs it stood when asked: ${shownTime(takenAt)}`}
       </Text>
       {notChecked.length > 0 && (
         <Notice tone="moderate" icon={HelpCircle} title="Not fully checked" message={listOf(notChecked)} />

@@ -31,8 +31,8 @@ function QueueCard({ item, now }: { item: QueueItem; now: Date }) {
   const navigation = useAppNavigation();
   const userId = useUser()?.id;
   const isOverdue = item.overdue || isPast(item.dueAt, now);
-  const pills: PillProps[] = [
-    claimPill(item, userId),
+  const claim = claimPill(item, userId);
+  const flags: PillProps[] = [
     ...(isOverdue ? [OVERDUE_PILL] : []),
     ...(item.emergency ? [EMERGENCY_PILL] : []),
     ...(item.timeSensitive
@@ -46,21 +46,22 @@ function QueueCard({ item, now }: { item: QueueItem; now: Date }) {
   return (
     <Card
       current={item.claimedBy === userId}
-      label={[...pills.map(({ label }) => label), due, text, why].join(', ')}
+      label={[claim.label, due, ...flags.map(({ label }) => label), text, why].join(', ')}
       onPress={() => navigation.navigate('Review', { id: item.id })}
     >
-      <View className="flex-row items-start justify-between gap-item">
-        <View className="flex-1">
-          <Wrap>
-            {pills.map((pill) => (
-              <Pill key={pill.label} {...pill} />
-            ))}
-          </Wrap>
-        </View>
-        <Text variant="label" tone={isOverdue ? 'major' : 'ink'} className="pt-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-item">
+        <Pill {...claim} />
+        <Text variant="label" tone={isOverdue ? 'major' : 'ink'}>
           {due}
         </Text>
       </View>
+      {flags.length > 0 && (
+        <Wrap>
+          {flags.map((flag) => (
+            <Pill key={flag.label} {...flag} />
+          ))}
+        </Wrap>
+      )}
       <Rail tone={isOverdue || item.emergency ? 'major' : item.claimedBy === userId ? 'lime' : 'neutral'}>
         <Text variant="strong">{text}</Text>
         <Text variant="caption" tone="muted">

@@ -2,17 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { HOURS_A_CLAIM_LASTS, type ReplyRequest, replyRequestSchema, type Thread } from '@medq/core';
 import { addHours } from 'date-fns';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { Lock, Send } from 'react-native-feather';
 import { Button } from '@/app/components/buttons/Button';
+import { Card } from '@/app/components/cards/Card';
 import { Loaded } from '@/app/components/feedback/Loaded';
 import { Notice } from '@/app/components/feedback/Notice';
 import { ErrorState } from '@/app/components/feedback/States';
 import { FindingList } from '@/app/components/findings/FindingCard';
 import { Screen } from '@/app/components/layout/Screen';
+import { Fact } from '@/app/components/text/Fact';
 import { useAppNavigation, useParams } from '@/app/hooks/navigation';
 import { useAttempt } from '@/app/hooks/useAttempt';
 import { useDiscardGuard } from '@/app/hooks/useDiscardGuard';
 import { useNow } from '@/app/hooks/useNow';
+import { type Reveal, useReveal } from '@/app/hooks/useReveal';
 import { useWriteId } from '@/app/hooks/useWriteId';
 import { shownGap } from '@/app/times';
 import { apiErrorOf } from '@/data/api-error';
@@ -27,12 +31,18 @@ import { isPast, timeToDue } from './due';
 import { isUnverifiedError, LicenseGate, useIsVerified } from './license';
 import { ReplyFields } from './ReplyFields';
 
-function Case({ thread, now }: { thread: Thread; now: Date }) {
+function Case({ thread, now, reveal }: { thread: Thread; now: Date; reveal: Reveal }) {
+  const followUp = thread.messages.slice(1).findLast(({ authorRole }) => authorRole === 'user');
   const isOverdue = isWaiting(thread) && thread.dueAt !== null && isPast(thread.dueAt, now);
   const pills = [...(thread.emergency ? [EMERGENCY_PILL] : []), ...(isOverdue ? [OVERDUE_PILL] : [])];
   return (
     <>
       <QuestionHeading text={thread.text} createdAt={thread.createdAt} pills={pills} />
+      {followUp && isWaiting(thread) && (
+        <Card current>
+          <Fact label="Latest follow-up">{followUp.body}</Fact>
+        </Card>
+      )}
       <Reasons reasons={thread.reasons} />
       {thread.suggestedProfile && (
         <Notice
@@ -42,7 +52,11 @@ function Case({ thread, now }: { thread: Thread; now: Date }) {
       )}
       <Context snapshot={thread.contextSnapshot} />
       <FindingList findings={thread.warnings} brief />
-      <Timeline messages={thread.messages.slice(1)} asker="The patient" />
+      <Timeline
+        messages={thread.messages.slice(1)}
+        asker="The patient"
+        reveal={isWaiting(thread) ? undefined : reveal}
+      />
     </>
   );
 }
@@ -64,6 +78,7 @@ export function Review() {
   const [changeClaim] = useChangeClaimMutation();
   const [reply] = useReplyMutation();
   const { attempt, isBusy, error } = useAttempt();
+  const { scrollRef, reveal } = useReveal();
   const idFor = useWriteId();
   const { control, handleSubmit, formState, reset } = useForm<ReplyRequest>({
     resolver: zodResolver(replyRequestSchema),
@@ -116,12 +131,21 @@ export function Review() {
   );
 
   return (
-    <Screen title="Review" subtitle={isOpen ? subtitleOf(thread, isMine, now) : undefined} footer={footer}>
+    <Screen
+      title="Review"
+      subtitle={isOpen ? subtitleOf(thread, isMine, now) : undefined}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       <Loaded query={query} what="this question">
-        {(loaded) => <Case thread={loaded} now={now} />}
+        {(loaded) => <Case thread={loaded} now={now} reveal={reveal} />}
       </Loaded>
       {/* A draft outlives a claim that lapsed or was released. */}
-      {isOpen && (isMine || formState.isDirty) && <ReplyFields control={control} thread={thread} />}
+      {isOpen && (isMine || formState.isDirty) && (
+        <View onLayout={reveal('reply')}>
+          <ReplyFields control={control} thread={thread} />
+        </View>
+      )}
       {isMine && (
         <Button
           label="Release to the queue"

@@ -27,7 +27,7 @@ export function Actions({
 
   return (
     <>
-      {error && status !== 'answered_pharmacist' && <ErrorState error={error} />}
+      {error && <ErrorState error={error} />}
       {(status === 'answered_auto' || status === 'cancelled') && (
         <Button label="Send to pharmacist" icon={Send} busy={isBusy} onPress={() => write('escalate')} />
       )}
@@ -37,7 +37,7 @@ export function Actions({
       {status === 'queued' && (
         <Button
           label="Cancel question"
-          variant="secondary"
+          variant="outline"
           small
           busy={isBusy}
           onPress={() => setCanceling(true)}

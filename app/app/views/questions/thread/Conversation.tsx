@@ -2,7 +2,7 @@ import type { ListedThread } from '@medq/core';
 import { Phone } from 'react-native-feather';
 import { Notice } from '@/app/components/feedback/Notice';
 import { FindingList } from '@/app/components/findings/FindingCard';
-import { Text } from '@/app/components/text/Text';
+import type { Reveal } from '@/app/hooks/useReveal';
 import { isWaiting, statusPills } from '../status';
 import { ProfileOffer, ToolOffer } from './Offers';
 import { QuestionHeading } from './QuestionHeading';
@@ -13,12 +13,15 @@ import { Reasons, Waiting } from './Waiting';
 export const standingAlarm = ({ emergency, messages }: ListedThread) =>
   emergency ? messages.findLast(({ parts }) => parts?.type === 'emergency') : undefined;
 
-export function Conversation({ thread, scrollTo }: { thread: ListedThread; scrollTo?: (y: number) => void }) {
+export function Conversation({ thread, reveal }: { thread: ListedThread; reveal?: Reveal }) {
   const alarm = standingAlarm(thread);
   const messages = thread.messages.slice(1).filter((message) => message !== alarm);
   const urgent = thread.notices.filter((notice) => notice.urgent);
   // The newest message may stand under a long answer. An urgent notice is never scrolled away for it.
   const shouldScroll = messages.length > 1 && urgent.length === 0;
+  const tool = !alarm && <ToolOffer thread={thread} />;
+  // For a child's dose the calculator is the answer. Any other tool is only a next step.
+  const toolLeads = thread.suggestedTool?.tool === 'paediatric';
 
   return (
     <>
@@ -28,17 +31,14 @@ export function Conversation({ thread, scrollTo }: { thread: ListedThread; scrol
         <Notice key={code} tone="moderate" icon={Phone} message={text} />
       ))}
       {!alarm && <ProfileOffer thread={thread} />}
-      {!alarm && <ToolOffer thread={thread} />}
-      <Timeline messages={messages} asker="You" onLastPlaced={shouldScroll ? scrollTo : undefined} />
+      {toolLeads && tool}
+      <Timeline messages={messages} asker="You" reveal={shouldScroll ? reveal : undefined} />
+      {!toolLeads && tool}
       {isWaiting(thread) && <Waiting thread={thread} />}
       {thread.status === 'answered_pharmacist' && !alarm && <Reasons reasons={thread.reasons} />}
       {thread.status === 'cancelled' && (
         <Notice message="You canceled this question, so no pharmacist will reply." />
       )}
-      <Text variant="caption" tone="muted">
-        This is information, not a diagnosis or a prescription. Talk to your doctor or pharmacist before you
-        change a medicine.
-      </Text>
     </>
   );
 }

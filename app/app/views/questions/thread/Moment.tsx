@@ -9,7 +9,7 @@ const LOOKS = {
   coming: { dot: 'border-[3px] border-lime', rail: 'bg-hairline' },
 };
 
-export interface MomentProps extends Pick<ViewProps, 'onLayout'> {
+interface MomentProps extends Pick<ViewProps, 'onLayout'> {
   title: string;
   time?: string;
   when: keyof typeof LOOKS;

@@ -1,6 +1,5 @@
 import { type Emergency, type ProfileRecord, screenForEmergency } from '@medq/core';
-import { useMemo, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { useMemo } from 'react';
 import { Plus } from 'react-native-feather';
 import { IconButton } from '@/app/components/buttons/IconButton';
 import { Card } from '@/app/components/cards/Card';
@@ -8,13 +7,14 @@ import { Loaded } from '@/app/components/feedback/Loaded';
 import { Screen } from '@/app/components/layout/Screen';
 import { Text } from '@/app/components/text/Text';
 import { useAppNavigation, useParams } from '@/app/hooks/navigation';
+import { useReveal } from '@/app/hooks/useReveal';
 import { useAppSelector } from '@/data/hooks';
 import { useKnowledge } from '@/data/knowledge';
 import { isPending } from '@/data/outbox/slice';
 import { useThread } from '@/data/questions/queries';
 import { selectUnsentWrites, type UnsentWrite } from '@/data/questions/writes';
 import { useRecord } from '@/data/record/records';
-import { unsentPill } from '../status';
+import { isWaiting, unsentPill } from '../status';
 import { Actions } from './Actions';
 import { Conversation, standingAlarm } from './Conversation';
 import { EmergencyAlert } from './EmergencyAlert';
@@ -36,7 +36,7 @@ function useEmergencyIn(text: string | undefined, record: ProfileRecord | undefi
 export function ThreadScreen() {
   const { id } = useParams<'Thread'>();
   const navigation = useAppNavigation();
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, reveal } = useReveal();
   const writes = useAppSelector(selectUnsentWrites).filter(({ payload }) => payload.questionId === id);
   const query = useThread(id, { isUnsent: writes.some(({ payload }) => payload.action === 'ask') });
   const thread = query.data;
@@ -49,6 +49,17 @@ export function ThreadScreen() {
   const alarm = thread && standingAlarm(thread)?.parts;
   const emergency =
     useEmergencyIn(latest && textOf(latest), record) ?? (alarm?.type === 'emergency' ? alarm : undefined);
+  const revealUnlessAlarmed = emergency ? undefined : reveal;
+
+  const actions = thread && !unsent.some(isPending) && <Actions thread={thread} />;
+  // Canceling is not what a waiting user came for, so it is not pinned.
+  const pinned = thread && !isWaiting(thread) && actions;
+  const footer = thread && (latest || pinned) && (
+    <>
+      {latest && <UnsentNotice write={latest} />}
+      {pinned}
+    </>
+  );
 
   return (
     <Screen
@@ -58,14 +69,7 @@ export function ThreadScreen() {
         <IconButton label="Ask another question" icon={Plus} onPress={() => navigation.replace('Ask')} />
       }
       scrollRef={scrollRef}
-      footer={
-        thread && (
-          <>
-            {latest && <UnsentNotice write={latest} />}
-            {!unsent.some(isPending) && <Actions thread={thread} />}
-          </>
-        )
-      }
+      footer={footer}
       // A new alarm starts the page again from its top.
       key={emergency?.message}
     >
@@ -81,23 +85,30 @@ export function ThreadScreen() {
         </>
       ) : (
         <Loaded query={query} what="this question" hasOfflineNotice={latest !== undefined}>
-          {(loaded) => (
-            <Conversation
-              thread={loaded}
-              scrollTo={emergency ? undefined : (y) => scrollRef.current?.scrollTo({ y, animated: false })}
-            />
-          )}
+          {(loaded) => <Conversation thread={loaded} reveal={revealUnlessAlarmed} />}
         </Loaded>
       )}
       {unsent
         .filter(({ payload }) => payload.action === 'follow-up')
         .map((write) => (
-          <Moment key={write.id} title="Your follow-up, not sent yet" when="coming">
+          <Moment
+            key={write.id}
+            title="Your follow-up, not sent yet"
+            when="coming"
+            onLayout={revealUnlessAlarmed?.(write.id)}
+          >
             <Card>
               <Text selectable>{textOf(write)}</Text>
             </Card>
           </Moment>
         ))}
+      {!pinned && actions}
+      {thread && (
+        <Text variant="caption" tone="muted">
+          This is information, not a diagnosis or a prescription. Talk to your doctor or pharmacist before you
+          change a medicine.
+        </Text>
+      )}
     </Screen>
   );
 }

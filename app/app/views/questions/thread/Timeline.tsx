@@ -1,4 +1,5 @@
 import type { Message } from '@medq/core';
+import type { Reveal } from '@/app/hooks/useReveal';
 import { MessageCards } from './MessageCards';
 import { Moment } from './Moment';
 
@@ -14,10 +15,11 @@ interface TimelineProps {
   messages: Message[];
   /** What the reader calls the one who asked. */
   asker: string;
-  onLastPlaced?: (y: number) => void;
+  /** Brings the last message into view. */
+  reveal?: Reveal;
 }
 
-export function Timeline({ messages, asker, onLastPlaced }: TimelineProps) {
+export function Timeline({ messages, asker, reveal }: TimelineProps) {
   return messages.map((message) => {
     const isLast = message === messages.at(-1);
     return (
@@ -26,7 +28,7 @@ export function Timeline({ messages, asker, onLastPlaced }: TimelineProps) {
         title={titleOf(message, asker)}
         time={message.createdAt}
         when={isLast ? 'current' : 'past'}
-        onLayout={({ nativeEvent }) => isLast && onLastPlaced?.(nativeEvent.layout.y)}
+        onLayout={isLast ? reveal?.(message.id) : undefined}
       >
         <MessageCards message={message} />
       </Moment>
