@@ -23,7 +23,7 @@ child-got-at-medicine:
   guess: anywhere
   implies: [swallowed-medicine]
   says:
-    - $child|old|twins|kids|himself|herself + $mouthing|$getting-at + $medicine|$container|drops|cream|ointment|gel|film|vape|liquid|nicotine|edible|pouch
+    - $child|old|twins|kids|himself|herself + $mouthing|$getting-at + $medicine|$container|drops|eye drop|ear drop|cough drop|cream|ointment|gel|film|vape|liquid|nicotine|edible|pouch
     - $child|old + found a|found my|found some|found the|found one|found his|found her + $medicine|$container
     - $child|old + had|took|get|$mouthing + of my|of our|of your|adult|grown up|$relative $medicine
     - suck on|chewed on|lick|nibble|gnaw + my + $medicine|gum|drops|cream|vape

@@ -36,6 +36,7 @@ lasting-erection:
 tendon-pain:
   label: [tendinitis, tendon rupture]
   says: [tendon|achilles|heel + $pain|pop|snap|$swelling|tear]
+tendon-snap: {says: [pop|snap|rupture|tore|torn + ankle|heel|calf|tendon|achilles], implies: [tendon-pain]}
 muscle-weakness: {label: [muscular weakness, myopathy], says: [muscle|leg|arm + weak]}
 muscle-breakdown: {label: [rhabdomyolysis], says: [rhabdo]}
 hearing-loss: {label: [hearing loss, deafness], says: [hear + lose|$trouble|muffled, deaf]}

@@ -42,7 +42,8 @@ function matchAt(pack: Pack, tokens: readonly Token[], phrase: Phrase, anchor: T
     const at = nearestPart(tokens, part, anchor, indexes);
     if (!at) return undefined;
     indexes.push(...indexesOf(at));
-    segments.add(tokens[at.first]!.segment);
+    // A term such as "arms and legs" ends in the next segment.
+    if (tokens[at.first]!.segment !== tokens[anchor.last]!.segment) segments.add(tokens[at.first]!.segment);
   }
   indexes.sort((a, b) => a - b);
   const span = { first: indexes[0]!, last: indexes.at(-1)! };
