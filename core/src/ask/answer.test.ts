@@ -61,6 +61,12 @@ describe('an answer from a label alone', () => {
     expect(await replyOf('dose of Ozempic', { labels })).toBeUndefined();
   });
 
+  it('never gives the dose of another salt', async () => {
+    const labels = [inventedLabel('diclofenac potassium', LOSARTAN)];
+    expect(await replyOf('dose of diclofenac', { labels })).toContain('9 mg');
+    expect(await replyOf('dose of diclofenac sodium', { labels })).toBeUndefined();
+  });
+
   it('never counts tablets of another strength', async () => {
     expect(await replyOf('dose of ibuprofen 200 mg')).toContain('3 tablets');
     expect(await replyOf('dose of ibuprofen 800 mg')).toBeUndefined();
@@ -118,6 +124,13 @@ describe('an interaction question', () => {
       /found no interaction between lisinopril and loratadine\. No check finds everything/,
     );
     expect(reply).not.toMatch(/\bsafe/);
+  });
+
+  it('leaves a pair to a pharmacist when a label names it without clearing it', async () => {
+    const replyWith = (drug_interactions: string) =>
+      replyOf('losartan with loratadine?', { labels: [inventedLabel('losartan', { drug_interactions })] });
+    expect(await replyWith('In trolls, levels of loratadine rose by half.')).toBeUndefined();
+    expect(await replyWith('In trolls, loratadine had no effect on its levels.')).toContain('had no effect');
   });
 
   it.each([
@@ -196,6 +209,7 @@ describe('routine or complex', () => {
     'what is losartan for',
     'should I double my lisinopril or should I lower it',
     'is lisinopril ok for astronauts',
+    'how much lisinopril for dragonpox',
     'why does lisinopril smell of fish',
     'I work nights, is that a problem with lisinopril',
     'what is the dose of lisinopril with kidney disease',

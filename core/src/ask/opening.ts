@@ -29,8 +29,12 @@ function openingOf(
     (passage) => !isUnfit(passage) && (isSaid(passage.text) || /\d ?mg/.test(passage.text)),
   );
   const passage = candidates[first];
-  // What follows a table only adds to it.
-  if (!passage || candidates.slice(0, first).some((one) => one.table && isUnfit(one))) return [];
+  // What follows a table, or a dose that is left out, only adds to it.
+  if (
+    !passage ||
+    candidates.slice(0, first).some((one) => isUnfit(one) && (one.table || /\d ?mg/.test(one.text)))
+  )
+    return [];
 
   // The fragment or heading before a dose names the use that it is for.
   const { section } = passage;

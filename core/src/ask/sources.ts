@@ -2,6 +2,7 @@ import type { Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import type { Label } from '../labels/label';
 import { genericNameOf } from '../names/describe-product';
+import { saltsOf } from '../names/salts';
 import { summaryCitation, summaryFor } from '../pack/summaries';
 import { entryOf } from '../pack/traits';
 import { questionWords } from './patterns';
@@ -27,9 +28,24 @@ function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statemen
 const fitsType = (medicine: AskedMedicine, type: string) =>
   type === medicine.type || medicine.properName === genericNameOf(medicine.product);
 
+function saltsIn(pack: Pack, name: string): string[] {
+  return (name.toLowerCase().match(/[a-z]{3,}/g) ?? []).flatMap(
+    (word) => saltsOf(pack).get(word)?.name ?? [],
+  );
+}
+
+/** Diclofenac sodium is not dosed as diclofenac potassium is. */
+function fitsSalt(pack: Pack, { entry }: AskedMedicine, labelName: string): boolean {
+  const [asked, labeled] = [saltsIn(pack, entry.name), saltsIn(pack, labelName)];
+  return asked.length === 0 || labeled.length === 0 || asked.some((salt) => labeled.includes(salt));
+}
+
 /** Silenor's doses are not those of doxepin in general. */
 const fitsBrand = (pack: Pack, { properName }: AskedMedicine, labelName: string) =>
   brandApart(pack, properName) === brandApart(pack, labelName);
+
+const fitsName = (pack: Pack, medicine: AskedMedicine, labelName: string) =>
+  fitsBrand(pack, medicine, labelName) && fitsSalt(pack, medicine, labelName);
 
 async function openAs(
   pack: Pack,
@@ -47,7 +63,7 @@ async function openAs(
     const fits = found.type !== 'otc' || fitsStrength(pack, medicine, label.text('active_ingredient'));
     source.imported = {
       label,
-      exact: found.exact && fits && fitsBrand(pack, medicine, found.drug) && fitsType(medicine, found.type),
+      exact: found.exact && fits && fitsName(pack, medicine, found.drug) && fitsType(medicine, found.type),
     };
   }
 
@@ -57,10 +73,7 @@ async function openAs(
     const directions = `${summary.label.name} ${summary.topics.dose?.text ?? ''}`;
     const fits = summary.type !== 'otc' || fitsStrength(pack, medicine, directions);
     const exact =
-      match.exact &&
-      fits &&
-      fitsBrand(pack, medicine, summary.label.name) &&
-      fitsType(medicine, summary.type);
+      match.exact && fits && fitsName(pack, medicine, summary.label.name) && fitsType(medicine, summary.type);
     source.summary = { summary, exact, label: await library.open(summary.label.setId) };
   }
   return source;

@@ -25,7 +25,7 @@ time in the body:
 
 onset:
   asks:
-    - how (long|soon|fast|quickly|quick|many (days|weeks|hours)) .. (work|works|working|kick in|kicks in|effect|effective|help|helps|act|acts|feel better|results?|difference|relief)
+    - how (long|soon|fast|quickly|quick|many (days|weeks|hours)) .. (work|works|working|affect|lower|reduce|kick in|kicks in|effect|effective|help|helps|act|acts|feel better|results?|difference|relief)
     - when .. (start|starts|begin|begins) (to work|working|helping|to help)|when .. (kick in|take effect|feel better)|onset|kick in
   words: see full long
   exact: true

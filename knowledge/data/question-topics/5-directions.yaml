@@ -44,7 +44,7 @@ with food:
 strengths:
   asks:
     - (come|comes|available|supplied|sold) in|strengths|what strength|what sizes? .. (bottle|$pill|DRUG come)|$dose .. available
-    - how (many|much) ($unit|DRUG) (is |are )?in|^DRUG $unit$|what .. ($unit) .. (for|of|is|are) DRUG$
+    - how (many|much) ($unit|DRUG) (is |are )?in|^DRUG $unit$|what (is|are) the $unit (for|of) DRUG|what $unit (is|are) DRUG
   words: size sizes bottle different
   exact: true
   places:
@@ -70,7 +70,7 @@ highest dose:
   places:
     - sections: [dosage_and_administration]
       says: (maximum|not (to )?exceed|not (take|use) more than|no more than).{0,70}\d
-      unless: &not-usual ^.{0,40}(pediatric|renal|hepatic|creatinine|dialysis|clean|wash|prim(e|ing))|\* (For|Dos)
+      unless: &not-usual ^.{0,40}(pediatric|renal (?!homo|transplant)|hepatic|creatinine|dialysis|clean|wash|prim(e|ing))|\* (For|Dos)
       opening: 900
   otherwise: dose
   instead: The app found no highest dose to quote, so here is the usual one. Do not go above what was prescribed or what the package says.
@@ -147,7 +147,7 @@ how to take:
     - sections: [dosage_and_administration, spl_medguide, spl_patient_package_insert, information_for_patients]
       says: (take|taken|swallow|administer|administered|apply|applied|inject|injected|instill|dissolve)\b.{0,90}(food|meal|water|daily|a day|hours|whole|skin|affected|thigh|abdomen|tongue|eye)
       prefer: [^(take|swallow|apply|inject|administer|instill)]
-      unless: pediatric|\d ?mg|surgery|nasogastric|miss|too much|do not take|tell your|renal|side effect
+      unless: pediatric|\d ?mg|dose\b|infusion|surgery|nasogastric|miss|too much|do not take|tell your|renal|side effect
       quotes: 2
   otherwise: dose
   lead: 'On how to use it, the label for {drug} says:'

@@ -115,16 +115,16 @@ warnings:
   lead: 'Among its warnings, the label for {drug} says:'
 
 uses:
-  hints: ['treat|treats|treating|treatment|used|uses|prescribed|reason|what .. for']
+  hints: ['treat|treats|treating|treatment|used|uses|prescribed|reason|what .. DRUG .. for']
   asks:
     - (used|prescribed|good|indicated|meant|uses) (for|to treat)|(DRUG|it) (be )?(use|taken|given) (for|to treat)|$take (DRUG|it) for$|what (\w+ )?(is|are) (the |this |a )?($medicine |$pill )?DRUG( \w+){0,2} for$|what .. (it|this) for$|uses (of|for)|DRUG uses?$|purpose|indications?|benefits?
     - what (does|do|will|can|is) (DRUG|it) (do(?! (to|with|if|when))|treat|treating|help|cure|prevent)|what (conditions?|diseases?|illness) .. (treat|treats|for)
-    - why .. ($take|prescribe|prescribed|on|need) .. DRUG|why (is )?DRUG|who (should|needs to) $take|for what$
+    - why (\w+ ){0,3}($take|prescribe|prescribed|on|need) .. DRUG|why (is )?DRUG|who (should|needs to) $take|for what$
   words: condition conditions treat treats treatment illness disease diseases medical
   notes: [uses]
   places: &uses
     - sections: [indications_and_usage]
-      unless: ^.{0,80}(not (indicated|recommended|for|been)|limitations? of use|drug-resistant bacteria)
+      unless: ^.{0,80}(not (indicated|recommended|for|been)|limitations? of use|drug-resistant bacteria|absence of such data|culture and suscept)
       opening: 350
     - sections: [indications_and_usage, purpose]
   lead: '{use}The label for {drug} says:'

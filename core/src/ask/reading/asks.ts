@@ -74,11 +74,19 @@ export function readAsks(pack: Pack, tokens: readonly Token[], symptoms: readonl
   };
   const askOf = (topic: QuestionTopic, clause: readonly Token[]): Ask => {
     const own = medicinesIn(clause);
+    const specifics = unexplained(pack, topic, clause);
+    // Directions "for" something that was not understood may be for a use that the label does not have.
+    const namesUnknownUse =
+      topic.dosing &&
+      clause.some(
+        ({ word }, at) =>
+          specifics.includes(word) && /^(for|in|treat|with)$/.test(clause[at - 1]?.word ?? ''),
+      );
     return {
       topic,
       medicines: own.length > 0 ? own : medicinesIn(tokens),
-      specifics: unexplained(pack, topic, clause),
-      loose: topic.loose === true || !matchesAny(pack, topic.asks, wordsIn(clause)),
+      specifics,
+      loose: Boolean(topic.loose || namesUnknownUse) || !matchesAny(pack, topic.asks, wordsIn(clause)),
     };
   };
 

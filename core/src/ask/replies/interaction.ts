@@ -76,6 +76,9 @@ const STUDIED: LabelPlace = {
   unless: 'table \\d|figure \\d',
 };
 
+const CLEARS =
+  /\bno (\w+ ){0,4}(effects?|impact|interactions?|changes?|differences?|adjustments?)|\bnot (\w+ ){0,2}(affect|alter|chang|significant|interfere|inhibit|require)|unchanged|unaffected/i;
+
 const quotesNaming = perLabel((label, ingredient: string) =>
   findQuotes(label, { ...STUDIED, says: anyTerm([ingredient]) }),
 );
@@ -110,21 +113,21 @@ function nothingFoundReply(
   topic: QuestionTopic,
   medicines: AskedMedicine[],
   others: string,
+  ingredients = medicines.flatMap(({ product }) => product.ingredients),
 ): Reply | undefined {
   const opening = `The app’s check found no interaction between ${others}. No check finds everything, so tell the prescriber or pharmacist about all that you take.`;
-  for (const medicine of medicines) {
+  const studies = medicines.flatMap((medicine) => {
     const label = setting.sourceOf(medicine).imported?.label;
-    const names = medicines
-      .filter((other) => other !== medicine)
-      .flatMap(({ product }) => product.ingredients);
-    const studied =
-      label &&
-      quoting(
-        `The label for ${medicine.name} says:`,
-        names.flatMap((name) => quotesNaming(label, name)).slice(0, 1),
-      );
-    if (studied) return { ...studied, text: paragraphs(opening, studied.text), tool: topic.tool };
-  }
+    const names = ingredients.filter((id) => !medicine.product.ingredients.includes(id));
+    return label
+      ? names.flatMap((name) => quotesNaming(label, name)).map((quote) => ({ medicine, quote }))
+      : [];
+  });
+  // A label that names the other medicine without clearing it is for a pharmacist to weigh.
+  if (studies.some(({ quote }) => !CLEARS.test(quote.sentence))) return undefined;
+  const studied =
+    studies[0] && quoting(`The label for ${studies[0].medicine.name} says:`, [studies[0].quote]);
+  if (studied) return { ...studied, text: paragraphs(opening, studied.text), tool: topic.tool };
   const replies = medicines.flatMap((medicine) => otherWarningsReply(setting, medicine) ?? []);
   const [warned] = replies.sort((a, b) => b.confidence - a.confidence);
   return warned && { ...warned, text: paragraphs(opening, warned.text), confidence: CONFIDENCE.absence };
@@ -155,6 +158,7 @@ function recordReply(setting: Setting, topic: QuestionTopic, medicine: AskedMedi
       others.map(({ name }) => name),
       'or',
     )}`,
+    others.flatMap(({ product }) => product?.ingredients ?? []),
   );
 }
 

@@ -35,10 +35,16 @@ function withTopicDoubts(
 
 function plainReply(
   setting: Setting,
-  { topic, specifics, loose }: Ask,
+  { topic, specifics: words, loose }: Ask,
   medicine: AskedMedicine,
 ): Reply | undefined {
   const reply = topicReply(setting, topic, medicine);
+  // "How much for pain?" is the usual dose when pain is what the medicine is for.
+  const uses =
+    topic.dosing &&
+    words.length > 0 &&
+    topicReply(setting, topicNamed(setting.knowledge.pack, 'uses'), medicine);
+  const specifics = words.filter((word) => !(uses && holdsAll([word])(uses.text)));
   const general = loose
     ? withDoubts(reply, specifics, DOUBT.looseWord)
     : withTopicDoubts(reply, specifics, setting.sourceOf(medicine).imported?.label);
@@ -96,7 +102,11 @@ function replyAbout(setting: Setting, ask: Ask, medicine: AskedMedicine): Reply 
     case 'class':
       return withDoubts(classReply(setting, topic, medicine), specifics, DOUBT.looseWord);
     case 'use':
-      return withDoubts(useReply(setting, medicine), specifics, DOUBT.word);
+      return withDoubts(
+        (ailments.length > 1 ? suitabilityReply : useReply)(setting, medicine),
+        specifics,
+        DOUBT.word,
+      );
     case 'suitability':
       return withDoubts(suitabilityReply(setting, medicine), specifics, DOUBT.looseWord);
     default:
