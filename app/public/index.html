@@ -8,6 +8,7 @@
     />
     <title>Medication Question</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       html,
       body,
@@ -19,6 +20,15 @@
       }
       #root {
         display: flex;
+      }
+      /* The splash: it shows until the app's script has loaded. */
+      #root:empty {
+        background: url('/favicon.svg') center / 64px no-repeat;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #131f24;
+        }
       }
     </style>
   </head>
