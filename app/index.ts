@@ -1,3 +1,4 @@
+import './data/random-uuid';
 import './data/zod-settings';
 import { registerRootComponent } from 'expo';
 import { App } from './app/App';
