@@ -1,11 +1,12 @@
 import type { DoseEvent } from '@medq/core';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import { replaceDoseEvents } from './calendar';
+import { removeDoseEvents, replaceDoseEvents } from './calendar';
 
 jest.mock('expo-calendar/legacy', () => ({
   ...jest.requireActual('expo-calendar/legacy'),
   requestCalendarPermissionsAsync: jest.fn(),
+  getCalendarPermissionsAsync: jest.fn(),
   getCalendarsAsync: jest.fn(),
   createCalendarAsync: jest.fn(),
   deleteCalendarAsync: jest.fn(),
@@ -25,8 +26,10 @@ const DOSE: DoseEvent = {
 const api = jest.mocked(Calendar);
 let calendars: (Partial<Calendar.Calendar> & { events: Partial<Calendar.Event>[] })[];
 const titles = () => calendars.flatMap(({ events }) => events.map(({ title }) => title));
-const allow = (granted: boolean) =>
+const allow = (granted: boolean) => {
   api.requestCalendarPermissionsAsync.mockResolvedValue({ granted } as never);
+  api.getCalendarPermissionsAsync.mockResolvedValue({ granted } as never);
+};
 
 beforeEach(() => {
   let ids = 0;
@@ -97,5 +100,21 @@ describe('replaceDoseEvents', () => {
     allow(false);
     expect(await replaceDoseEvents(ROSE, [DOSE])).toBeUndefined();
     expect(calendars).toHaveLength(1);
+  });
+});
+
+describe('removeDoseEvents', () => {
+  it('removes only these people’s calendars', async () => {
+    await replaceDoseEvents(ROSE, [DOSE]);
+    await replaceDoseEvents({ id: 'bbbbbbbb-2', name: 'Leo' }, [{ ...DOSE, title: 'Leo’s' }]);
+    await removeDoseEvents([ROSE.id]);
+    expect([calendars.length, titles()]).toEqual([2, ['Leo’s']]);
+  });
+
+  it('does not ask for access that was never given', async () => {
+    allow(false);
+    api.requestCalendarPermissionsAsync.mockClear();
+    await removeDoseEvents([ROSE.id]);
+    expect(api.requestCalendarPermissionsAsync).not.toHaveBeenCalled();
   });
 });

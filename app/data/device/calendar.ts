@@ -16,7 +16,12 @@ export const hasDeviceCalendar: boolean = true;
 const ACCOUNT = 'Medication Question';
 
 /** It finds a person's calendar again after a rename or a sign-out, and tells namesakes apart. */
-const markOf = ({ id }: CalendarOwner) => ` #${id.slice(0, 8)}`;
+const markOf = (ownerId: string) => ` #${ownerId.slice(0, 8)}`;
+
+const calendarsOf = async (ownerIds: readonly string[]) =>
+  (await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT)).filter(({ title }) =>
+    ownerIds.some((id) => title?.endsWith(markOf(id))),
+  );
 
 /** Google and Exchange accounts refuse new calendars, and iOS hides local ones while iCloud is on. */
 async function iosSource(): Promise<Calendar.Source> {
@@ -30,7 +35,7 @@ async function iosSource(): Promise<Calendar.Source> {
 }
 
 async function createCalendar(owner: CalendarOwner): Promise<string> {
-  const title = `Medicines: ${owner.name}${markOf(owner)}`;
+  const title = `Medicines: ${owner.name}${markOf(owner.id)}`;
   const place =
     Platform.OS === 'ios'
       ? { sourceId: (await iosSource()).id }
@@ -85,9 +90,18 @@ export async function replaceDoseEvents(
   events: readonly DoseEvent[],
 ): Promise<string[] | undefined> {
   if (!(await Calendar.requestCalendarPermissionsAsync()).granted) return undefined;
-  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
-  const earlier = calendars.filter(({ title }) => title.endsWith(markOf(owner)));
+  const earlier = await calendarsOf([owner.id]);
   const eventIds = events.length > 0 ? await fillNewCalendar(owner, events) : [];
   for (const { id } of earlier) await Calendar.deleteCalendarAsync(id);
   return eventIds;
+}
+
+/** Ends the alerts of people who were deleted. It never asks for access, and never rejects. */
+export async function removeDoseEvents(ownerIds: readonly string[]): Promise<void> {
+  try {
+    if (ownerIds.length === 0 || !(await Calendar.getCalendarPermissionsAsync()).granted) return;
+    for (const { id } of await calendarsOf(ownerIds)) await Calendar.deleteCalendarAsync(id);
+  } catch {
+    // The deletion itself must not fail for this. Its confirmation says to look for events that remain.
+  }
 }

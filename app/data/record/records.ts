@@ -2,6 +2,7 @@ import type { ProfileRecord } from '@medq/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { apiErrorOf } from '../api-error';
 import { cacheDropped, cacheSaved, selectCached } from '../cache';
+import { removeDoseEvents } from '../device/calendar';
 import { useAppSelector } from '../hooks';
 import { callApi } from '../http';
 import { defineOutboxKind } from '../outbox/kind';
@@ -22,6 +23,10 @@ const selectServerRecords = (state: RootState) => selectCached<ProfileRecord[]>(
 const keepRecords =
   (records: ProfileRecord[]): Thunk =>
   (dispatch, getState) => {
+    const deleted = selectServerRecords(getState())?.filter(
+      ({ id }) => !records.some((kept) => kept.id === id),
+    );
+    void removeDoseEvents(deleted?.map(({ id }) => id) ?? []);
     dispatch(cacheSaved({ key: RECORDS, value: records }));
     const prefixes = (selectRecords(getState()) ?? []).map(({ id }) => profileKey(id, ''));
     Object.keys(getState().cache)
