@@ -1,10 +1,12 @@
 import type { Config } from 'tailwindcss';
+import defaults from 'tailwindcss/defaultTheme';
 import {
   colorVariable,
   fixedColors,
   fontSizes,
   lightColors,
   radii,
+  rems,
   spacing,
   TITLE_FONT,
 } from './style/tokens';
@@ -26,10 +28,11 @@ export default {
       ...fixedColors,
       ...mapValues(lightColors, (_, name) => `var(${colorVariable(name)})`),
     },
-    fontSize: mapValues(fontSizes, ([size, lineHeight]): [string, string] => [
-      pixels(size),
-      pixels(lineHeight),
-    ]),
+    fontSize: mapValues(fontSizes, ([size, lineHeight]): [string, string] => [rems(size), rems(lineHeight)]),
+    // In pixels: as on a phone, larger text leaves the gaps as they are.
+    spacing: mapValues({ ...defaults.spacing }, (size) =>
+      size.endsWith('rem') ? pixels(parseFloat(size) * 16) : size,
+    ),
     extend: {
       borderRadius: mapValues(radii, pixels),
       spacing: mapValues(spacing, pixels),

@@ -26,3 +26,15 @@ nav {
 [role='region'] {
   touch-action: pan-y pinch-zoom;
 }
+
+/* The picker takes its size as a number, which would not follow the browser's text size, and its arrow takes no padding. */
+select {
+  margin-right: 10px !important;
+  font-size: 1.0625rem !important;
+}
+
+/* The same type as react-native-web gives its text. */
+select,
+input {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
+}

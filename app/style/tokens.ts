@@ -65,6 +65,12 @@ export const fontSizes = {
   caption: [14, 20],
 } satisfies Record<string, [number, number]>;
 
+/** Type is set in rems, so that it follows the browser's text size as it does a phone's. */
+export const rems = (points: number) => `${points / 16}rem`;
+
+/** How far a header's text grows with the system's size. It does not scroll, so more would crowd out the page. */
+export const PINNED_TEXT_LIMIT = 1.35;
+
 export const radii = { field: 6, search: 10, list: 12, card: 17, button: 18, tile: 24, bar: 30 };
 
 export const spacing = { gutter: 24, section: 20, inset: 15, item: 10, touch: 48 };

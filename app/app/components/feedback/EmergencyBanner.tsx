@@ -25,13 +25,15 @@ export function EmergencyBanner({
   const [undialed, setUndialed] = useState<string>();
   const dial = (number: string) =>
     openURL(`tel:${number.replace(/\D/g, '')}`).catch(() => setUndialed(number));
-  const layout = message
-    ? 'p-inset'
-    : 'flex-row flex-wrap items-center justify-between py-1.5 pl-inset pr-1.5';
+  const layout = message ? 'p-inset' : 'flex-row flex-wrap items-center p-1.5';
 
   return (
     <View role={message ? 'alert' : undefined} className={`gap-item rounded-tile bg-emergency ${layout}`}>
-      <Text variant={message ? 'section' : 'strong'} tone="white">
+      <Text
+        variant={message ? 'section' : 'strong'}
+        tone="white"
+        className={message ? '' : 'grow-[99] pl-item'}
+      >
         {title}
       </Text>
       {message ? <Text tone="white">{message}</Text> : null}
@@ -42,6 +44,7 @@ export function EmergencyBanner({
           icon={Phone}
           variant="emergency"
           small={!message}
+          className={message ? '' : 'grow'}
           onPress={() => dial(number)}
         />
       ))}

@@ -16,9 +16,8 @@ export function AddedFindings({ findings, hasGaps }: AddedFindingsProps) {
       <FindingList findings={findings} brief />
       {findings.length === 0 && (
         <Text tone="muted">
-          {hasGaps
-            ? 'Nothing new among what could be checked. That is not an all-clear.'
-            : 'No new findings.'}
+          Our rules found nothing new{hasGaps ? ' among what could be checked' : ''}. That is not an
+          all-clear: after saving, the interaction check also searches the official labels.
         </Text>
       )}
     </Section>

@@ -32,7 +32,7 @@ export function ChoiceButtons<Value>({ label, options, value, onChange }: Choice
             onPress={() => onChange(option.value)}
             className={`max-w-full grow items-center justify-center rounded-search border px-3 py-2 ${chosen ? 'border-accent bg-lime' : 'border-outline'}`}
           >
-            <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? 'coal' : 'ink'}>
+            <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? 'coal' : 'ink'} className="text-center">
               {option.label}
             </Text>
           </Touchable>

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { ArrowLeft } from 'react-native-feather';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PINNED_TEXT_LIMIT } from '@/style/tokens';
+import { useBrowserBack } from '../../hooks/useBrowserBack';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 import { Body, type BodyProps } from './Body';
@@ -19,8 +21,10 @@ export function Frame({ children }: { children: ReactNode }) {
   );
 }
 
+/** The browser's Back button does the same. */
 export function BackButton() {
   const navigation = useNavigation();
+  useBrowserBack(() => navigation.goBack());
   return <IconButton label="Go back" icon={ArrowLeft} onPress={() => navigation.goBack()} />;
 }
 
@@ -46,7 +50,7 @@ export function Screen({ title, subtitle, back = true, action, ...body }: Screen
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={PINNED_TEXT_LIMIT}>
               {subtitle}
             </Text>
           ) : null}

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { X } from 'react-native-feather';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '@/style/theme';
+import { useBrowserBack } from '../../hooks/useBrowserBack';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 
@@ -15,6 +16,7 @@ interface SheetProps {
 /** A panel over the foot of the screen. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
+  useBrowserBack(onClose);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <ThemeScope>

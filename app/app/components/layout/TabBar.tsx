@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { Clipboard, Home, Inbox, MessageCircle, Settings, Shield } from 'react-native-feather';
 import type { TabName } from '@/types/navigation';
+import { useBrowserBack } from '../../hooks/useBrowserBack';
 import { Touchable } from '../buttons/Touchable';
 import { type Glyph, Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -16,6 +17,7 @@ const ICONS: Record<TabName, Glyph> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  useBrowserBack(() => navigation.goBack(), state.index > 0);
   return (
     <View role="navigation" aria-label="Main" className="bg-page">
       <View

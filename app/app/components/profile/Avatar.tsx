@@ -18,7 +18,7 @@ export function Avatar({ name, position = 0 }: { name: string; position?: number
       aria-hidden
       className={`h-[45px] w-[45px] items-center justify-center rounded-full ${FILLS[position % FILLS.length]}`}
     >
-      <Text variant="strong" tone="coal" allowFontScaling={false}>
+      <Text variant="strong" tone="coal" maxFontSizeMultiplier={1}>
         {initialsOf(name)}
       </Text>
     </View>

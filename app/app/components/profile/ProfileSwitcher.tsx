@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ChevronDown, UserPlus } from 'react-native-feather';
 import { useAppDispatch } from '@/data/hooks';
 import { activeProfileChosen, useRecords } from '@/data/record/records';
+import { PINNED_TEXT_LIMIT } from '@/style/tokens';
 import { useAppNavigation } from '../../hooks/navigation';
 import { shownAge } from '../../wording';
 import { Button } from '../buttons/Button';
@@ -41,7 +42,11 @@ export function ProfileSwitcher({ record, greeting }: { record: ProfileRecord; g
               {greeting}
             </Text>
           ) : null}
-          <Text variant={greeting ? 'subtitle' : 'heading'} numberOfLines={2}>
+          <Text
+            variant={greeting ? 'subtitle' : 'heading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={PINNED_TEXT_LIMIT}
+          >
             {record.name}
           </Text>
         </View>

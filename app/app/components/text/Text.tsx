@@ -1,4 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { limitedTo } from '@/style/text-limit';
+import { fontSizes } from '@/style/tokens';
 
 const VARIANTS = {
   drug: 'font-round text-drug',
@@ -11,6 +13,27 @@ const VARIANTS = {
   strong: 'text-body font-semibold',
   caption: 'text-caption',
   label: 'text-caption font-semibold',
+};
+
+const SIZES: Record<keyof typeof VARIANTS, keyof typeof fontSizes> = {
+  drug: 'drug',
+  title: 'title',
+  subtitle: 'subtitle',
+  heading: 'section',
+  section: 'section',
+  button: 'section',
+  body: 'body',
+  strong: 'body',
+  caption: 'caption',
+  label: 'caption',
+};
+
+/** Type that is already large grows less, as the system's own does, so that a title's words stay whole. */
+const GROWTH_LIMITS: Partial<Record<keyof typeof fontSizes, number>> = {
+  drug: 1.15,
+  title: 1.3,
+  subtitle: 1.5,
+  section: 1.7,
 };
 
 const TONES = {
@@ -34,11 +57,22 @@ export interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', tone = 'ink', heading, className = '', ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  heading,
+  className = '',
+  style,
+  ...props
+}: TextProps) {
+  const size = SIZES[variant];
+  const limit = props.maxFontSizeMultiplier ?? GROWTH_LIMITS[size];
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      maxFontSizeMultiplier={limit}
+      style={[limit ? limitedTo(fontSizes[size], limit) : undefined, style]}
       {...props}
     />
   );

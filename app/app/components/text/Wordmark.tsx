@@ -13,8 +13,9 @@ export function Wordmark({ large }: { large?: boolean }) {
       <Logo width={large ? 84 : 48} />
       <Text
         variant={large ? 'subtitle' : 'caption'}
-        allowFontScaling={false}
-        className={large ? '' : 'font-round leading-4'}
+        maxFontSizeMultiplier={1}
+        style={large ? undefined : { lineHeight: 16 }}
+        className={large ? '' : 'font-round'}
       >
         {'Medication\nQuestion'}
       </Text>

@@ -8,6 +8,7 @@ import { NoProfile } from '@/app/components/profile/NoProfile';
 import { Text } from '@/app/components/text/Text';
 import { useAppNavigation, useParams } from '@/app/hooks/navigation';
 import { useActiveRecord } from '@/data/record/records';
+import { PINNED_TEXT_LIMIT } from '@/style/tokens';
 import type { Routes, ToolId, ToolParams } from '@/types/navigation';
 import { ToolArrows } from './ToolArrows';
 import { TOOLS, turned } from './tools';
@@ -49,11 +50,11 @@ export function ToolScreen() {
       <View className="flex-row items-center py-item pl-item">
         <BackButton />
         <View className="flex-1">
-          <Text variant="heading" tone="accent" heading={1}>
+          <Text variant="heading" tone="accent" heading={1} maxFontSizeMultiplier={PINNED_TEXT_LIMIT}>
             {TOOLS[index]?.title}
           </Text>
           {record && (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_LIMIT}>
               For {record.name}
             </Text>
           )}
