@@ -163,12 +163,10 @@ test('an allergy and a condition show what they add before they are saved', asyn
   await expect(findings(page, 'Major, allergy: naproxen')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect
-    .poll(saved)
-    .toMatchObject({
-      noKnownAllergies: false,
-      allergies: [{ substance: 'NSAIDs', reaction: 'hives', severity: 'severe' }],
-    });
+  await expect.poll(saved).toMatchObject({
+    noKnownAllergies: false,
+    allergies: [{ substance: 'NSAIDs', reaction: 'hives', severity: 'severe' }],
+  });
 
   await button(page, /^NSAIDs/).click();
   await field(page, 'Reaction').fill('swelling');
@@ -273,4 +271,33 @@ test('a record exported as FHIR is imported again with nothing lost, and its CSV
 
   await exportAndPick(/^Spreadsheet/);
   await expect(page.getByRole('group', { name: 'Toprol-XL' })).toContainText('already in this record');
+});
+
+test('a spacing rule of one’s own is added beside the catalog’s, and removed', async ({ page, patient }) => {
+  const { id } = await patient.addProfile({ medications: ['levothyroxine'] });
+  const rules = async () => (await patient.api('GET', `/profiles/${id}/medications`))[0].spacingRules;
+  const usual = await rules();
+  async function review() {
+    await button(page, 'Edit').click();
+    await button(page, 'Next').click();
+  }
+  await signIn(page, patient);
+  await openTab(page, 'Record');
+  await button(page, /^levothyroxine/).click();
+
+  await review();
+  await expect(button(page, /^Remove /)).toHaveCount(0);
+  await button(page, 'Add a spacing rule').click();
+  await button(page, 'Add rule').click();
+  await expect(page.getByRole('alert')).toHaveText('Say what it must be kept apart from.');
+  await field(page, 'Keep it apart from').fill('sertraline');
+  await page.getByRole('radio', { name: '3 hours' }).click();
+  await button(page, 'Add rule').click();
+  await button(page, 'Save').click();
+  await expect.poll(rules).toEqual([...usual, { from: 'sertraline', hours: 3 }]);
+
+  await review();
+  await button(page, 'Remove 3 hours from sertraline').click();
+  await button(page, 'Save').click();
+  await expect.poll(rules).toEqual(usual);
 });

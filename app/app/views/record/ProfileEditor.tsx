@@ -143,7 +143,7 @@ function ProfileForm(props: { saved?: Profile }) {
           profileId={id}
           id={id}
           name={saved.name}
-          consequence="Their medications, allergies, conditions, questions and scans are deleted too. This cannot be undone."
+          consequence="Their medications, allergies, conditions, questions and scans are deleted too. This cannot be undone. If their schedule is in a calendar, check that its events are gone."
           onLeave={guard.release}
         />
       )}

@@ -6,7 +6,6 @@ import { AlertOctagon, Edit2, Share } from 'react-native-feather';
 import { IconButton } from '@/app/components/buttons/IconButton';
 import { Frame, Screen } from '@/app/components/layout/Screen';
 import { WhileFocused } from '@/app/components/layout/WhileFocused';
-
 import { NoProfile } from '@/app/components/profile/NoProfile';
 import { ProfileSwitcher } from '@/app/components/profile/ProfileSwitcher';
 import { Icon } from '@/app/components/text/Icon';
@@ -16,6 +15,7 @@ import { shownAge, shownDate } from '@/app/wording';
 import { useKnowledge } from '@/data/knowledge';
 import { useActiveRecord } from '@/data/record/records';
 import { useColors } from '@/style/theme';
+import { PINNED_TEXT_LIMIT } from '@/style/tokens';
 import { ExportSheet } from './ExportSheet';
 import { AllergyList } from './lists/AllergyList';
 import { ConditionList } from './lists/ConditionList';
@@ -47,7 +47,7 @@ function Band({ record }: { record: ProfileRecord }) {
         <ProfileSwitcher record={record} />
       </View>
       <View className="-my-2 flex-row items-center">
-        <Text variant="caption" className="flex-1">
+        <Text variant="caption" className="flex-1" maxFontSizeMultiplier={PINNED_TEXT_LIMIT}>
           {factsOf(record)}
         </Text>
         <IconButton
@@ -65,7 +65,13 @@ function Band({ record }: { record: ProfileRecord }) {
       {allergies !== '' && (
         <View className="flex-row items-center gap-2 rounded-list bg-major-fill px-item py-1.5">
           <Icon glyph={AlertOctagon} color="major" size={16} />
-          <Text variant="label" tone="major" numberOfLines={2} className="flex-1">
+          <Text
+            variant="label"
+            tone="major"
+            numberOfLines={2}
+            maxFontSizeMultiplier={PINNED_TEXT_LIMIT}
+            className="flex-1"
+          >
             Allergic to {allergies}
           </Text>
         </View>

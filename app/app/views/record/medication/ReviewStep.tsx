@@ -21,7 +21,7 @@ import { withKeptFindings } from '@/data/check/kept-findings';
 import { useCheck } from '@/data/check/use-check';
 import { useKnowledge } from '@/data/knowledge';
 import { findingsOf } from './medication-pills';
-import { Spacing } from './Spacing';
+import { SpacingEditor } from './SpacingEditor';
 import type { MedicationDraft } from './useMedicationDraft';
 
 /** The phone's own findings at once, and what the labels add once the server has searched them. */
@@ -85,7 +85,7 @@ export function ReviewStep({ editor, record }: { editor: MedicationDraft; record
         onChange={(date) => enter({ startDate: date || null })}
         error={editor.form.formState.errors.startDate?.message}
       />
-      <Spacing rules={draft.spacingRules} />
+      <SpacingEditor editor={editor} />
     </>
   );
 }

@@ -1,8 +1,9 @@
-import type { SpacingRule } from '@medq/core';
+import { describeMinutes, type SpacingRule } from '@medq/core';
 import { Fact } from '@/app/components/text/Fact';
-import { countOf } from '@/app/wording';
+
+export const describeSpacing = ({ hours, from }: SpacingRule) =>
+  `${describeMinutes(hours * 60)} from ${from}`;
 
 export function Spacing({ rules }: { rules: readonly SpacingRule[] }) {
-  const lines = rules.map(({ hours, from }) => `${countOf(hours, 'hour')} from ${from}`);
-  return lines.length > 0 && <Fact label="Keep it apart">{lines.join('\n')}</Fact>;
+  return rules.length > 0 && <Fact label="Keep it apart">{rules.map(describeSpacing).join('\n')}</Fact>;
 }
