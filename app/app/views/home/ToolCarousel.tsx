@@ -1,5 +1,5 @@
 import type { ProfileRecord } from '@medq/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/app/components/buttons/Touchable';
 import { Section } from '@/app/components/layout/Section';
@@ -17,24 +17,58 @@ import { TOOLS, turned } from '../tools/tools';
 /** Tall enough for any tool's words, so that what is under the carousel stays put as it turns. */
 const CARD_HEIGHT = 152;
 
-/** What the interaction check already has to say, for its card. It never shows an all-clear. */
-function useCheckBadge(record: ProfileRecord): PillProps | undefined {
-  const { result } = useCheck(record);
-  const worst = worstPill(result.findings);
-  if (worst) return worst;
-  return result.items.length > 0
-    ? { label: countOf(result.items.length, 'medicine'), tone: 'tint' }
-    : undefined;
+type Tool = (typeof TOOLS)[number];
+
+function ToolCard({ tool, badge }: { tool: Tool; badge?: PillProps }) {
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      label={[`Open ${tool.title}`, tool.purpose, badge?.label].filter(Boolean).join('. ')}
+      onPress={() => navigation.navigate('Tool', { id: tool.id })}
+      style={{ minHeight: CARD_HEIGHT }}
+      className="select-none flex-row items-center gap-inset rounded-tile border border-hairline bg-card p-inset"
+    >
+      <View className="aspect-square w-[38%] max-w-32">
+        <ToolPicture tool={tool.id} size="100%" />
+      </View>
+      <View className="flex-1 gap-1.5">
+        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+          {tool.title}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {tool.purpose}
+        </Text>
+        {badge && <Pill {...badge} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** With what the interaction check already has to say. It never shows an all-clear. */
+function CheckCard({ tool, record }: { tool: Tool; record: ProfileRecord }) {
+  const { findings, items } = useCheck(record).result;
+  const worst = worstPill(findings);
+  if (worst) return <ToolCard tool={tool} badge={{ ...worst, label: `${worst.label} finding` }} />;
+  const count: PillProps = { label: countOf(items.length, 'medicine'), tone: 'tint' };
+  return <ToolCard tool={tool} badge={items.length > 0 ? count : undefined} />;
+}
+
+function useIsAfterFirstFrame() {
+  const [isAfter, setAfter] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setTimeout(() => setAfter(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isAfter;
 }
 
 export function ToolCarousel({ record }: { record: ProfileRecord }) {
-  const checkBadge = useCheckBadge(record);
-  const navigation = useAppNavigation();
+  // The first check builds the name index, which Home and its emergency button need not wait for.
+  const mayCheck = useIsAfterFirstFrame();
   const [index, setIndex] = useState(0);
   const turn = (step: number) => setIndex(turned(index, step));
   const tool = TOOLS[index];
   if (!tool) return null;
-  const badge = tool.id === 'interactions' ? checkBadge : undefined;
 
   return (
     <Section
@@ -46,25 +80,12 @@ export function ToolCarousel({ record }: { record: ProfileRecord }) {
       }
     >
       <Swipe onTurn={turn}>
-        <Touchable
+        {tool.id === 'interactions' && mayCheck ? (
+          <CheckCard tool={tool} record={record} />
+        ) : (
           // A new button for each tool, so that the press which began a swipe cannot open the next one.
-          key={tool.id}
-          label={[`Open ${tool.title}`, tool.purpose, badge?.label].filter(Boolean).join('. ')}
-          onPress={() => navigation.navigate('Tool', { id: tool.id })}
-          style={{ minHeight: CARD_HEIGHT }}
-          className="select-none flex-row items-center gap-inset rounded-tile border border-hairline bg-card p-inset"
-        >
-          <View className="aspect-square w-[38%] max-w-32">
-            <ToolPicture tool={tool.id} size="100%" />
-          </View>
-          <View className="flex-1 gap-1.5">
-            <Text variant="heading">{tool.title}</Text>
-            <Text variant="caption" tone="muted">
-              {tool.purpose}
-            </Text>
-            {badge && <Pill {...badge} />}
-          </View>
-        </Touchable>
+          <ToolCard key={tool.id} tool={tool} />
+        )}
       </Swipe>
       <View aria-hidden className="flex-row justify-center gap-1.5">
         {TOOLS.map(({ id }) => (

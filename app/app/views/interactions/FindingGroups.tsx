@@ -1,5 +1,5 @@
 import type { CheckResult, Finding } from '@medq/core';
-import { severitySchema } from '@medq/knowledge';
+import type { Severity } from '@medq/knowledge';
 import { useState } from 'react';
 import { Button } from '@/app/components/buttons/Button';
 import { FindingList } from '@/app/components/findings/FindingCard';
@@ -53,6 +53,13 @@ export function FindingGroups({ result }: { result: CheckResult }) {
   const { findings } = result;
   const ofKind = (kind: Finding['kind']) => findings.filter((finding) => finding.kind === kind);
   const others = findings.filter(({ kind }) => kind !== 'allergy' && kind !== 'food');
+  const groupOf = (severity: Severity) => (
+    <Group
+      title={SEVERITIES[severity].word}
+      meaning={SEVERITIES[severity].meaning}
+      findings={others.filter((finding) => finding.severity === severity)}
+    />
+  );
   return (
     <>
       <Group
@@ -60,15 +67,11 @@ export function FindingGroups({ result }: { result: CheckResult }) {
         meaning="These match, or are related to, a recorded allergy."
         findings={ofKind('allergy')}
       />
+      {groupOf('major')}
+      {/* With a long list the map fills a screen, which must not stand before what is urgent. */}
       <InteractionMap result={result} />
-      {severitySchema.options.map((severity) => (
-        <Group
-          key={severity}
-          title={SEVERITIES[severity].word}
-          meaning={SEVERITIES[severity].meaning}
-          findings={others.filter((finding) => finding.severity === severity)}
-        />
-      ))}
+      {groupOf('moderate')}
+      {groupOf('minor')}
       <FoodGroup findings={ofKind('food')} />
     </>
   );

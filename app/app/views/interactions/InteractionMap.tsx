@@ -1,7 +1,7 @@
 import { type CheckResult, type Finding, SEVERITY_RANK } from '@medq/core';
 import type { Severity } from '@medq/knowledge';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Wrap } from '@/app/components/buttons/Chip';
 import { Card } from '@/app/components/cards/Card';
@@ -17,6 +17,7 @@ const STROKES: Record<Severity, { strokeWidth: number; strokeDasharray?: string 
 };
 const MOST_MEDICINES = 20;
 const DOT = 6;
+const ROW_HEIGHT = 30;
 
 interface Link {
   from: string;
@@ -38,7 +39,6 @@ function linksOf(findings: readonly Finding[]): Link[] {
 /** The medicines in a column with arcs between them, which stays readable with long names on a narrow phone. */
 export function InteractionMap({ result }: { result: CheckResult }) {
   const colors = useColors();
-  const rowHeight = 30 * useWindowDimensions().fontScale;
   const [width, setWidth] = useState(0);
   const links = linksOf(result.findings);
   const isLinked = (name: string) => links.some(({ from, to }) => from === name || to === name);
@@ -49,11 +49,11 @@ export function InteractionMap({ result }: { result: CheckResult }) {
   );
   if (links.length === 0 || names.length > MOST_MEDICINES) return null;
 
-  const heightOf = (name: string) => (names.indexOf(name) + 0.5) * rowHeight;
+  const heightOf = (name: string) => (names.indexOf(name) + 0.5) * ROW_HEIGHT;
   const arcOf = ({ from, to }: Link) => {
     const span = Math.abs(heightOf(to) - heightOf(from));
     // A cubic curve reaches three quarters of the way to its control points.
-    const reach = ((width - 3 * DOT) * Math.sqrt(span / (rowHeight * Math.max(names.length - 1, 4)))) / 0.75;
+    const reach = ((width - 3 * DOT) * Math.sqrt(span / (ROW_HEIGHT * Math.max(names.length - 1, 4)))) / 0.75;
     return `M${DOT + 2} ${heightOf(from)}C${reach} ${heightOf(from)} ${reach} ${heightOf(to)} ${DOT + 2} ${heightOf(to)}`;
   };
   const dotOf = (name: string) =>
@@ -75,11 +75,12 @@ export function InteractionMap({ result }: { result: CheckResult }) {
       >
         <View className="flex-1">
           {names.map((name) => (
-            <View key={name} className="justify-center" style={{ height: rowHeight }}>
+            <View key={name} className="justify-center" style={{ height: ROW_HEIGHT }}>
               <Text
                 variant={isLinked(name) ? 'label' : 'caption'}
                 tone={isLinked(name) ? 'ink' : 'muted'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
                 className="text-right"
               >
                 {name}
@@ -88,7 +89,7 @@ export function InteractionMap({ result }: { result: CheckResult }) {
           ))}
         </View>
         <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          <Svg width="100%" height={names.length * rowHeight}>
+          <Svg width="100%" height={names.length * ROW_HEIGHT}>
             {width > 0 &&
               links.map((link) => (
                 <Path

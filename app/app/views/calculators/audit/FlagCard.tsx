@@ -3,10 +3,13 @@ import { Card, Rail } from '@/app/components/cards/Card';
 import { Pill } from '@/app/components/text/Pill';
 import { Text } from '@/app/components/text/Text';
 
-/** "STOPP B3", or "Beers, table 3: dementia". */
+const ABBREVIATION = /\b(nsaid|h2|ras|sglt2)(?=s?\b)/g;
+
+/** "STOPP B3", or "Beers table 3: dementia". */
 function shownId({ id, criterion }: AuditFlag): string {
   const [, place, ...words] = id.split('-');
-  return criterion === 'Beers' ? `Beers table ${place}: ${words.join(' ')}` : `${criterion} ${place}`;
+  const topic = words.join(' ').replace(ABBREVIATION, (letters) => letters.toUpperCase());
+  return criterion === 'Beers' ? `Beers table ${place}: ${topic}` : `${criterion} ${place}`;
 }
 
 export function FlagCard({ flag, isWithheld }: { flag: AuditFlag; isWithheld?: boolean }) {

@@ -1,10 +1,12 @@
 import { childMedicineFor, childMedicineNames } from '@medq/core';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
+import { Button } from '@/app/components/buttons/Button';
 import { Chip, Wrap } from '@/app/components/buttons/Chip';
 import { optionsOf } from '@/app/components/inputs/Choices';
 import { CheckboxField, ChoiceField, TextField } from '@/app/components/inputs/Fields';
+import { Fact } from '@/app/components/text/Fact';
 import { useKnowledge } from '@/data/knowledge';
 import type { ChildDoseForm } from './form';
 
@@ -24,9 +26,10 @@ export function DoseFields<Output>({ form }: { form: UseFormReturn<ChildDoseForm
     if (!indications.includes(getValues('indication'))) setValue('indication', indications[0] ?? '');
   }, [medicine, getValues, setValue]);
 
+  const [showsAll, setShowsAll] = useState(false);
   const typed = drug.trim().toLowerCase();
   const offered = childMedicineNames(pack).filter((name) => name.includes(typed) && name !== typed);
-  const uses = medicine?.regimens.map(({ indication }) => ({ value: indication, label: indication }));
+  const uses = medicine?.regimens.map(({ indication }) => ({ value: indication, label: indication })) ?? [];
   const number = { control, inputMode: 'decimal', maxLength: 12 } as const;
 
   return (
@@ -42,7 +45,7 @@ export function DoseFields<Output>({ form }: { form: UseFormReturn<ChildDoseForm
         />
         {offered.length > 0 && (
           <Wrap>
-            {offered.slice(0, MOST_CHIPS).map((name) => (
+            {(showsAll ? offered : offered.slice(0, MOST_CHIPS)).map((name) => (
               <Chip
                 key={name}
                 label={name}
@@ -50,10 +53,21 @@ export function DoseFields<Output>({ form }: { form: UseFormReturn<ChildDoseForm
                 onPress={() => setValue('drug', name, { shouldValidate: form.formState.isSubmitted })}
               />
             ))}
+            {!showsAll && offered.length > MOST_CHIPS && (
+              <Button
+                label={`Show all ${offered.length}`}
+                variant="plain"
+                small
+                onPress={() => setShowsAll(true)}
+              />
+            )}
           </Wrap>
         )}
       </View>
-      {uses && <ChoiceField control={control} name="indication" label="What it is for" options={uses} />}
+      {uses.length > 1 && (
+        <ChoiceField control={control} name="indication" label="What it is for" options={uses} />
+      )}
+      {uses.length === 1 && <Fact label="What it is for">{uses[0]!.label}</Fact>}
       <View className="flex-row gap-item">
         <View className="flex-1">
           <TextField {...number} name="weight" label="Weight" />

@@ -51,9 +51,7 @@ export function DoseResult({ dose, liquid, onLiquid }: DoseResultProps) {
       {dose.cautions.length > 0 && <Notice tone="moderate" message={dose.cautions.join('\n')} />}
       <Section title="For a liquid">
         <LiquidPicker liquids={dose.liquids} onChange={onLiquid} />
-        {dose.volumeMl === null && (
-          <Notice tone="moderate" message="That is too little to measure. Ask a pharmacist." />
-        )}
+        {dose.whyNoVolume !== undefined && <Notice tone="moderate" message={dose.whyNoVolume} />}
         {liquid && dose.volumeMl ? (
           <Card>
             <View aria-live="polite">

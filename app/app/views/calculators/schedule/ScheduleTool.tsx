@@ -89,7 +89,7 @@ export function ScheduleTool({ record }: ToolProps) {
       <OutOfDateNotice calendar={calendar} />
       <View className="flex-row flex-wrap gap-item">
         {MOMENTS.map((moment) => (
-          <View key={moment} className="min-w-[130px] grow basis-[45%]">
+          <View key={moment} className="min-w-[8.25rem] grow basis-[45%]">
             <DateTimeInput
               mode="time"
               label={MOMENT_NAMES[moment]}
