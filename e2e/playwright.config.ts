@@ -1,10 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-const chromium =
-  process.env.CHROMIUM_PATH ??
-  execFileSync('sh', ['-c', 'command -v chromium || command -v chromium-browser || true']).toString().trim();
-if (!chromium) throw new Error('The browser tests need Chromium. Put it on PATH, or set CHROMIUM_PATH.');
+import { chromiumPath } from './support/chromium';
 
 export default defineConfig({
   testDir: '.',
@@ -22,6 +17,6 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromium },
+    launchOptions: { executablePath: chromiumPath() },
   },
 });

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -22,6 +22,9 @@ export async function startTestServer(): Promise<TestServer> {
   if (!existsSync(webDir)) throw new Error(`There is no web build at ${webDir}. Build it, or set WEB_DIR.`);
 
   const dataDir = await mkdtemp(join(tmpdir(), 'medq-e2e-'));
+  // A database that already holds the labels saves their import.
+  if (process.env.REAL_LABELS_DIR && process.env.E2E_DATA_DIR)
+    await cp(process.env.E2E_DATA_DIR, dataDir, { recursive: true });
   const admin = { email: 'admin@example.com', password: randomUUID() };
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', 'serve'], {
     cwd: root,
