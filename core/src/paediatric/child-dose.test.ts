@@ -135,3 +135,30 @@ describe('childDose', () => {
     }
   });
 });
+
+describe('a dose that is not the one asked for', () => {
+  it('gives no volume for a strength that the medicine is not known in', () => {
+    const dose = doseOf({ drug: 'Augmentin', liquid: { mg: 57, mL: 5 } });
+    expect(dose.volumeMl).toBeNull();
+    expect(dose.whyNoVolume).toContain('mg of amoxicillin only');
+    expect(doseOf({ drug: 'Augmentin', liquid: { mg: 80, mL: 1 } }).volumeMl).toBe(3.9);
+  });
+
+  it.each([
+    { drug: 'nitrofurantoin', indication: 'UTI prevention' },
+    { drug: 'Bactrim', indication: 'urinary prophylaxis' },
+    { drug: 'Tamiflu', indication: 'exposed to flu', ageMonths: 9 },
+    { drug: 'Zmax' },
+    { drug: 'Macrobid' },
+    { drug: 'nitrofurantoin monohydrate/macrocrystals' },
+  ])('refuses %o', (request) => {
+    expect(outcomeOf(request)).toMatchObject({ ok: false, code: 'no_rule' });
+  });
+
+  it('takes the rule of the liquid that the name gives', () => {
+    expect(doseOf({ drug: 'Augmentin ES-600' })).toMatchObject({
+      mgPerKg: 45,
+      liquids: [{ mg: 600, mL: 5 }],
+    });
+  });
+});

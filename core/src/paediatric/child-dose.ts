@@ -1,4 +1,4 @@
-import type { ChildMedicine, ChildRegimen, LabelLocator, Liquid } from '@medq/knowledge';
+import type { ChildMedicine, ChildRegimen, LabelLocator } from '@medq/knowledge';
 import { subMonths } from 'date-fns';
 import { ageInMonths, calendarDate } from '../calendar-date';
 import { findingsAbout, notFullyChecked, type Knowledge } from '../check';
@@ -7,10 +7,11 @@ import type { ProfileRecord } from '../contracts/profile';
 import { genericNameOf } from '../names';
 import { formatWeight, toKilograms, weightIn } from '../record';
 import { listOf, plainNumber } from '../wording';
-import { amountsFor, perDose, volumeOf } from './arithmetic';
+import { amountsFor, perDose } from './arithmetic';
 import type { ChildDose, ChildDoseRefusal, ChildDoseRequest } from './contract';
 import { describeRule, withPrescribed } from './prescribed';
-import { childMedicineFor, describeInterval, describeMonths, regimenFor } from './regimens';
+import { asNamed, childMedicineFor, describeInterval, describeMonths, regimenFor } from './regimens';
+import { volumeFor } from './volume';
 import { weightDoubt } from './weight-doubt';
 
 export type ChildDoseOutcome =
@@ -65,20 +66,11 @@ function chooseRegimen(
   );
 }
 
-function cautionsFor(
-  { ageMonths, liquid }: ChildDoseRequest,
-  liquids: Liquid[],
-  record: ProfileRecord | undefined,
-  now: Date,
-) {
-  const isUsual = ({ mg, mL }: Liquid) => liquid && mg * liquid.mL === liquid.mg * mL;
+function cautionsFor({ ageMonths }: ChildDoseRequest, record: ProfileRecord | undefined, now: Date) {
   return [
     ageMonths < ASK_DOCTOR_UNDER_MONTHS && 'Under 2 years, ask the doctor first.',
     ageMonths >= ADULT_MONTHS &&
       'These rules are for children. An adult should follow the label or the prescription.',
-    liquid !== undefined &&
-      !liquids.some(isUsual) &&
-      'That is not a usual strength of this liquid. Read the bottle again.',
     record !== undefined &&
       Math.abs(ageInMonths(record.dob, now) - ageMonths) > 12 &&
       `This age is not that of ${record.name}, whose allergies and medicines were checked. Another child's were not.`,
@@ -117,7 +109,8 @@ export function childDose(
   const findings = check.findings.filter(({ kind }) => kind !== 'food');
   const allergyFindings = findings.filter(({ kind }) => kind === 'allergy');
 
-  const chosen = chooseRegimen(childMedicineFor(knowledge.pack, product), request, findings);
+  const known = childMedicineFor(knowledge.pack, product);
+  const chosen = chooseRegimen(known && asNamed(known, drug), request, findings);
   if (!chosen.ok) return { ...chosen, allergyFindings };
   const rule = prescribed ? withPrescribed(chosen.regimen, prescribed) : { ...chosen, cautions: [] };
   if (!rule.ok) return { ...rule, allergyFindings };
@@ -148,10 +141,10 @@ export function childDose(
     interval: describeInterval(regimen, amounts.dosesPerDay),
     maxSingleMg: regimen.maxSingleMg,
     maxDailyMg: regimen.maxDailyMg,
-    volumeMl: liquid && volumeOf(amounts.doseMg, liquid),
+    ...(liquid && volumeFor(amounts.doseMg, liquid, liquids, medicine.countedAs)),
     liquids,
     warning: weightDoubt(knowledge.pack, request, record, now),
-    cautions: [...cautionsFor(request, liquids, record, now), ...rule.cautions],
+    cautions: [...cautionsFor(request, record, now), ...rule.cautions],
     notes: [
       medicine.countedAs && `Every amount here counts the ${medicine.countedAs} only.`,
       prescribed ? `Checked against our rule, ${describeRule(chosen.regimen)}.` : regimen.note,

@@ -53,8 +53,10 @@ export const childDoseSchema = z.object({
   /** Ceilings at any weight, which are not this child's dose. */
   maxSingleMg: z.number(),
   maxDailyMg: z.number(),
-  /** For the liquid in the request: rounded down to a syringe's mark, or null if too little to measure. */
+  /** For the liquid in the request: rounded down to a syringe's mark, or null for the reason below. */
   volumeMl: z.number().nullable().optional(),
+  /** The strength is not one of `liquids`, or the volume is too little to measure. */
+  whyNoVolume: z.string().optional(),
   /** The strengths that it is usually sold in. */
   liquids: z.array(liquidSchema),
   /** A doubt about the weight, to settle before the dose is used. */

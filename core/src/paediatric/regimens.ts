@@ -17,6 +17,16 @@ export function childMedicineFor(
   );
 }
 
+/** A name that gives the strength of a regimen's own liquid ("Augmentin ES-600") has no other regimen. */
+export function asNamed(medicine: ChildMedicine, drug: string): ChildMedicine {
+  const numbers = (drug.match(/\d+/g) ?? []).map(Number);
+  const own = medicine.regimens.filter(({ liquids }) => liquids?.some(({ mg }) => numbers.includes(mg)));
+  return own.length > 0 ? { ...medicine, regimens: own } : medicine;
+}
+
+/** Our doses treat. One that prevents the same illness is different, and usually far lower. */
+const PREVENTION = /prevent|prophyla|suppress|\bppx\b|expos|maintenance/;
+
 /** The regimen with this name, or else the first that shares the most words with it. */
 export function regimenFor(
   { regimens }: ChildMedicine,
@@ -24,7 +34,7 @@ export function regimenFor(
 ): ChildRegimen | undefined {
   if (!indication) return regimens[0];
   const typed = indication.toLowerCase();
-  const words = typed.split(/[^a-z]+/);
+  const words = PREVENTION.test(typed) ? [] : typed.split(/[^a-z]+/);
   const fit = (regimen: ChildRegimen) =>
     regimen.indication.toLowerCase() === typed
       ? Infinity
