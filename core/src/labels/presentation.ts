@@ -90,6 +90,12 @@ function releaseIn(text: string): Release | undefined {
   return DELAYED.test(text) ? 'delayed' : undefined;
 }
 
+/** Widened to the ends of its words, since "label" cut short reads as "LA". */
+function wholeWordsOf(text: string, from: number, to: number): string {
+  const end = text.indexOf(' ', to);
+  return text.slice(text.lastIndexOf(' ', from) + 1, end < 0 ? undefined : end);
+}
+
 function formIn(text: string, routes: readonly Route[]) {
   for (const match of text.matchAll(FORM_PATTERN)) {
     const [, form, possible] = FORM_WORDS[match.findIndex((group, index) => index > 0 && group) - 1]!;
@@ -97,7 +103,7 @@ function formIn(text: string, routes: readonly Route[]) {
     const isMisfiled = routes.includes('oral') && ['inhaled', 'sublingual', 'mouth'].includes(possible[0]!);
     const route = possible.find((candidate) => !routes.length || routes.includes(candidate) || isMisfiled);
     if (!route) continue;
-    const nearby = text.slice(Math.max(0, match.index - 45), match.index + match[0].length + 35);
+    const nearby = wholeWordsOf(text, Math.max(0, match.index - 45), match.index + match[0].length + 35);
     return { form, route, release: releaseIn(nearby) };
   }
   return undefined;

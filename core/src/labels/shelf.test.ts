@@ -1,6 +1,7 @@
 import pack from '@medq/knowledge/pack';
 import { describe, expect, it } from 'vitest';
 import type { Product } from '../contracts/product';
+import { createResolver } from '../names';
 import { readLabelEdition } from './facts';
 import { identifyLabel } from './identity';
 import { labelTextOf, type LabelRecord } from './record';
@@ -108,5 +109,41 @@ describe('the right label', () => {
     const exactFor = (name: string) =>
       shelf.find(oral('semaglutide', { route: 'injection' }), { name })?.exact;
     expect([exactFor('Wegovy'), exactFor('Ozempic')]).toEqual([true, false]);
+  });
+});
+
+describe('products that share an ingredient', () => {
+  const insulin = { generic: 'Insulin Aspart', route: 'SUBCUTANEOUS', form: 'Injection: 100 units/mL' };
+  const mix = { ...insulin, brand: 'NovoLog Mix 70/30', date: '20250105' };
+  const resolver = createResolver(pack);
+  function found(shelf: ReturnType<typeof shelfOf>, name: string) {
+    const resolution = resolver.resolve(name);
+    if (resolution.status !== 'recognised') throw new Error(name);
+    return shelf.find(resolution.product, { name: resolution.displayName });
+  }
+
+  it.each(['NovoLog', 'insulin aspart'])('never gives %s the label of a mix as its own', (name) => {
+    expect(found(shelfOf(mix), name)?.exact).toBe(false);
+    expect(found(shelfOf(mix, { ...insulin, brand: 'Fiasp' }), name)?.drug).toBe('Fiasp');
+  });
+
+  it('gives a mix its own label, and no plain one as exact', () => {
+    expect(found(shelfOf(mix, insulin), 'NovoLog Mix')).toMatchObject({ drug: mix.brand, exact: true });
+    expect(found(shelfOf(insulin), 'NovoLog Mix')?.exact).toBe(false);
+  });
+
+  it('takes divalproex for the delayed-release tablet', () => {
+    const shelf = shelfOf(
+      { generic: 'Valproic Acid', brand: 'Depakene', date: '20250105' },
+      { generic: 'Divalproex Sodium', form: 'Delayed-release tablets: 250 mg' },
+    );
+    expect(found(shelf, 'divalproex')).toMatchObject({ drug: 'Divalproex Sodium', exact: true });
+  });
+
+  it('reads no release form into a word that is cut short', () => {
+    for (let gap = 20; gap < 40; gap++) {
+      const { product } = shelved(inventLabel({ form: `Tablets ${'0'.repeat(gap)} Label` })).identity;
+      expect(product.release).toBe('immediate');
+    }
   });
 });

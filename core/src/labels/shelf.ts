@@ -1,7 +1,9 @@
 import type { DoseForm, MedicineType, Pack } from '@medq/knowledge';
 import type { Product } from '../contracts/product';
+import { catalogueOf } from '../names/catalogue';
 import { describeProduct, genericNameOf } from '../names/describe-product';
 import { presentationsOf } from '../names/presentations';
+import { keyOf } from '../names/words';
 import { entryOf } from '../pack/traits';
 import { summariesBySetId } from './cited';
 import type { LabelInfo, LabelMatch } from './contract';
@@ -58,12 +60,23 @@ function isPackBrand(pack: Pack, product: Product, name: string): boolean {
   return brands.some((brand) => brand.toLowerCase() === name);
 }
 
+/**
+ * The prescription product of one ingredient that a name stands for, where the pack sets it apart from the plain one:
+ * NovoLog Mix 70/30 is not insulin aspart, and is not dosed like it.
+ */
+function productApart(pack: Pack, name = ''): string | undefined {
+  const entry = catalogueOf(pack).get(keyOf(name));
+  if (!entry || entry.kind === 'family' || entry.ingredients.length > 1) return undefined;
+  return entry.presentations[0]?.type === 'rx' ? entry.namedProduct : undefined;
+}
+
 /** Chooses among the labels that are held. */
 export function createLabelShelf(pack: Pack, held: readonly ShelvedLabel[]): LabelShelf {
   const newestFirst = held
     .map((label) => asSummarised(pack, label))
     .sort((a, b) => (`${a.rank}${a.setId}` < `${b.rank}${b.setId}` ? 1 : -1));
   const bySetId = new Map(newestFirst.map((label) => [label.setId, label]));
+  const apart = new Map(newestFirst.map((label) => [label, productApart(pack, label.identity.names[0])]));
   const families = new Map<string, ShelvedLabel[]>();
   for (const label of newestFirst) {
     const key = labelFamilyOf(label.identity.product);
@@ -76,14 +89,18 @@ export function createLabelShelf(pack: Pack, held: readonly ShelvedLabel[]): Lab
     const usual = describeProduct(pack, product);
     const name = (hint.name ?? product.namedProduct ?? '').toLowerCase();
     const wantsBrand = name !== '' && isPackBrand(pack, product, name);
+    const wantedApart = productApart(pack, product.namedProduct);
 
     const scored = family.map((label) => {
       const { product: own, brand, names, type, form } = label.identity;
       const sameForm = own.release === product.release && own.salt === product.salt;
       const sameAge = Boolean(own.forChildren) === Boolean(product.forChildren);
-      const exact = sameForm && sameAge && !(wantsBrand && brand !== undefined && brand !== name);
+      const sameProduct = apart.get(label) === wantedApart;
+      const isOtherBrand = wantsBrand && brand !== undefined && brand !== name;
+      const exact = sameProduct && sameForm && sameAge && !isOtherBrand;
       const preferences = [
         exact,
+        sameProduct,
         sameAge,
         readLabelRank(label.rank).complete,
         sameForm,

@@ -48,13 +48,14 @@ export const catalogueOf = perPack((pack: Pack) => {
     const ingredients = [id];
     for (const name of [id, ...(ingredient.aliases ?? [])]) {
       const rank = tierOf(id) + (name === id ? 0 : STEP.other);
+      const meant = presentations.filter(({ meantBy }) => meantBy?.includes(name));
       index.add({
         kind: 'generic',
         name,
-        displayName: shownName(name.startsWith('vitamin ') ? name : id),
+        displayName: shownName(name.startsWith('vitamin ') || meant.length > 0 ? name : id),
         rank,
         ingredients,
-        presentations,
+        presentations: [...new Set([...meant, ...presentations])],
       });
     }
     for (const presentation of presentations) {
@@ -103,7 +104,8 @@ export function importedCatalogue(pack: Pack, names: Iterable<ImportedName>): Na
   const known = catalogueOf(pack);
   for (const { name, ingredients, ...presentation } of names) {
     const [only, second] = ingredients;
-    if (only === undefined) continue;
+    // Sterile water has a label, but a "water pill" is a diuretic and must not pass as checked.
+    if (only === undefined || ingredients.join() === 'water') continue;
     const shared = { ingredients, rank: IMPORTED_RANK, presentations: [presentation] };
     if (second === undefined && !known.get(keyOf(only)))
       index.add({ kind: 'generic', name: only, displayName: only, ...shared }, mergeImported);

@@ -270,3 +270,17 @@ describe('any text', () => {
     },
   );
 });
+
+describe('a name that only looks like a labeled product', () => {
+  it('does not take a water pill for water', () => {
+    const water = {
+      name: 'Water',
+      ingredients: ['water'],
+      route: 'injection',
+      release: 'immediate',
+      form: 'injection',
+      type: 'rx',
+    } satisfies ImportedName;
+    expect(createResolver(pack, [water]).resolve('water pill').status).not.toBe('recognised');
+  });
+});

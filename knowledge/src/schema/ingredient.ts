@@ -14,6 +14,8 @@ import { propertyGradesSchema } from './vocabulary';
 /** How a product is sold and taken. Left out: oral, immediate release, a tablet, on prescription. */
 const presentationSchema = z.strictObject({
   brands: z.array(text).optional(),
+  /** Those of the ingredient's aliases that mean this presentation rather than the usual one (divalproex). */
+  meantBy: z.array(text).optional(),
   route: routeSchema.optional(),
   release: releaseSchema.optional(),
   /** Only where the salt makes it another product (metoprolol succinate). */
