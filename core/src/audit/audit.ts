@@ -1,8 +1,9 @@
 import { addYears, format, parseISO } from 'date-fns';
 import { ageInYears } from '../calendar-date';
-import { checkSafety, type Knowledge } from '../check';
+import type { Knowledge } from '../check';
 import { fill } from '../check/concern';
 import type { ProfileRecord } from '../contracts/profile';
+import { checkAllergies } from '../schedule/allergy-check';
 import { listOf } from '../wording';
 import type { Audit, AuditFlag } from './contract';
 import { criteriaOf, type Criterion } from './criteria';
@@ -42,13 +43,13 @@ const flagOf = ({ id, list, why }: Criterion, { involves, conditions, questions 
 /** Holds a record against the Beers Criteria 2023 and STOPP/START version 3. */
 export function auditRecord(knowledge: Knowledge, record: ProfileRecord, now: Date): Audit {
   const { pack } = knowledge;
-  const { items, findings, unchecked } = checkSafety(knowledge, record, now);
+  const { findings, medicinesWithoutRules, uncertainAllergies } = checkAllergies(knowledge, record, now);
   const audit: Audit = {
     enabled: true,
     flags: [],
     questions: [],
     withheld: [],
-    allergyFindings: findings.filter(({ kind }) => kind === 'allergy'),
+    allergyFindings: findings,
     notChecked: [],
   };
   const years = ageInYears(record.dob, now);
@@ -79,8 +80,8 @@ export function auditRecord(knowledge: Knowledge, record: ProfileRecord, now: Da
     (isWithheld ? audit.withheld : shown).push({ ...flag, ...suggestion });
   }
   audit.notChecked = [
-    ...items.filter(({ coverage }) => coverage !== 'rules').map(({ name }) => name),
-    ...unchecked.allergies,
+    ...medicinesWithoutRules,
+    ...uncertainAllergies,
     ...subject.conditions.filter(({ certain }) => !certain).map(({ name }) => name),
   ];
   return audit;

@@ -1,6 +1,6 @@
 import type { Knowledge, MedicineEntry } from '../check/types';
 import type { Medication } from '../contracts/entries';
-import { dosesPerDay, foodRuleOf, readDirections, routeOf } from '../directions';
+import { directionsOf, dosesPerDay, foodRuleOf, routeOf } from '../directions';
 import { describeProduct, partsOfName, type Recognised } from '../names';
 import { spacingRulesOf } from './spacing-rules';
 
@@ -21,7 +21,7 @@ export function productFor(
   const byName = resolver.resolve(name);
   if (byName.status !== 'recognised') return undefined;
   if (byName.otherRoutes.length === 0) return byName;
-  const route = routeOf(readDirections(doseText ?? ''));
+  const route = routeOf(directionsOf({ doseText }));
   const hints = [route && byName.otherRoutes.includes(route) ? route : '', form ?? ''];
   // The hints go first, since whatever follows directions in the name is read as directions.
   const byHints = hints.some(Boolean) ? resolver.resolve([...hints, name].join(' ')) : byName;
@@ -39,7 +39,7 @@ export function medicationDefaults(knowledge: Knowledge, entered: Entered): Medi
   const described = isAsNamed ? recognised : product && describeProduct(pack, product);
 
   const typed = partsOfName(pack, entered.name);
-  const directions = readDirections(entered.doseText || typed.directions);
+  const directions = directionsOf({ doseText: entered.doseText || typed.directions });
   const times = dosesPerDay(directions);
   const isFixedCount =
     times && times.min === times.max && Number.isInteger(times.max) && times.max <= MOST_TIMES_A_DAY;

@@ -1,7 +1,8 @@
-import { checkSafety, type Knowledge } from '../check';
+import type { Knowledge } from '../check';
 import type { ProfileRecord } from '../contracts/profile';
 import { describeDirections } from '../directions';
 import { listOf } from '../wording';
+import { checkAllergies } from './allergy-check';
 import type { DailyRoutine, DoseSlot, DosingPlan, LeftOutMedicine, ScheduleConflict } from './contract';
 import { courseOfDose, describeCourse, describeDays, hasKnownDays, seriesOf } from './course';
 import { clockTimeOf, isAfterMidnight, minutesAfter, wakingDayOf, type WakingDay } from './day';
@@ -106,7 +107,7 @@ export function buildSchedule(
   const fallbacks = new Map<DoseSet, DoseSet>();
 
   for (const order of orders) {
-    const stages = stagesOf(knowledge, order, now);
+    const stages = stagesOf(order, now);
     if (!Array.isArray(stages)) {
       conflicts.push(conflictOf(order, stages));
       continue;
@@ -144,12 +145,12 @@ export function buildSchedule(
     if (remaining.length === 0) unscheduled.push(leftOut(set.order, COURSE_ENDED));
     slots.push(...remaining);
   }
-  const { items, findings } = checkSafety(knowledge, record, now);
+  const { medicinesWithoutRules, findings } = checkAllergies(knowledge, record, now);
   return {
     slots: slots.sort((a, b) => minutesAfter(day.wake, a.time) - minutesAfter(day.wake, b.time)),
     conflicts,
     unscheduled,
-    rulesUnknownFor: items.filter(({ coverage }) => coverage !== 'rules').map(({ name }) => name),
-    allergyFindings: findings.filter(({ kind }) => kind === 'allergy'),
+    rulesUnknownFor: medicinesWithoutRules,
+    allergyFindings: findings,
   };
 }

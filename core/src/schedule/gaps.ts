@@ -1,6 +1,9 @@
 import { spacingBetween, type Knowledge } from '../check';
+import { rulesBetween, sidesOf } from '../check/rule-index';
 import type { Medication, SpacingRule } from '../contracts/entries';
-import { entryOf, productMatches } from '../pack/traits';
+import type { Product } from '../contracts/product';
+import { memoised } from '../memoised';
+import { entryOf, productMatches, traitsOf } from '../pack/traits';
 import { plainNumber } from '../wording';
 import { waitBetween } from './day';
 import type { Order } from './order';
@@ -48,8 +51,22 @@ function testFor(knowledge: Knowledge, { from }: SpacingRule): (other: Medicatio
     (product !== null && productMatches(knowledge.pack, product, selectors));
 }
 
+/** Most pairs have no rule on spacing, and rule sides that are looked up once rule them out quickly. */
+function knownSpacing({ pack }: Knowledge) {
+  const sides = memoised((product: Product) =>
+    product.ingredients.map((id) => sidesOf(pack, traitsOf(pack, id, product))),
+  );
+  return (one: Product, other: Product) =>
+    sides(one).some((x) =>
+      sides(other).some((y) => rulesBetween(pack, x, y).some(({ rule }) => rule.hoursApart)),
+    )
+      ? spacingBetween(pack, one, other)
+      : undefined;
+}
+
 /** Finds the gap between any two of these medicines, from our knowledge and from the user's own rules. */
 export function gapFinder(knowledge: Knowledge, orders: readonly Order[]) {
+  const spacingOf = knownSpacing(knowledge);
   const ownRules = new Map(
     orders.map((order) => [
       order,
@@ -63,7 +80,7 @@ export function gapFinder(knowledge: Knowledge, orders: readonly Order[]) {
 
   return (first: Order, second: Order): Gap | undefined => {
     const [one, other] = [first.medication.product, second.medication.product];
-    const known = one && other ? spacingBetween(knowledge.pack, one, other) : undefined;
+    const known = one && other ? spacingOf(one, other) : undefined;
     const own = Math.max(ownMinutes(first, second), ownMinutes(second, first));
     const [firstLead, secondLead] = [headStart(first, second), headStart(second, first)];
     const afterFirst = Math.max(own, (known?.afterFirst ?? 0) * 60, firstLead, secondLead);

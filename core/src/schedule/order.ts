@@ -3,6 +3,7 @@ import { calendarDate } from '../calendar-date';
 import type { Knowledge } from '../check';
 import type { Medication, SpacingRule } from '../contracts/entries';
 import { directionsOf, type Directions } from '../directions';
+import { memoised } from '../memoised';
 import { describeProduct, partsOfName, type ProductDescription } from '../names';
 import { productMatches } from '../pack/traits';
 import { doseWarnings, medicationDefaults } from '../record';
@@ -15,6 +16,8 @@ import { isTakenAsNeeded, rhythmOf, type Rhythm } from './rhythm';
 export interface Order {
   medication: Medication;
   directions: Directions;
+  /** Why the dose itself is in doubt. */
+  warning: string | undefined;
   /** What our knowledge says, which the directions may overrule. */
   usual: { foodRule: FoodRule; timeOfDay?: ProductDescription['timeOfDay']; timing?: DoseTiming };
   /** What the user chose in place of the defaults. Nothing overrules it. */
@@ -34,7 +37,7 @@ export const directionsFor = ({ pack }: Knowledge, medication: Medication): Dire
 export const startDateOf = ({ startDate, createdAt }: Medication) =>
   startDate ?? calendarDate(new Date(createdAt));
 
-export function orderOf(knowledge: Knowledge, medication: Medication): Order {
+function readOrder(knowledge: Knowledge, medication: Medication): Order {
   const { pack } = knowledge;
   const defaults = medicationDefaults(knowledge, medication);
   const { product } = defaults;
@@ -50,6 +53,7 @@ export function orderOf(knowledge: Knowledge, medication: Medication): Order {
   return {
     medication: { ...medication, product },
     directions: directionsFor(knowledge, medication),
+    warning: doseWarnings(knowledge, { ...medication, product })[0]?.message,
     usual: { foodRule: described?.foodRule ?? 'none', timeOfDay: described?.timeOfDay, timing },
     own: {
       foodRule: medication.foodRule === defaults.foodRule ? undefined : medication.foodRule,
@@ -58,17 +62,21 @@ export function orderOf(knowledge: Knowledge, medication: Medication): Order {
   };
 }
 
+const readersOf = memoised((knowledge: Knowledge) =>
+  memoised((medication: Medication) => readOrder(knowledge, medication)),
+);
+
+/** A saved medication is never modified in place, so it is read once for every schedule tried with it. */
+export const orderOf = (knowledge: Knowledge, medication: Medication): Order =>
+  readersOf(knowledge)(medication);
+
 const unclear = (reason: string): Obstacle => ({
   kind: 'directions',
   message: `${reason} Edit the directions in the record. Ask a pharmacist if the label is unclear.`,
 });
 
 /** The steps that still need slots, or what keeps them from having any. */
-export function stagesOf(
-  knowledge: Knowledge,
-  { medication, directions }: Order,
-  now: Date,
-): Stage[] | Obstacle {
+export function stagesOf({ medication, directions, warning }: Order, now: Date): Stage[] | Obstacle {
   const { unread, problems, steps } = directions;
   if (unread.length > 0) return unclear(`We could not read ${listOf(unread.map((words) => `'${words}'`))}.`);
   if (problems.length > 0) return unclear(problems.join(' '));
@@ -77,9 +85,7 @@ export function stagesOf(
   if (steps.length === 0 || fixed.some(({ frequency, once }) => !frequency && !once))
     return unclear('The record does not say how often to take it.');
 
-  const [warning] = doseWarnings(knowledge, medication);
-  if (warning)
-    return { kind: 'dose', message: `${warning.message} Ask a pharmacist before it is scheduled.` };
+  if (warning) return { kind: 'dose', message: `${warning} Ask a pharmacist before it is scheduled.` };
 
   const courses = coursesOf(directions, startDateOf(medication));
   if (!courses) return unclear('The directions do not fix the dates on which its doses start and end.');
