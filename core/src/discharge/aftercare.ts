@@ -7,6 +7,8 @@ const GET_HELP =
   /\b(?:call|return|seek|go to|come back|contact|notify|report|get (?:medical |emergency )?help|watch for|911)\b/i;
 const CIRCUMSTANCE =
   /\b(?:if|should you|in case|watch for|for (?:any|new|worsening|increas\w+|fever|signs|temp\w*|chest|severe|shortness)|with (?:any|worsening))\b|\bfor ?:$/i;
+/** Clinicians' shorthand names the signs straight after "for": "Return to ED for SOB". */
+const COME_BACK_FOR = /\b(?:(?:ed|er|emergency(?: room| department)?|911) (?:for|with)|rtc if)\b/i;
 const ABOUT_QUESTIONS = /\bquestions\b/i;
 const NEW_INSTRUCTION =
   /^(?:do not|don.t|take|avoid|keep|follow|schedule|make|resume|continue|you may|no (?:heavy|driving|lifting))\b/i;
@@ -23,6 +25,7 @@ export interface Aftercare {
 export const saysSomething = ({ text }: Statement): boolean => !EMPTY.test(text);
 
 function isWarning({ text }: Statement): boolean {
+  if (COME_BACK_FOR.test(text) && /^(?:please )?(?:return|go|come|call)\b|\brtc\b/i.test(text)) return true;
   if (!GET_HELP.test(text) || ABOUT_QUESTIONS.test(text)) return false;
   return CIRCUMSTANCE.test(text) || (text.endsWith(':') && !FOLLOW_UP.test(text));
 }

@@ -174,3 +174,61 @@ describe('the paper’s own words', () => {
       expect(decode(piece.repeat(50_000 / piece.length)).medications.length).toBeLessThan(2);
   }, 30_000);
 });
+
+describe('wording that must not reverse an order', () => {
+  const LIST = 'Discharge medications\nLisinopril 10 mg daily\n';
+  it.each([
+    [`${LIST}These medicines are no longer needed\nGlyburide 5 mg daily`, 'glyburide stopped'],
+    [`${LIST}Medicines you should NOT take\nIbuprofen`, 'ibuprofen stopped'],
+    [`${LIST}ST0P TAKlNG THESE MEDICATI0NS\nIbuprofen`, 'ibuprofen stopped'],
+    [`${LIST}Medicines under review\nIbuprofen`, 'ibuprofen unclear'],
+    ['STOP taking:\nwarfarin 5 mg\nASK how to take:\naspirin 81 mg', 'aspirin unclear'],
+    ['Continue all home medications except metformin and lisinopril.', 'lisinopril unclear'],
+    ['We switched you from warfarin to Eliquis 5 mg twice daily.', 'warfarin stopped'],
+    ['You no longer need to take aspirin.', 'aspirin stopped'],
+    ['Quit taking Benadryl.', 'benadryl stopped'],
+    ['There is no change to your metformin.', 'metformin continued add'],
+    ['Stop aspirin after 30 days.', 'aspirin unclear'],
+    ['Resume Eliquis in 48 hours.', 'eliquis stopped'],
+    ['Your doctor may start spironolactone at the next visit.', 'spironolactone unclear'],
+    ['If your sugar is over 300 start glipizide 5 mg daily.', 'glipizide unclear'],
+    ['[x] Continue [ ] Stop Lisinopril 10 mg daily', 'lisinopril unclear'],
+    ['Please STOP the following:\n1) Meloxicam\nPlease CONTINUE:\n1) Sertraline', 'sertraline continued add'],
+    [
+      'STOP these medications:\nGlipizide\nYour other medicines stay the same:\nAspirin',
+      'aspirin continued add',
+    ],
+    ['STOP these medications:\nGlipizide\nAt bedtime:\nTrazodone 50 mg', 'trazodone unclear'],
+    ["Keep taking\nZocor 20 mg\nDon't take\nAdvil", 'advil stopped'],
+    [`${LIST}Naproxen 500 mg BID discontinued`, 'naproxen stopped'],
+    [`${LIST}Warfarin 5 mg daily HOLD`, 'warfarin stopped'],
+    [`${LIST}Digoxin 0.125 mg daily\nStatus: Discontinued`, 'digoxin stopped'],
+    [`${LIST}Prednisone 20 mg daily for 5 days then stop`, 'prednisone new add'],
+    [`Medications on admission:\nLisinopril 20 mg daily\n${LIST}`, 'lisinopril changed add'],
+    ['Diagnosis: heart failure. Your furosemide was doubled to 80 mg daily.', 'furosemide changed add'],
+    ['Start:\napixaban 5 mg bid\nIncrease:\nmetformin 1000 mg bid', 'apixaban new add'],
+    ['Please do not take any more Celebrex.', 'celebrex stopped'],
+    ['Stop taking your blood pressure medicine, lisinopril.', 'lisinopril stopped'],
+    ['Stop the oxycodone when the pain improves.', 'oxycodone unclear'],
+    ['D/C meds: Plavix 75 mg daily', 'plavix unclear'],
+  ])('reads %j as %s', (text, expected) => {
+    expect(changes(text)).toContain(expected);
+  });
+
+  it('stops a recorded medicine that the stay ended and the list to take home leaves out', () => {
+    const course =
+      'Hospital course: Metformin was discontinued. Losartan was held and should not be restarted yet.\n';
+    expect(changes(course + LIST, 'metformin', 'losartan').slice(0, 2)).toEqual([
+      'metformin stopped stop',
+      'losartan unclear',
+    ]);
+  });
+
+  it('takes neither a blood level for a medicine nor aftercare for directions', () => {
+    const { medications, warningSigns } = decode(
+      'New medications: metformin 500 mg twice daily.\nFollow up in 2 weeks.\nPotassium 3.2, magnesium 1.9.\nReturn to ED for SOB.',
+    );
+    expect(medications.map(({ doseText }) => doseText)).toEqual(['500 mg twice daily.']);
+    expect(warningSigns).toHaveLength(1);
+  });
+});

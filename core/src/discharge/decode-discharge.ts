@@ -45,6 +45,7 @@ function besideRecord(verdict: Verdict, recorded: Recorded | undefined): Verdict
       mention,
       why: 'The paper lists it as an allergy, yet it is in the record. Ask before the next dose.',
     };
+  if (verdict.isSettled) return { role: 'stop', mention };
   if (role === 'hospital' && (mention.cue === 'stop' || mention.cue === 'hold' || mention.cue === 'change'))
     return {
       role: 'unclear',
@@ -104,10 +105,8 @@ export function decodeDischarge(
   now: Date,
 ): DischargeResult {
   const { statements, sections } = readStatements(knowledge, text);
-  const verdicts = verdictsOf(
-    readMentions(statements),
-    HOME_LISTS.some((section) => sections.has(section)),
-  );
+  const hasHomeList = HOME_LISTS.some((section) => sections.has(section));
+  const verdicts = verdictsOf(readMentions(statements), hasHomeList);
 
   function itemsOf(some: Statement[]): DischargeItem[] {
     const distinct = new Map(

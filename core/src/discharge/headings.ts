@@ -6,16 +6,17 @@ const list = (adjectives: string) => `(?:${adjectives})(?: home| discharge)? ${M
 const HEADINGS = {
   allergies:
     '(?:known |drug |medication |your )*(?:allerg(?:y|ies)|adverse (?:drug )?reactions|intolerances)(?: .{0,40})?|allergic to',
-  askMedicines: `ask your (?:doctor|provider|care team) about${THESE}`,
-  changedMedicines: `(?:change|changed)${THESE}|continue these ${MEDICINES} (?:which|that) have changed|${list('changed|modified|adjusted')}|${MEDICINES} (?:that (?:have )?changed|changed|with changes)|dose changes?`,
-  stoppedMedicines: `(?:stop|stopped|discontinue|discontinued|do not take|no longer take)${THESE}|${list('stopped|discontinued')}|${MEDICINES} (?:to stop|to discontinue|stopped|discontinued|you should stop|not to take)(?: .{0,30})?`,
+  // "D/C" stands for discharge and for discontinue.
+  askMedicines: `ask(?: your (?:doctor|nurse|provider|care team))?(?: about| how to take)${THESE}|d ?c ${MEDICINES}`,
+  changedMedicines: `(?:change|changed|increased?|decreased?|reduced?)${THESE}|continue these ${MEDICINES} (?:which|that) have changed|${list('changed|modified|adjusted')}|${MEDICINES} (?:that (?:have )?changed|changed(?: this admission)?|with changes)|dose change[sd]?`,
+  stoppedMedicines: `(?:stop|stopped|discontinue|discontinued|do not take|don t take|no longer take)${THESE}|${list('stopped|discontinued')}|${MEDICINES} (?:to stop|to discontinue|stopped|discontinued|you should stop|not to take|to avoid|(?:that )?(?:you )?(?:should not|must not|no longer|do not) (?:take|need))(?: .{0,30})?`,
   heldMedicines: `(?:hold|held|pause|paused|on hold)${THESE}|${list('held|paused')}|${MEDICINES} (?:on hold|to hold|held|to pause)`,
-  newMedicines: `(?:start|started|begin|new)${THESE}|${list('new')}|${MEDICINES} (?:to start|started at discharge)(?: taking)?`,
-  continuedMedicines: `(?:continue|continued|keep|resume|unchanged)${THESE}|${list('continued|unchanged')}|${MEDICINES} (?:to continue|continued|with no changes?|unchanged)(?: .{0,30})?`,
+  newMedicines: `(?:start|started|begin|new)${THESE}|${list('new')}|${MEDICINES} (?:to start|started(?: at discharge| this admission)?)(?: taking)?`,
+  continuedMedicines: `(?:continue|continued|keep|resume|unchanged)${THESE}|same as before|${list('continued|unchanged')}|(?:home )?${MEDICINES} (?:to continue|continued|resumed|with no changes?|unchanged)(?: .{0,30})?`,
   hospitalMedicines: `(?:inpatient|hospital|in hospital|administered) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:(?:you )?(?:were )?(?:given|administered|received)|during|in (?:the )?hospital)(?: .{0,40})?|(?:given|treatments?)(?: given)? in (?:the )?(?:hospital|ed|er)`,
   dischargeMedicines: `(?:hospital |your )?(?:discharge|take home) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:at|on|upon|for|after) discharge|${MEDICINES} to take(?: at home)?|take these ${MEDICINES}|your ${MEDICINES}(?: list)?|medication (?:changes|list)|prescriptions?|rx`,
   homeMedicines: `(?:home|admission|preadmission|pre admission|prior to admission|outpatient|previous|prior) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:on|at|prior to|before) (?:admission|arrival|home)`,
-  medicines: `(?:current |active )?${MEDICINES}`,
+  medicines: `(?:current |active |where to (?:get|pick up) your )?${MEDICINES}`,
   diagnoses:
     '(?:(?:hospital|discharge|final|principal|primary|secondary|additional|other|your|main) )*(?:diagnos[ie]s|dx)(?: .{0,30})?|impression',
   admission:
@@ -40,34 +41,54 @@ const MATCHERS = Object.entries(HEADINGS).map(
 
 export const MAX_HEADING_LENGTH = 80;
 
-export function sectionOfHeading(heading: string): Section | undefined {
+/** A scan reads O as 0 and I as l or 1, and a heading that is missed leaves its list under the one before. */
+const withLettersMended = (heading: string) =>
+  heading.replace(/(?<=[A-Z])[01l](?=[A-Z])/g, (misread) => (misread === '0' ? 'O' : 'I'));
+
+export function sectionOfHeading(scanned: string): Section | undefined {
+  const heading = withLettersMended(scanned);
   if (heading.length > MAX_HEADING_LENGTH || /\d/.test(heading)) return undefined;
   const words = heading
     .toLowerCase()
     .replace(/[^a-z]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^(?:please|you should) /, '');
   return MATCHERS.find(([, matcher]) => matcher.test(words))?.[0];
 }
 
 const LEAD_INS: [Section, RegExp][] = [
+  ['askMedicines', /\b(?:ask|talk|check|discuss|except)\b/i],
   ['heldMedicines', /\b(?:hold|pause|temporarily)\b/i],
-  ['stoppedMedicines', /\b(?:stop(?:ped)?|discontinued?|do not take|no longer)\b/i],
+  [
+    'stoppedMedicines',
+    /\b(?:stop(?:ped)?|discontinued?|(?:not|never|don.t)(?: to| be)? (?:take|taken|use|need|continue|resume)|no longer|avoid|quit)\b/i,
+  ],
   ['changedMedicines', /\b(?:changed?|increased|decreased|adjusted)\b/i],
-  ['continuedMedicines', /\b(?:continued?|resume|keep taking)\b/i],
+  ['continuedMedicines', /\b(?:continued?|resume|keep taking|the same|unchanged)\b/i],
   ['newMedicines', /\b(?:start(?:ed)?|begin|new)\b/i],
   ['dischargeMedicines', /\b(?:discharged?|home with|take)\b/i],
 ];
 
 /** The list that a sentence such as "Please stop taking the following medicines:" opens. */
 export function sectionOfLeadIn(sentence: string): Section | undefined {
+  if (/^no changes?:$/i.test(sentence)) return 'continuedMedicines';
   if (
     !new RegExp(`\\b(?:${MEDICINES}|the following)\\b`, 'i').test(sentence) ||
     /\b(?:if|call|symptoms)\b/i.test(sentence)
   )
     return undefined;
-  if (/\b(?:not|never) (?:stop|change)/i.test(sentence)) return 'continuedMedicines';
+  if (/\b(?:not|never|no) (?:stop|change)/i.test(sentence)) return 'continuedMedicines';
   if (/\b(?:during|in the hospital|received|were given)\b/i.test(sentence)) return 'hospitalMedicines';
   return LEAD_INS.find(([, cue]) => cue.test(sentence))?.[0];
 }
+
+/** A line that points ahead to a list without a colon: "These medicines are no longer needed". */
+export const pointsToList = (line: string): boolean =>
+  line.length <= MAX_HEADING_LENGTH &&
+  new RegExp(
+    `\\b(?:these|the following|below)(?: \\w+)? ${MEDICINES}\\b|\\b${MEDICINES} (?:listed )?below\\b`,
+    'i',
+  ).test(line) &&
+  !/\b(?:with|without|together|at the same)\b/i.test(line);
 
 export const isMedicineList = (section: Section): boolean => /medicines$/i.test(section);

@@ -53,10 +53,14 @@ const GOING_HOME =
 const AT_ADMISSION = /^(?:on|at|before|prior to) admission\b/i;
 const IN_HOSPITAL =
   /\b(?:in (?:the )?(?:hospital|ed|er|icu|emergency)|during (?:your|the|this|his|her) (?:stay|admission|hospital\w*|procedure|surgery)|while (?:here|admitted|inpatient)|inpatient only)\b/i;
-const NARRATIVE = /^(?:the patient|he|she|they|total)\b/i;
+const NOT_DIRECTIONS = /^(?:the patient|he|she|they|total|follow[ -]?up|f\/u|call|return|see|go to|seek)\b/i;
 const DOSE = /\d|\b(?:daily|nightly|bid|tid|prn|twice|bedtime|as needed)\b/i;
+const STATUS = /^(?:status: ?\w+|\(?(?:discontinued|stopped|held|on hold)\)?\.?$)/i;
 const OTHER_NAME = /^(?:commonly known as|also known as|generic (?:name|for)|brand name)\b/i;
 const TEST_OR_FOOD = /^ ?(?:levels?|diet|intake|restrict\w+|deficiency|rich|(?:was|is|of) \d)\b/i;
+/** "Potassium 3.2" is a blood level: a number that has neither a dose's unit nor directions after it. */
+const BLOOD_LEVEL =
+  /^(?:potassium|magnesium|calcium|sodium|iron|phosphorus|glucose|albumin):? \d[\d.]*(?: ?(?:meq|mmol|mg)\/d?l)?(?:[,;)]|\.?$|\. | on | at discharge)/i;
 const NOT_AN_ENTRY =
   /^(?:no|none|see|all|these|those|resume|continue|as|same|please|total|bring|talk|ask|call|what)$/i;
 
@@ -84,7 +88,7 @@ function roleInList(listRole: Role, text: string, said: Role | undefined, isBare
   // A list of stops also names what to take instead, and what a medicine interacts with.
   if (!isBare) return said ?? (/\b(?:take|use)\b/i.test(text) ? 'listed' : undefined);
   if (said === 'continue') return listRole === 'hold' ? listRole : 'doubt';
-  return said === 'hold' ? said : listRole;
+  return said === 'hold' || said === 'doubt' ? said : listRole;
 }
 
 function roleOf({ section, text }: Statement, { cue, isBare, hasDose, hasLeft }: Reading): Role | undefined {
@@ -111,9 +115,13 @@ function detailsUnder(statements: readonly Statement[], index: number): string[]
   for (const below of isMedicineList(section) ? statements.slice(index + 1, index + 1 + MAX_DETAILS) : []) {
     if (below.section !== section || below.opening === 'marked') break;
     if (OTHER_NAME.test(below.text)) continue;
+    if (STATUS.test(below.text) && below.names.length === 0) {
+      details.push(below.text);
+      continue;
+    }
     if (
       below.names.length > 0 ||
-      NARRATIVE.test(below.text) ||
+      NOT_DIRECTIONS.test(below.text) ||
       !below.text.split(/\W+/).some(isDirectionsWord)
     )
       break;
@@ -133,7 +141,10 @@ function withoutLastClause(between: string): string {
 
 function mentionsIn(statement: Statement, details: string[], hasLeft: boolean): Mention[] {
   const { text, line, section } = statement;
-  const known = statement.names.filter(({ end }) => !TEST_OR_FOOD.test(text.slice(end, end + NEARBY)));
+  const known = statement.names.filter(
+    ({ start, end }) =>
+      !TEST_OR_FOOD.test(text.slice(end, end + NEARBY)) && !BLOOD_LEVEL.test(text.slice(start, end + NEARBY)),
+  );
   let inherited: Cue | undefined;
   return [...known, ...unknownEntry(statement)].flatMap(
     ({ name, resolution, start, end }, position, names) => {

@@ -8,8 +8,11 @@ const SINGLE_AMOUNT = new RegExp(`^${AMOUNT}$`, 'i');
 const OPENING_AMOUNT = new RegExp(`^${AMOUNT}(?! ?/)`, 'i');
 /** "Increased from 10 mg daily to 20 mg daily": what follows is the dose from now on. */
 const UP_TO_NEW_DOSE =
-  /^.{0,60}?\b(?:increased?|decreased?|reduced?|changed?|lowered|raised)\b(?: from .{1,40}?)? to |^(?:dose )?(?:from .{1,40}? )?to (?=\d)|^[^>→]{0,40}[>→] ?(?=\d)/i;
+  /^.{0,60}?\b(?:increased?|decreased?|reduced?|changed?|lowered|raised|doubled|halved)\b(?: from .{1,40}?)? to |^dose is now |^(?:dose )?(?:from .{1,40}? )?to (?=\d)|^[^>→]{0,40}[>→] ?(?=\d)/i;
 const REMARKS = [
+  /\((?:new|changed)\b[^)]{0,60}$|^\W*start (?=[\d.]+ ?(?:mg|mcg|units?|tab))/gi,
+  / (?:NEW|New|CONTINUED?|Continued?|UNCHANGED|Unchanged|CHANGED|Changed)$| ?\binstead\.?$/g,
+  / ?\b(?:(?:has|have) been|was|were) (?:added|started|prescribed)\.?$| ?\breplac(?:es|ing)(?: your)? *$/gi,
   /\((?:was|previously|new|changed|(?:dose )?(?:increased|decreased|reduced)|home med|unchanged|continue)[^)]{0,60}\)/gi,
   /[-–—,;:] ?(?:new(?: medication)?|continue|unchanged|no changes?|changed|(?:dose )?(?:increased|decreased|reduced)(?: from.{0,40})?)\.?$/gi,
   /(?:[,;]? (?:and|but|plus|with|instead of|in place of)|[,;])(?: (?:start|stop|continue|hold|take|begin|resume|taking|your))* *$/gi,
@@ -19,7 +22,7 @@ const ON_TO_OTHER_MATTERS =
   /^[ ,]*and (?!then\b).*|,? and (?:[a-z]+ ){0,3}(?:instructed|advised|told|follow|return|see|recommend).*/i;
 /** Table cells and lines under an entry that are about the order rather than how to take it. */
 const BOOKKEEPING =
-  /^(?:what changed|last (?:dose|time|given)|next dose|qty|quantity|refills?|dispense|start(?:ed|ing)?\b.{0,12}\d|active|new$|continue$|changed$|[a-z]{3,9}[ -]\d{1,2}[-, ]+\d{4}|\d{1,2}[/-]\w{1,3}[/-]\d{2,4})/i;
+  /^(?:what changed|last (?:dose|time|given)|next dose|qty|quantity|refills?|dispense|start(?:ed|ing)?\b(?! [\d.]+ ?(?:mg|mcg|units?|tab)).{0,12}\d|status\b|active|new$|continue$|changed$|[a-z]{3,9}[ -]\d{1,2}[-, ]+\d{4}|\d{1,2}[/-]\w{1,3}[/-]\d{2,4})/i;
 
 function withoutRemarks(cell: string): string {
   return REMARKS.reduce((text, remark) => text.replace(remark, ''), cell)

@@ -6,6 +6,7 @@ import { isOrder } from './cues';
 import {
   isMedicineList,
   MAX_HEADING_LENGTH,
+  pointsToList,
   sectionOfHeading,
   sectionOfLeadIn,
   type Section,
@@ -61,7 +62,8 @@ function isContinuation(previous: string, text: string): boolean {
 
 /** The section that a sentence opens, and what follows the heading. */
 function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean, current: Section) {
-  const leadIn = sentence.endsWith(':') && !sectionOfHeading(sentence) && sectionOfLeadIn(sentence);
+  const leadsIn = sentence.endsWith(':') || (isWholeLine && pointsToList(sentence));
+  const leadIn = leadsIn && !sectionOfHeading(sentence) && sectionOfLeadIn(sentence);
   if (leadIn && namesIn(knowledge, sentence).length === 0) return { section: leadIn, rest: '' };
   const colon = sentence.slice(0, MAX_HEADING_LENGTH).search(/:(?!\d)/);
   if (colon < 0 && !isWholeLine) return undefined;
@@ -82,6 +84,13 @@ function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean,
   // "Stop: 3/14" under a medicine is its end date, and opens no list of stops.
   if (section && isMedicineList(section) && !heading.includes(' ') && WHEN.test(rest)) return undefined;
   if (section) return { section, rest };
+  // What stands under a heading that we cannot read is not known to belong to the list above it.
+  const isAboutMedicines =
+    /^(?:\w+ )?(?:medications|medicines|meds)\b/i.test(heading) && !/[.\d]/.test(heading);
+  const isHeading = colon >= 0 || /^(?:Take (?:only )?as|As) needed$/.test(heading);
+  const endsStops = isHeading && (current === 'stoppedMedicines' || current === 'heldMedicines');
+  if (isMedicineList(current) && (isAboutMedicines || endsStops) && !rest)
+    return { section: 'askMedicines' as const, rest };
   const isCapitals =
     /^[A-Z][A-Z ,/&'-]{5,}$/.test(heading) && !/\b(?:TAKE|CALL|IF|DO|DAILY|MOUTH|NEEDED)\b/.test(heading);
   const endsSection =
@@ -93,6 +102,8 @@ function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean,
 
 const LISTS_OF_FACTS: Section[] = ['diagnoses', 'admission', 'procedures', 'allergies'];
 const NEXT_STEPS = /^(?:follow[ -]?up|f\/u|call|return|received|allergic)\b/i;
+const WAS_CHANGED =
+  /\b(?:we|was|were|been) (?:stopped|discontinued|held|increased|decreased|reduced|lowered|doubled|changed|switched)\b/i;
 
 /** Short papers go on from "Diagnosis: ..." to what to do without another heading. */
 function leavesTheFacts(sentence: string, names: PrintedName[], section: Section): boolean {
@@ -102,7 +113,8 @@ function leavesTheFacts(sentence: string, names: PrintedName[], section: Section
     names[0]?.start === 0 &&
     !/\b(?:rash|hives|reaction|caus|swelling)/i.test(rest) &&
     readDirections(rest).steps.some(({ frequency }) => frequency);
-  return isOrder(sentence) || NEXT_STEPS.test(sentence) || isPrescribed;
+  const isNews = section !== 'allergies' && names.length > 0 && WAS_CHANGED.test(sentence);
+  return isOrder(sentence) || NEXT_STEPS.test(sentence) || isPrescribed || isNews;
 }
 
 /** Reads a paper as statements, each under the section that its heading gives it. */

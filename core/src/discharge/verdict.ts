@@ -7,6 +7,8 @@ export interface Verdict {
   role: 'start' | 'change' | 'continue' | 'listed' | 'stop' | 'hold' | 'unclear' | 'hospital' | 'allergy';
   mention: Mention;
   why?: string;
+  /** The last word on it in the hospital was to stop, and the list to take home leaves it out. */
+  isSettled?: boolean;
 }
 
 export interface PaperFacts {
@@ -60,9 +62,9 @@ export function verdictOn(mentions: Mention[], facts: PaperFacts): Verdict {
   const [ending] = [...withRole('hold'), ...withRole('stop')];
   if (taking.length > 0) {
     const verdict = verdictOnTaking(taking, ending, facts);
-    return verdict.role === 'listed' && withRole('before').length > 0
-      ? { ...verdict, role: 'continue' }
-      : verdict;
+    if (verdict.role !== 'listed' || withRole('before').length === 0) return verdict;
+    const isAsBefore = strengthsOf([...withRole('before'), verdict.mention]).size <= 1;
+    return { ...verdict, role: isAsBefore ? 'continue' : 'change' };
   }
   if (ending) return { role: ending.role as 'stop' | 'hold', mention: ending };
 
@@ -83,5 +85,10 @@ export function verdictOn(mentions: Mention[], facts: PaperFacts): Verdict {
   return {
     role: 'hospital',
     mention: mentions.find(({ cue }) => cue === 'stop' || cue === 'hold') ?? mentions[0]!,
+    isSettled:
+      mentions.at(-1)!.cue === 'stop' &&
+      facts.hasHomeList &&
+      !/\b(?:resum|restart)/i.test(mentions.at(-1)!.source) &&
+      !mentions.some(isByVein),
   };
 }

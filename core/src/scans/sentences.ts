@@ -1,4 +1,4 @@
-const TITLE = /(?:^|[\s(])(?:p\.o|i\.v|dr|drs|mr|mrs|ms|st|no|vs|approx|max|[a-z])\.$/i;
+const TITLE = /(?:^|[\s(])(?:p\.o|i\.v|dr|drs|mr|mrs|ms|st|no|vs|approx|max|cont|[a-z])\.$/i;
 const ABBREVIATION =
   /(?:\.[a-z]|[\s\d](?:tabs?|caps?|hrs?|h|mins?|wks?|mg|mcg|ml|tsp|tbsp|oz|gtts?|subq|prn))\.$/i;
 const LOOK_BACK = 12;
