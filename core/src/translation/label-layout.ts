@@ -1,6 +1,6 @@
 import type { Knowledge } from '../check';
 import { readDirections } from '../directions';
-import { isDirectionsWord, namesIn, type PrintedName } from '../scans/scanned-medicine';
+import { isDirectionsWord, namesIn, strengthOf, type PrintedName } from '../scans/scanned-medicine';
 import { endsSentence, linesOf, sentencesOf } from '../scans/sentences';
 import { readWarnings } from './stickers';
 
@@ -45,10 +45,13 @@ const DANGLING =
   /(?:[,:-]|\b(?:and|or|then|not|never|to|the|a|of|with|without|you|your|may|by|for|in|on|at|than|every|containing))$/i;
 const CONDITION = /^(?:if|when|unless|after|before|on|in case|only)\b/i;
 const LEADS_ON = /^(?:then|and|or|but|except|followed|unless|until)\b/i;
+const EXCEPTION = /\b(?:except|but|then|if|otherwise)\b/i;
 const INSTRUCTION_WORD =
   /\b(?:not|no|never|except|unless|skip|hold|avoid|only|stop|alternate|must|should|do)\b/i;
 /** Call-out letters, bullets and stray marks before a line's words. */
 const LEADING_MARKS = /^(?:[^\w\s.½¼¾(]{1,3} ?|\([a-z]\) )+/i;
+/** A label's edge or fold, as a scan reads it. */
+const TRAILING_MARKS = /(?: [|_~`'^=»«\\]{1,3}){1,3}$/;
 const SENTENCE_CASE = /^[A-Z][a-z]+ [a-z].*[.!]$/;
 const PERSON = /^[A-Z][a-z]+,?(?: [A-Z]\.?)? [A-Z][a-z]+$/;
 const FIELD_NAME = /^(?:sig|directions|instructions|drug|medication|medicine|rx|meds) ?: ?/i;
@@ -97,7 +100,10 @@ function medicineOpening(knowledge: Knowledge, line: string) {
 function continues(open: string, line: string): boolean {
   if (LEADS_ON.test(line)) return true;
   if (endsSentence(open, line)) return false;
-  if (DANGLING.test(open) || CONDITION.test(sentencesOf(open).at(-1)!)) return true;
+  const last = sentencesOf(open).at(-1)!;
+  if (DANGLING.test(open) || CONDITION.test(last)) return true;
+  // "... EXCEPT ON MONDAY" / "TAKE 1/2 TABLET": the second line is the exception's dose, not the label's.
+  if (EXCEPTION.test(last) && HAS_VERB.test(line.split(' ')[0]!)) return true;
   // Where a label is not all in capitals, a capital starts a new sentence or a name.
   const startsAnew = SENTENCE_CASE.test(line)
     ? !CONDITION.test(line)
@@ -105,13 +111,21 @@ function continues(open: string, line: string): boolean {
   return !OPENER.test(line) && !(startsAnew && /\b[a-z]+$/.test(open));
 }
 
-function splitIntoSentences(text: string): LabelPart[] {
+function splitIntoSentences(knowledge: Knowledge, text: string): LabelPart[] {
   const sentences: string[] = [];
   for (const sentence of sentencesOf(text)) {
     if (LEADS_ON.test(sentence) && sentences.length > 0) sentences[sentences.length - 1] += ` ${sentence}`;
     else sentences.push(sentence);
   }
-  return sentences.map((sentence) => ({ kind: isDetail(sentence) ? 'detail' : 'sentence', text: sentence }));
+  return sentences.map((sentence) => {
+    const medicine = medicineOpening(knowledge, sentence);
+    const isNameAlone =
+      medicine?.rest === '' &&
+      strengthOf(medicine.names[0]!) &&
+      /^\.?$/.test(sentence.slice(medicine.names.at(-1)!.end));
+    if (isNameAlone) return { kind: 'medicine', text: medicine.text, names: medicine.names };
+    return { kind: isDetail(sentence) ? 'detail' : 'sentence', text: sentence };
+  });
 }
 
 /** Sorts a label's lines into medicines, the pharmacy's details, and sentences with their wrapping undone. */
@@ -142,6 +156,9 @@ export function readLayout(knowledge: Knowledge, text: string): LabelPart[] {
     parts.push(...details.map((detail) => ({ kind: 'detail' as const, text: detail })));
   }
 
-  for (const line of linesOf(text)) addLine(line.replace(LEADING_MARKS, '').replace(FIELD_NAME, ''));
-  return parts.flatMap((part) => (part.kind === 'sentence' ? splitIntoSentences(part.text) : part));
+  for (const line of linesOf(text))
+    addLine(line.replace(LEADING_MARKS, '').replace(TRAILING_MARKS, '').replace(FIELD_NAME, ''));
+  return parts.flatMap((part) =>
+    part.kind === 'sentence' ? splitIntoSentences(knowledge, part.text) : part,
+  );
 }

@@ -67,6 +67,14 @@ const STICKER_PATTERNS = {
   no_sharing: `(federal|state or federal) law prohibits (the )?transfer of this drug to any person other than the (patient|person) for whom (it was )?prescribed|do not share( ${IT})?( with (others|anyone))?`,
   discard_after: `(discard|throw away)( any)?( unused| remaining)?( portion| medicine| medication)? after ${SPAN}`,
   birth_control: `(${IT} )?may (reduce|decrease) the effectiveness of (birth control pills|oral contraceptives)`,
+  nausea: `${MAY} nausea`,
+  diarrhea: `${MAY} diarrhea`,
+  dry_mouth: `${MAY} (a )?dry mouth`,
+  cool_dry_place: '(store|keep) in a cool (and )?dry place',
+  no_more_than_directed:
+    'do not (exceed|take more than|use more than) (the )?recommended (dose|dosage|amount)',
+  not_with_dairy: `do not take( ${IT})? with (milk or (other )?)?dairy( products)?`,
+  discard_remainder: '(discard|throw away)( the| any)? (remainder|unused portion)',
   side_effects: 'call your doctor for medical advice about side effects',
 };
 export type Sticker = keyof typeof STICKER_PATTERNS;

@@ -197,3 +197,25 @@ describe('the languages', () => {
     );
   }, 30_000);
 });
+
+describe('a label as a scan reads it', () => {
+  it.each([
+    'TAKE 1 TABLET BY MOUTH DAILY\nEXCEPT ON MONDAY AND FRIDAY\nTAKE 1/2 TABLET',
+    'Take 1 tablet daily except on odd days. Take 2 tablets.',
+  ])('never gives the dose of an exception as the whole instruction: %s', (text) => {
+    expect(directionsIn(text, 'es')).toBeUndefined();
+  });
+
+  it('writes a strength with a leading zero and no thousands separator', () => {
+    expect(translate('METFORMIN 1,000 MG TABLET\nTAKE 1 TABLET DAILY').translation).toContain(
+      'METFORMIN 1000 MG',
+    );
+    expect(translate('Digoxin .125 mg\nTake 1 tablet daily').translation).toContain('Digoxin 0.125 mg');
+  });
+
+  it.each([
+    '| TAKE 2 TABLETS BY MOUTH |\n~ AT BEDTIME _',
+    'Take 1 tablet twice daily. Metformin 500 mg.',
+    'GIVE 5 ML DAILY FOR 10 DAYS. DISCARD REMAINDER. MAY CAUSE DIARRHEA.',
+  ])('leaves nothing of %j in English', (text) => expect(translate(text).untranslated).toEqual([]));
+});

@@ -51,6 +51,12 @@ function sayWarning(warning: Warning, { phrasebook, stickers }: Language): strin
   return asSentence(phrasebook, fill(stickers[warning.sticker], { x: time }));
 }
 
+/** Many languages read "1,000 mg" as one milligram, and anyone can miss the point of ".125 mg". */
+const withPlainNumbers = (text: string) =>
+  text
+    .replace(/(?<![\d.,])[1-9]\d{0,2}(?:,\d{3})+(?!\d)/g, (number) => number.replace(/,/g, ''))
+    .replace(/(?<![\w.])\.(?=\d)/g, '0.');
+
 const joinSentences = (sentences: string[]) =>
   sentences
     .map((sentence, index) => (index < sentences.length - 1 ? sentence.replace(/\.?$/, '.') : sentence))
@@ -66,14 +72,21 @@ function translateGroup(knowledge: Knowledge, { headings, sentences }: Group, la
   const passages: Passage[] = headings.map(({ text }) => ({
     kind: 'medicine',
     original: text,
-    translated: text,
+    translated: withPlainNumbers(text),
   }));
   const warnings = new Map(sentences.map((sentence) => [sentence, readWarnings(sentence)]));
   const others = [...warnings.keys()].filter((sentence) => !warnings.get(sentence));
   const readable = others.filter(canSay);
   // Sentences that are clear alone are read again together, where they may contradict each other.
   const original = joinSentences(readable);
-  const directions = canSay(original);
+  const together = canSay(original);
+  // A dose with no timing, beside a dose that was not read, is a piece of that instruction.
+  const isFragment =
+    together?.steps.every(({ frequency, once, asNeeded }) => !frequency && !once && !asNeeded) &&
+    others.some(
+      (sentence) => !readable.includes(sentence) && readDirections(sentence).steps.some(({ dose }) => dose),
+    );
+  const directions = isFragment ? undefined : together;
   if (directions)
     passages.push({
       kind: 'directions',

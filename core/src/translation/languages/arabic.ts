@@ -159,6 +159,13 @@ export const arabic: Language = {
     no_sharing: 'لا تعطِ هذا الدواء لأي شخص آخر',
     discard_after: 'تخلص من المتبقي بعد {x}',
     birth_control: 'قد يقلل فعالية حبوب منع الحمل',
+    nausea: 'قد يسبب هذا الدواء الغثيان',
+    diarrhea: 'قد يسبب هذا الدواء الإسهال',
+    dry_mouth: 'قد يسبب هذا الدواء جفاف الفم',
+    cool_dry_place: 'احفظه في مكان بارد وجاف',
+    no_more_than_directed: 'لا تتجاوز الجرعة الموصى بها',
+    not_with_dairy: 'لا تتناوله مع الحليب أو منتجات الألبان الأخرى',
+    discard_remainder: 'تخلص مما تبقى بعد انتهاء العلاج',
     side_effects: 'اتصل بطبيبك للاستشارة بشأن الآثار الجانبية',
   },
   untranslatedWarning:

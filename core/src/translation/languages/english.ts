@@ -51,6 +51,13 @@ export const english: Language = {
     no_sharing: 'do not give this medicine to anyone else',
     discard_after: 'throw away what is left after {x}',
     birth_control: 'it may make birth control pills work less well',
+    nausea: 'this medicine may make you feel sick to your stomach',
+    diarrhea: 'this medicine may cause diarrhea',
+    dry_mouth: 'this medicine may make your mouth dry',
+    cool_dry_place: 'keep it in a cool, dry place',
+    no_more_than_directed: 'do not use more than the recommended dose',
+    not_with_dairy: 'do not take it with milk or other dairy products',
+    discard_remainder: 'throw away what is left when the treatment is over',
     side_effects: 'call your doctor for advice about side effects',
   },
   untranslatedWarning:

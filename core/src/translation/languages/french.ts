@@ -167,6 +167,13 @@ export const french: Language = {
     no_sharing: 'ne donnez ce médicament à personne d’autre',
     discard_after: 'jetez ce qui reste après {x}',
     birth_control: 'il peut réduire l’efficacité de la pilule contraceptive',
+    nausea: 'ce médicament peut provoquer des nausées',
+    diarrhea: 'ce médicament peut provoquer de la diarrhée',
+    dry_mouth: 'ce médicament peut rendre la bouche sèche',
+    cool_dry_place: 'conservez-le dans un endroit frais et sec',
+    no_more_than_directed: 'ne dépassez pas la dose recommandée',
+    not_with_dairy: 'ne le prenez pas avec du lait ou d’autres produits laitiers',
+    discard_remainder: 'jetez ce qui reste à la fin du traitement',
     side_effects: 'appelez votre médecin pour un avis sur les effets secondaires',
   },
   untranslatedWarning:

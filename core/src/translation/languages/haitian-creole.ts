@@ -151,6 +151,13 @@ export const haitianCreole: Language = {
     no_sharing: 'pa bay okenn lòt moun medikaman sa a',
     discard_after: 'jete sa ki rete a apre {x}',
     birth_control: 'li ka fè grenn planin pa mache byen',
+    nausea: 'medikaman sa a ka bay kè plen',
+    diarrhea: 'medikaman sa a ka bay dyare',
+    dry_mouth: 'medikaman sa a ka fè bouch ou sèk',
+    cool_dry_place: 'kenbe l yon kote ki fre epi ki sèk',
+    no_more_than_directed: 'pa depase dòz yo rekòmande a',
+    not_with_dairy: 'pa pran l ak lèt oswa lòt pwodui ki fèt ak lèt',
+    discard_remainder: 'jete sa ki rete a lè tretman an fini',
     side_effects: 'rele doktè ou pou konsèy sou efè segondè',
   },
   untranslatedWarning:

@@ -144,6 +144,13 @@ export const korean: Language = {
     no_sharing: '이 약을 다른 사람에게 주지 마세요',
     discard_after: '{x} 후에는 남은 약을 버리세요',
     birth_control: '피임약의 효과를 떨어뜨릴 수 있습니다',
+    nausea: '이 약은 메스꺼움을 일으킬 수 있습니다',
+    diarrhea: '이 약은 설사를 일으킬 수 있습니다',
+    dry_mouth: '이 약은 입마름을 일으킬 수 있습니다',
+    cool_dry_place: '서늘하고 건조한 곳에 보관하세요',
+    no_more_than_directed: '권장 용량을 넘게 사용하지 마세요',
+    not_with_dairy: '우유나 다른 유제품과 함께 복용하지 마세요',
+    discard_remainder: '치료가 끝나면 남은 약은 버리세요',
     side_effects: '부작용에 대해서는 의사에게 전화해 상담하세요',
   },
   untranslatedWarning:

@@ -161,6 +161,13 @@ export const portuguese: Language = {
     no_sharing: 'não dê este medicamento a mais ninguém',
     discard_after: 'descarte o que sobrar depois de {x}',
     birth_control: 'pode reduzir a eficácia da pílula anticoncepcional',
+    nausea: 'este medicamento pode causar náusea',
+    diarrhea: 'este medicamento pode causar diarreia',
+    dry_mouth: 'este medicamento pode causar boca seca',
+    cool_dry_place: 'guarde em local fresco e seco',
+    no_more_than_directed: 'não use mais do que a dose recomendada',
+    not_with_dairy: 'não tome com leite nem com outros laticínios',
+    discard_remainder: 'descarte o que sobrar ao terminar o tratamento',
     side_effects: 'ligue para seu médico para orientação sobre efeitos colaterais',
   },
   untranslatedWarning:

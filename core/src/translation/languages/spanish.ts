@@ -163,6 +163,13 @@ export const spanish: Language = {
     no_sharing: 'no dé este medicamento a ninguna otra persona',
     discard_after: 'deseche lo que sobre después de {x}',
     birth_control: 'puede reducir la eficacia de las pastillas anticonceptivas',
+    nausea: 'este medicamento puede causar náuseas',
+    diarrhea: 'este medicamento puede causar diarrea',
+    dry_mouth: 'este medicamento puede causar sequedad de boca',
+    cool_dry_place: 'guárdelo en un lugar fresco y seco',
+    no_more_than_directed: 'no use más de la dosis recomendada',
+    not_with_dairy: 'no lo tome con leche ni con otros productos lácteos',
+    discard_remainder: 'deseche lo que sobre al terminar el tratamiento',
     side_effects: 'llame a su médico para consultar sobre los efectos secundarios',
   },
   untranslatedWarning:

@@ -162,6 +162,13 @@ export const tagalog: Language = {
     no_sharing: 'huwag ibigay ang gamot na ito sa iba',
     discard_after: 'itapon ang natira pagkalipas ng {x}',
     birth_control: 'maaari nitong pahinain ang bisa ng birth control pills',
+    nausea: 'maaaring magdulot ng pagduduwal ang gamot na ito',
+    diarrhea: 'maaaring magdulot ng pagtatae ang gamot na ito',
+    dry_mouth: 'maaaring magdulot ng panunuyo ng bibig ang gamot na ito',
+    cool_dry_place: 'itago sa malamig at tuyong lugar',
+    no_more_than_directed: 'huwag lumampas sa inirerekomendang dosis',
+    not_with_dairy: 'huwag isabay sa gatas o iba pang produktong gawa sa gatas',
+    discard_remainder: 'itapon ang matitira kapag tapos na ang gamutan',
     side_effects: 'tumawag sa doktor para sa payo tungkol sa mga side effect',
   },
   untranslatedWarning:

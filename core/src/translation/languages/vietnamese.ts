@@ -155,6 +155,13 @@ export const vietnamese: Language = {
     no_sharing: 'không đưa thuốc này cho người khác',
     discard_after: 'bỏ phần thuốc còn lại sau {x}',
     birth_control: 'thuốc có thể làm giảm hiệu quả của thuốc tránh thai',
+    nausea: 'thuốc này có thể gây buồn nôn',
+    diarrhea: 'thuốc này có thể gây tiêu chảy',
+    dry_mouth: 'thuốc này có thể gây khô miệng',
+    cool_dry_place: 'bảo quản ở nơi khô ráo, thoáng mát',
+    no_more_than_directed: 'không dùng quá liều được khuyến cáo',
+    not_with_dairy: 'không uống cùng với sữa hoặc các sản phẩm từ sữa',
+    discard_remainder: 'bỏ phần thuốc còn thừa khi đã hết đợt điều trị',
     side_effects: 'hãy gọi bác sĩ để được tư vấn về tác dụng phụ',
   },
   untranslatedWarning:
