@@ -49,6 +49,39 @@ acetaminophen-under-3-months:
   why: A fever in a baby under 3 months needs care at once, and {a} can hide it.
   source: American Academy of Pediatrics advice on fever in infants
 
+hydrocodone-under-18:
+  drugs: [hydrocodone]
+  underMonths: 216
+  severity: moderate
+  title: Not for a cough under 18
+  why: "{a} can slow a child's breathing, and under 18 it must not be used for a cough or cold."
+  source: FDA's 2018 safety communication on opioid cough medicines
+
+prochlorperazine-under-2:
+  drugs: [prochlorperazine]
+  underMonths: 24
+  severity: major
+  title: Not for children under 2
+  why: "{a} can cause severe muscle spasms and drowsiness in young children."
+  source: FDA labeling of prochlorperazine
+
+phosphate-laxatives-under-2:
+  drugs: [sodium phosphate]
+  routes: [oral, rectal]
+  underMonths: 24
+  severity: major
+  title: Not for children under 2
+  why: As a laxative or enema, {a} can dangerously upset a young child's salts and kidneys.
+  source: FDA's 2014 safety communication on sodium phosphate laxatives
+
+store-remedies-under-6:
+  drugs: [diphenhydramine, loperamide]
+  underMonths: 72
+  severity: moderate
+  title: Only on a doctor's advice under 6
+  why: Without a doctor's advice, {a} is not for children under 6.
+  source: FDA labeling of the over-the-counter products
+
 promethazine-under-2:
   drugs: [promethazine]
   underMonths: 24
@@ -64,7 +97,7 @@ cough-and-cold-under-4:
   title: Not for children under 4
   why: Cough, cold and drowsy allergy medicines such as {a} have caused seizures, a racing heart and deaths in young children.
   advice: Give it only if a doctor has prescribed it for this child.
-  source: FDA's advisory on cough and cold products in young children
+  source: FDA's advisory on cough and cold products under 2, and their labels, which say not under 4
 
 benzonatate-under-10:
   drugs: [benzonatate]
@@ -123,13 +156,21 @@ valproate-under-2:
   why: Children under 2 have the highest risk of fatal liver failure from {a}.
   source: FDA's boxed warning for valproate
 
-linaclotide-under-6:
-  drugs: [linaclotide, plecanatide, tenapanor]
+linaclotide-under-2:
+  drugs: [linaclotide]
+  underMonths: 24
+  severity: major
+  title: Not for children under 2
+  why: "{a} can cause dangerous dehydration in young children."
+  source: FDA's boxed warning for linaclotide
+
+plecanatide-under-6:
+  drugs: [plecanatide, tenapanor]
   underMonths: 72
   severity: major
   title: Not for young children
   why: "{a} can cause dangerous dehydration in young children."
-  source: FDA's boxed warnings for linaclotide, plecanatide and tenapanor
+  source: FDA's boxed warnings for plecanatide and tenapanor
 
 tetracyclines-under-8:
   drugs: [tetracyclines]

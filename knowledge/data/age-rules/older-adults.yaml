@@ -4,7 +4,7 @@ beers-antihistamines:
   <<: &from-65
     fromYears: 65
     severity: moderate
-    advice: Ask whether a safer choice would do. Stopping suddenly can be harmful.
+    advice: Ask whether a safer choice would do, and how to change over.
     source: AGS Beers Criteria 2023
   drugs: [sedating-antihistamines]
   title: "From 65: confusion and falls"

@@ -14,3 +14,5 @@ ace-family: {name: ACE inhibitors, aliases: [ACE, ACEI, ACE-I], means: [ace-inhi
 steroid-family: {name: Steroids, means: [corticosteroids, inhaled-corticosteroids, nasal-corticosteroids, topical-corticosteroids]}
 caine-family: {name: Local anesthetics, aliases: [caines, numbing medicine], means: [local-anesthetics]}
 contrast-family: {name: Contrast dye, aliases: [contrast, IV contrast, IV dye, iodinated contrast, CT dye, x-ray dye], means: [iodinated-contrast]}
+iodine-family: {name: Iodine, means: [povidone-iodine, potassium iodide]}
+peg-family: {name: Polyethylene glycol, aliases: [PEG, macrogol], means: [polyethylene glycol 3350]}

@@ -1,7 +1,7 @@
 # The first rule that fits speaks. The same ingredient, and a member of a class that was named, match without a rule.
 
 same-family:
-  within: [[penicillins], [sulfa-antibiotics], [quinolones], [macrolides], [tetracyclines], [aminoglycosides], [carbapenems], [nitroimidazoles], [rifamycins], [ace-inhibitors], [heparins], [barbiturates], [thiopurines], [iodinated-contrast], [phenothiazines]]
+  within: [[penicillins], [sulfa-antibiotics], [quinolones], [macrolides], [tetracyclines], [aminoglycosides], [carbapenems], [nitroimidazoles], [rifamycins], [ace-inhibitors], [heparins], [barbiturates], [thiopurines], [iodinated-contrast], [phenothiazines], [arbs], [glycopeptides], [mtor-inhibitors]]
   severity: major
   why: The record lists an allergy to {b}, and {a} is in the same family, so it can cause the same reaction.
   source: The contraindications in the FDA labeling of the class
@@ -70,10 +70,9 @@ nsaids-and-other-salicylates:
   source: *practice-parameter
 
 sulfa-lookalikes:
-  allergies: [sulfa-antibiotics]
-  drugs: [sulfasalazine, silver sulfadiazine, sulfacetamide]
+  within: [[sulfa-antibiotics, sulfasalazine, silver sulfadiazine, sulfacetamide]]
   severity: major
-  why: The record lists an allergy to {b}, and {a} is, or turns into, a sulfa antibiotic.
+  why: The record lists an allergy to {b}, and {a} is, or turns into, a sulfa antibiotic too.
   source: *practice-parameter
 
 sulfa-and-close-relatives:
@@ -87,9 +86,28 @@ sulfa-and-other-sulfonamides:
   allergies: [sulfa-antibiotics]
   drugs: [thiazides, "loop-diuretics & !ethacrynic acid", sulfonylureas, carbonic-anhydrase-inhibitors, sumatriptan, tamsulosin, probenecid]
   severity: minor
-  ifSevere: moderate
   why: The record lists an allergy to {b}. {a} is a sulfonamide too, but lacks the part that causes that allergy, so a reaction is unlikely.
   source: *practice-parameter
+
+related-sulfonamides:
+  within: [[thiazides], [furosemide, bumetanide, torsemide], [sulfonylureas], [acetazolamide, methazolamide, dorzolamide, brinzolamide]]
+  severity: moderate
+  ifSevere: major
+  why: The record lists an allergy to {b}, and {a} is a sulfonamide of the same kind, so some people react to both.
+  source: The contraindications in the FDA labeling of the class
+
+distant-sulfonamides:
+  within: [[sulfa-antibiotics, thiazides, furosemide, bumetanide, torsemide, sulfonylureas, acetazolamide, celecoxib]]
+  severity: minor
+  why: The record lists an allergy to {b}. {a} is a sulfonamide too, but of another kind, so a reaction is unlikely.
+  source: *practice-parameter
+
+salicylate-rubs:
+  allergies: [salicylates]
+  drugs: [methyl salicylate, trolamine salicylate]
+  severity: moderate
+  why: The record lists an allergy to {b}, and {a} is a salicylate that passes through the skin.
+  source: The drug's FDA labeling
 
 related-opioids:
   within:
@@ -109,8 +127,21 @@ other-opioids:
 seizure-medicine-rashes:
   within: [[aromatic-antiseizure-drugs, carbamazepine, oxcarbazepine, eslicarbazepine, phenytoin, fosphenytoin, phenobarbital, primidone]]
   severity: major
-  why: The record lists an allergy to {b}, and a quarter or more of such people get the same rash from {a}.
+  why: The record lists an allergy to {b}, and many such people get the same rash from {a}.
   source: FDA labeling of carbamazepine and phenytoin
+
+lamotrigine-rash:
+  within: [[aromatic-antiseizure-drugs, lamotrigine]]
+  severity: moderate
+  why: The record lists an allergy to {b}, and a rash from one seizure medicine makes a rash from {a} more likely.
+  source: FDA labeling of lamotrigine
+
+three-ring-relatives:
+  within: [[carbamazepine, tricyclics]]
+  severity: moderate
+  ifSevere: major
+  why: The record lists an allergy to {b}, and {a} has a similar structure, so some people react to both.
+  source: FDA labeling of carbamazepine and of tricyclic antidepressants
 
 ace-inhibitor-and-sacubitril:
   allergies: [ace-inhibitors, arbs]
@@ -132,10 +163,43 @@ local-anesthetic-families:
   source: The contraindications in the FDA labeling of local anesthetics
 
 mirror-images:
-  within: [[cetirizine, levocetirizine, hydroxyzine], [loratadine, desloratadine], [citalopram, escitalopram], [omeprazole, esomeprazole], [lansoprazole, dexlansoprazole], [venlafaxine, desvenlafaxine], [risperidone, paliperidone], [acyclovir, valacyclovir, ganciclovir, valganciclovir], [prednisone, prednisolone], [albuterol, levalbuterol], [modafinil, armodafinil], [methylphenidate, dexmethylphenidate], [amphetamines], [diphenhydramine, dimenhydrinate], [clindamycin, lincomycin], [leflunomide, teriflunomide], [fluoropyrimidines], [quinine, quinidine], [chloroquine, hydroxychloroquine]]
+  within: [[cetirizine, levocetirizine, hydroxyzine], [loratadine, desloratadine], [citalopram, escitalopram], [omeprazole, esomeprazole], [lansoprazole, dexlansoprazole], [venlafaxine, desvenlafaxine], [risperidone, paliperidone], [acyclovir, valacyclovir, ganciclovirs], [prednisone, prednisolone], [short-acting-beta-agonists], [modafinil, armodafinil], [methylphenidate, dexmethylphenidate], [amphetamines], [diphenhydramine, dimenhydrinate], [clindamycin, lincomycin], [leflunomides], [fluoropyrimidines], [quinine, quinidine], [chloroquines], [mycophenolates], [tenofovirs], [fumarates], [ketamines], [lithium-salts], [levodopas], [gabapentin, gabapentin enacarbil], [aprepitant, fosaprepitant]]
   severity: major
   why: The record lists an allergy to {b}, and {a} is nearly the same substance.
   source: The contraindications in the FDA labeling of the two drugs
+
+chemical-relatives:
+  within:
+    - [corticosteroids, inhaled-corticosteroids, nasal-corticosteroids, topical-corticosteroids]
+    - [azole-antifungals, clotrimazole, miconazole, econazole, terconazole, tioconazole, butoconazole]
+    - [macrolides, fidaxomicin]
+    - [tacrolimus, pimecrolimus]
+    - [iron-salts, injected-iron]
+    - [apixaban, rivaroxaban, edoxaban]
+  severity: moderate
+  ifSevere: major
+  why: The record lists an allergy to {b}, and {a} is a chemical relative, so some people react to both.
+  source: The FDA labeling of the two drugs
+
+same-use-only:
+  within: [[anticoagulants], [loop-diuretics]]
+  severity: minor
+  why: The record lists an allergy to {b}. {a} does the same job but is another kind of chemical, and is a usual substitute.
+  source: The FDA labeling of the two drugs
+
+iodine-in-the-drug:
+  allergies: [povidone-iodine, potassium iodide]
+  drugs: [povidone-iodine, potassium iodide, sodium iodide i 131, iodoquinol, amiodarone, iodinated-contrast]
+  severity: moderate
+  why: The record lists an allergy to {b}, and {a} contains iodine. What matters is which product caused the reaction.
+  source: The drug's FDA labeling
+
+rescue-with-sulfite:
+  allergies: [sulfite]
+  drugs: [epinephrine]
+  severity: major
+  why: In a severe allergic reaction, still use {a} at once and call 911, even though it contains a sulfite and the record lists an allergy to {b}.
+  source: FDA labeling of epinephrine injection
 
 peanut-oil:
   allergies: [peanut]
@@ -150,7 +214,37 @@ milk-in-powder-inhalers:
   drugs: [salmeterol, vilanterol, umeclidinium, aclidinium, zanamivir]
   routes: [inhaled]
   severity: major
-  why: The record lists an allergy to {b}, and powder inhalers of {a} contain lactose with traces of milk protein.
+  why: The record lists an allergy to {b}, and dry powder inhalers of {a} contain lactose with traces of milk protein. An aerosol spray does not.
+  source: *inactive
+
+milk-in-some-inhalers:
+  allergies: [milk-protein]
+  drugs: [fluticasone, budesonide, mometasone, tiotropium, formoterol, albuterol]
+  routes: [inhaled]
+  severity: minor
+  ifSevere: moderate
+  why: The record lists an allergy to {b}. Sprays of {a} have none, but its dry powder inhalers contain lactose with traces of milk protein, so check which kind it is.
+  source: *inactive
+
+soybean-oil-capsules:
+  allergies: [soy]
+  drugs: [isotretinoin]
+  severity: moderate
+  why: The record lists an allergy to {b}, and capsules of {a} are made with soybean oil.
+  source: *inactive
+
+egg-grown-vaccine:
+  allergies: [egg]
+  drugs: [yellow fever vaccine]
+  severity: major
+  why: The record lists an allergy to {b}, and {a} is grown in eggs.
+  source: *inactive
+
+gelatin-in-vaccines:
+  allergies: [gelatin]
+  drugs: [measles vaccine, varicella vaccine, yellow fever vaccine]
+  severity: major
+  why: The record lists an allergy to {b}, and {a} often contains it.
   source: *inactive
 
 egg-and-soy-emulsions:

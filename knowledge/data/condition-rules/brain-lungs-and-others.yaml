@@ -19,6 +19,8 @@ asthma-and-nsaids:
     - drugs: [opioids]
       severity: moderate
       why: "{a} slows breathing, and must not be taken during a severe attack."
+    - {drugs: [cox2-inhibitors], severity: minor, why: "{a} seldom sets off asthma, but its label bars it after an attack caused by aspirin or another NSAID."}
+    - {drugs: [arformoterol, indacaterol, olodaterol], severity: major, why: "{a} is for COPD. In asthma, without an inhaled steroid, it raises the risk of a fatal attack."}
 
 aspirin-sensitive:
   conditions: [aspirin-asthma]
@@ -157,7 +159,7 @@ low-mood:
   why: "{a} can worsen depression or bring on thoughts of suicide."
   advice: "Call or text 988 for any thought of self-harm."
   rules:
-    - {drugs: [vmat2-inhibitors, reserpine, mefloquine], severity: major}
+    - {drugs: [vmat2-inhibitors, reserpine, mefloquine, cycloserine], severity: major}
     - {drugs: [isotretinoin, interferons, montelukast, apremilast, roflumilast, efavirenz, metoclopramide, levetiracetam, barbiturates], severity: moderate}
 
 overdose-risk:
@@ -176,7 +178,7 @@ psychotic-illness:
   conditions: [psychosis]
   why: "{a} can worsen psychosis."
   rules:
-    - {drugs: [mefloquine, disulfiram], severity: major}
+    - {drugs: [mefloquine, disulfiram, cycloserine], severity: major}
     - {drugs: [stimulants, boosts-dopamine, corticosteroids, cannabinoids], severity: moderate}
 
 on-edge:
@@ -213,7 +215,7 @@ drinks-heavily:
     - drugs: ["slows-breathing:moderate"]
       severity: major
       why: "With heavy drinking, {a} can slow or stop breathing."
-    - {drugs: [methotrexate, bupropion, alcohol-reaction], severity: major}
+    - {drugs: [methotrexate, bupropion, eluxadoline, alcohol-reaction], severity: major}
     - {drugs: [acetaminophen, metformin, nsaids, salicylates, anticoagulants, duloxetine, "harms-liver:moderate", "sedating:moderate"], severity: moderate}
 
 smokes:
@@ -290,7 +292,8 @@ narrow-angles:
   why: "{a} can set off a sudden, blinding rise in eye pressure."
   advice: "Eye pain with blurred vision or halos is an emergency."
   rules:
-    - {drugs: ["anticholinergic:moderate", stimulants, decongestants, topiramate], severity: major}
+    - {drugs: [epinephrine], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
+    - {drugs: ["anticholinergic:moderate", stimulants, atomoxetine, decongestants, topiramate], severity: major}
     - {drugs: [antidepressants, benzodiazepines, anticholinergic, levodopa, carbidopa, pressors, sedating-antihistamines], severity: moderate}
 
 damaged-retina:
@@ -298,7 +301,7 @@ damaged-retina:
   why: "{a} can damage the retina further."
   rules:
     - {drugs: [hydroxychloroquine, chloroquine, vigabatrin], severity: major}
-    - {drugs: [pentosan polysulfate, s1p-modulators, semaglutide], severity: moderate}
+    - {drugs: [pentosan polysulfate, s1p-modulators, growth-hormones, semaglutide], severity: moderate}
 
 poor-hearing:
   conditions: [hearing-loss]
@@ -336,6 +339,7 @@ low-defenses:
   why: "With a weak immune system, the live germs in {a} can cause an infection."
   rules:
     - {drugs: [live-vaccines], severity: major}
+    - {drugs: [cladribine, teplizumab], severity: major, why: "{a} weakens the immune system further."}
     - {drugs: [probiotics], severity: moderate}
 
 transplanted-organ:
@@ -349,5 +353,11 @@ has-cancer:
   conditions: [cancer]
   why: "{a} may speed the growth of some cancers."
   rules:
-    - {drugs: [somatropin], severity: major}
+    - {drugs: [growth-hormones], severity: major}
     - {drugs: [tnf-blockers, red-cell-stimulants, teriparatide, abaloparatide], severity: moderate}
+
+anxiety-disorder:
+  conditions: [anxiety]
+  why: "{a} can cause severe, lasting anxiety, and is not for people who already have it."
+  rules:
+    - {drugs: [mefloquine, cycloserine], severity: major}

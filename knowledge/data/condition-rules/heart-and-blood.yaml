@@ -5,6 +5,8 @@ high-blood-pressure:
   why: "{a} can raise blood pressure."
   advice: "Check blood pressure while taking it."
   rules:
+    - {drugs: [epinephrine], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
+    - {drugs: [cabergoline, bromocriptine, thrombolytics], severity: moderate, why: "{a} must not be used while blood pressure is out of control."}
     - drugs: [ergots, ephedra, midodrine, appetite-suppressants, yohimbe]
       severity: major
       why: "{a} can raise blood pressure sharply, and is not for people with high blood pressure."
@@ -56,7 +58,10 @@ after-heart-attack:
   conditions: [heart-attack]
   why: "{a} is not meant for the weeks after a heart attack."
   rules:
-    - {drugs: [tricyclics, thyroid-hormones, cyclobenzaprine, nifedipine, rate-slowing-calcium-blockers], severity: moderate}
+    - {drugs: [s1p-modulators, anthracyclines, ziprasidone], severity: major, why: "{a} must not be started after a recent heart attack."}
+    - {drugs: [tricyclics, cyclobenzaprine, nifedipine, rate-slowing-calcium-blockers], severity: moderate}
+    - {drugs: [thyroid-hormones], severity: moderate, why: "Too much {a} strains the heart, so its dose is reviewed after a heart attack."}
+    - {drugs: [nitrates], severity: minor, why: "{a} is often prescribed after a heart attack. It does not treat a new one.", advice: Call 911 for chest pain that one dose has not eased in 5 minutes.}
 
 after-bypass:
   conditions: [bypass-surgery]
@@ -68,6 +73,7 @@ artery-spasm:
   conditions: [coronary-spasm, raynaud]
   why: "{a} can set off spasm of the arteries."
   rules:
+    - {drugs: [epinephrine], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
     - {drugs: [triptans, ergots], severity: moderate}
     - {drugs: [narrows-vessels, nonselective-beta-blockers], severity: moderate}
 
@@ -78,6 +84,13 @@ weak-heart-muscle:
   rules:
     - {drugs: [nsaids, "weakens-heart:strong", rate-slowing-calcium-blockers], severity: major}
     - {drugs: [weakens-heart, stimulants, decongestants, licorice, minoxidil, desmopressin, cyclobenzaprine, pregabalin, saxagliptin, alogliptin, corticosteroids], severity: moderate}
+    - {drugs: [s1p-modulators, ziprasidone, sotalol, phenelzine], severity: moderate, why: "{a} is not for people whose heart failure is severe or out of control."}
+    - drugs: [beta-blockers & !carvedilol & !metoprolol & !bisoprolol]
+      severity: moderate
+      why: "{a} is not one of the beta blockers that are proven in heart failure, and can worsen it when it is out of control."
+    - drugs: [beta-blockers, ivabradine]
+      severity: minor
+      why: "{a} is a standard treatment for heart failure. Its dose is raised slowly, and may be lowered during a flare."
 
 fluid-in-the-lungs:
   conditions: [pulmonary-edema]
@@ -118,6 +131,7 @@ racing-heart:
   conditions: [tachycardia]
   why: "{a} can speed the heart further."
   rules:
+    - {drugs: [epinephrine], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
     - {drugs: [beta-agonists, "anticholinergic:strong", pressors], severity: moderate}
 
 extra-pathway:
@@ -144,6 +158,7 @@ bulging-artery:
   conditions: [aneurysm]
   why: "{a} raises the risk that an aneurysm tears or bleeds."
   rules:
+    - {drugs: [epinephrine], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
     - {drugs: [quinolones, thrombolytics], severity: major}
     - {drugs: [anticoagulants, "raises-pressure:strong"], severity: moderate}
 
@@ -176,8 +191,8 @@ after-stroke:
   conditions: [stroke]
   why: "{a} raises the risk of another stroke, or of bleeding in the brain."
   rules:
-    - {drugs: [prasugrel, vorapaxar, serms], severity: major}
-    - {drugs: [progestins, antipsychotics, maois], severity: moderate}
+    - {drugs: [prasugrel, vorapaxar, serms, glycoprotein-inhibitors], severity: major}
+    - {drugs: [progestins, antipsychotics, maois, s1p-modulators], severity: moderate}
 
 bleeds-easily:
   conditions: [bleeding-disorder, brain-bleed]
@@ -190,6 +205,7 @@ after-brain-bleed:
   conditions: [brain-bleed]
   why: "{a} raises the risk of another stroke."
   rules:
+    - {drugs: [epinephrine], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
     - {drugs: [triptans, ergots, "raises-pressure:strong", estrogens], severity: major}
     - {drugs: [progestins], severity: moderate}
     - {drugs: [nitrates], severity: moderate, why: "{a} can raise the pressure in the skull after a recent bleed."}
@@ -238,3 +254,22 @@ too-much-iron:
   why: "{a} adds to the iron that builds up in the body."
   rules:
     - {drugs: [iron-salts], severity: major}
+
+clots-from-the-heart:
+  conditions: [atrial-fibrillation]
+  why: "{a} adds to the risk of clots and stroke from this rhythm."
+  rules:
+    - {drugs: [estrogens & hormonal-contraceptives], severity: major}
+    - {drugs: [dronedarone], severity: moderate, why: "{a} treats atrial fibrillation that comes and goes, but raises the risk of death and stroke once it is permanent."}
+
+scarred-valves:
+  conditions: [valve-disease, pulmonary-hypertension]
+  why: "{a} has been linked to damaged heart valves or high pressure in the lungs."
+  rules:
+    - {drugs: [cabergoline, fenfluramine, appetite-suppressants], severity: major}
+
+few-platelets:
+  conditions: [low-platelets]
+  why: "{a} can set off a sudden, dangerous fall in platelets."
+  rules:
+    - {drugs: [quinine, quinidine], severity: major}

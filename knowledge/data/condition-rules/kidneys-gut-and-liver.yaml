@@ -17,6 +17,9 @@ weak-kidneys:
     - drugs: ["harms-kidneys:moderate", salicylates]
       severity: moderate
       why: "{a} can damage the kidneys further."
+    - drugs: [ras-blockers & needs-kidneys, sglt2-inhibitors, finerenone]
+      severity: moderate
+      why: "{a} is often prescribed to protect the kidneys. It calls for regular blood tests, and a review when their function is very low."
     - {drugs: [needs-kidneys], severity: moderate}
     - {drugs: [vitamin-d-drugs], severity: minor, why: "With weak kidneys, {a} calls for blood tests of calcium and phosphate."}
     - drugs: [ras-blockers]
@@ -39,7 +42,7 @@ no-urine:
   conditions: [anuria]
   why: "{a} must not be used when the kidneys make no urine."
   rules:
-    - {drugs: [diuretics, mannitol, nitrofurantoin, carbonic-anhydrase-inhibitors], severity: major}
+    - {drugs: [diuretics, mannitol, vasopressin-blockers, nitrofurantoin, carbonic-anhydrase-inhibitors], severity: major}
 
 kidney-artery:
   conditions: [renal-artery-stenosis]
@@ -162,7 +165,8 @@ scarred-liver:
       severity: major
       why: "With cirrhosis, {a} can cause kidney failure and serious bleeding."
     - {drugs: ["sedating:strong", carbonic-anhydrase-inhibitors], severity: major}
-    - {drugs: ["sedating:moderate", thiazides, loop-diuretics], severity: moderate}
+    - {drugs: ["sedating:moderate"], severity: moderate}
+    - {drugs: [thiazides, loop-diuretics], severity: moderate, why: "{a} is often needed for the fluid of cirrhosis, but sudden shifts in salts can bring on confusion or coma."}
 
 fat-in-the-liver:
   conditions: [fatty-liver]
@@ -196,7 +200,7 @@ ulcers:
   why: "{a} can cause an ulcer, or make one bleed."
   advice: "Ask about protecting the stomach. Black stools or vomiting blood is an emergency."
   rules:
-    - {drugs: [nsaids, salicylates, "bleeding:moderate", niacin], severity: major}
+    - {drugs: [nsaids, salicylates, "bleeding:moderate", niacin, reserpine], severity: major}
     - {drugs: [stomach-irritant, ssris, snris, cholinergic, methylxanthines, iron-salts], severity: moderate}
     - {drugs: [metoclopramide], severity: moderate, why: "{a} speeds up the gut, and must not be taken while it is bleeding."}
     - {drugs: ["anticholinergic:strong"], severity: minor, why: "{a} slows the stomach, which matters if an ulcer has narrowed its outlet."}
@@ -220,13 +224,14 @@ slow-stomach:
   why: "{a} slows the stomach further."
   rules:
     - {drugs: [pramlintide, "anticholinergic:strong"], severity: major}
+    - {drugs: ["potassium-salts & stomach-irritant"], severity: major, why: "A tablet or capsule of {a} can lie in a slow stomach and burn it."}
     - {drugs: ["slows-gut:moderate"], severity: moderate}
 
 blocked-bowel:
   conditions: [bowel-obstruction, acute-abdomen]
   why: "With a blocked or inflamed bowel, {a} can worsen it or make it tear."
   rules:
-    - {drugs: ["slows-gut:moderate", "anticholinergic:strong", laxatives, metoclopramide, cholinergic, gut-opioid-blockers, linaclotide, plecanatide, lubiprostone, prucalopride, binds-drugs, acarbose, miglitol], severity: major}
+    - {drugs: ["slows-gut:moderate", "anticholinergic:strong", laxatives, metoclopramide, cholinergic, gut-opioid-blockers, linaclotide, plecanatide, lubiprostone, prucalopride, tenapanor, lanthanum, binds-drugs, acarbose, miglitol], severity: major}
     - {drugs: ["anticholinergic:moderate", potassium-salts], severity: moderate}
 
 constipated:
@@ -241,10 +246,12 @@ inflamed-bowel:
   conditions: [inflammatory-bowel-disease]
   why: "{a} can set off a flare."
   rules:
+    - {drugs: [brodalumab], severity: major}
+    - {drugs: [secukinumab, ixekizumab, bimekizumab], severity: moderate}
     - drugs: [loperamide, diphenoxylate, antispasmodics, alosetron]
       severity: major
       why: "In a severe flare, {a} can make the colon swell dangerously."
-    - drugs: [nsaids, "anticholinergic:strong", opioids, acarbose, miglitol, stimulant-laxatives, clindamycin, iron-salts]
+    - drugs: [nsaids, "anticholinergic:strong", opioids, prucalopride, acarbose, miglitol, stimulant-laxatives, clindamycin, iron-salts]
       severity: moderate
       why: "{a} can worsen an inflamed bowel."
 
@@ -252,7 +259,7 @@ c-diff:
   conditions: [c-difficile]
   why: "{a} can bring this infection back, or make it worse."
   rules:
-    - {drugs: [clindamycin, loperamide, diphenoxylate], severity: major}
+    - {drugs: [clindamycin, loperamide, diphenoxylate, difenoxin], severity: major}
     - {drugs: [quinolones, cephalosporins, penicillins, proton-pump-inhibitors], severity: moderate}
 
 pouches:
@@ -273,3 +280,9 @@ poor-absorption:
   why: "{a} worsens poor nutrition."
   rules:
     - {drugs: [orlistat, appetite-suppressants], severity: major}
+
+bleeding-gut:
+  conditions: [gut-bleeding]
+  why: "{a} must not be taken while the stools are bloody or black."
+  rules:
+    - {drugs: [loperamide], severity: major}

@@ -86,6 +86,7 @@ with-diabetes:
   why: "{a} can raise blood sugar."
   advice: "Check blood sugar more often when a dose changes."
   rules:
+    - {drugs: [aliskiren], severity: moderate, why: "In diabetes, {a} must not be combined with an ACE inhibitor or an ARB.", advice: Ask a pharmacist to check the other blood pressure medicines.}
     - {drugs: ["raises-sugar:moderate"], severity: moderate}
     - drugs: [quinolones]
       severity: moderate
@@ -124,6 +125,7 @@ overactive-thyroid:
   conditions: [hyperthyroidism]
   why: "With an overactive thyroid, {a} can overstimulate the heart or worsen the thyroid."
   rules:
+    - {drugs: [epinephrine], severity: moderate, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
     - {drugs: [thyroid-hormones, stimulants, amiodarone, midodrine, cyclobenzaprine], severity: major}
     - {drugs: [decongestants, pressors, "stimulating:moderate", iodinated-contrast, potassium iodide, kelp], severity: moderate}
 
@@ -138,14 +140,15 @@ weak-adrenals:
   conditions: [adrenal-insufficiency]
   why: "With underactive adrenal glands, {a} can set off a crisis or high potassium."
   rules:
-    - {drugs: ["raises-potassium:strong", ketoconazole, mifepristone], severity: major}
+    - {drugs: ["raises-potassium:strong", aldosterone-blockers, drospirenone, ketoconazole, mifepristone], severity: major}
     - {drugs: [thyroid-hormones, "cyp3a-inducer:strong", opioids], severity: moderate}
 
 adrenal-tumor:
   conditions: [pheochromocytoma]
   why: "With this tumor, {a} can set off a blood pressure crisis."
   rules:
-    - {drugs: [metoclopramide, maois, minoxidil, glucagon, "boosts-norepinephrine:strong", pressors], severity: major}
+    - {drugs: [epinephrine], severity: major, advice: "In a severe allergic reaction, still use epinephrine and call 911."}
+    - {drugs: [metoclopramide, maois, comt-inhibitors, minoxidil, glucagon, "boosts-norepinephrine:strong", pressors], severity: major}
     - drugs: [beta-blockers]
       severity: major
       why: "With this tumor, {a} can cause a blood pressure crisis unless an alpha blocker is started first."

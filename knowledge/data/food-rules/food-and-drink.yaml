@@ -21,8 +21,10 @@ drinking:
     - {drugs: [alcohol], severity: none}
     - {drugs: ["alcohol-reaction:strong"], severity: major, why: "Even a little alcohol with {a} causes vomiting, flushing and a racing heart, and can be dangerous.", advice: "Avoid all alcohol, in sauces, mouthwash and cough syrup too, until 14 days after the last dose."}
     - {drugs: [alcohol-reaction], severity: moderate, why: "Alcohol with {a} can cause vomiting, flushing and a racing heart.", advice: Do not drink during the treatment or for 3 days after it.}
+    - {drugs: [acitretin], severity: major, why: "Alcohol turns {a} into a form that stays in the body for years and causes birth defects.", advice: Anyone who can become pregnant must not drink during the treatment or for 2 months after it.}
+    - {drugs: [flibanserin], severity: major, why: "Alcohol close in time to {a} can cause very low blood pressure and fainting.", advice: "Wait at least 2 hours after one or two drinks, and skip the dose after three or more."}
     - {drugs: [slows-breathing, "sedating:strong"], severity: moderate, why: "Alcohol with {a} can cause deep sleepiness and slow or stop breathing.", advice: Do not drink alcohol.}
-    - {drugs: [methotrexate, acitretin, "harms-liver:strong"], severity: moderate, why: "Alcohol adds to the risk of liver damage from {a}."}
+    - {drugs: [methotrexate, "harms-liver:strong"], severity: moderate, why: "Alcohol adds to the risk of liver damage from {a}."}
     - {drugs: [vitamin-k-antagonists], severity: minor, why: "Heavy drinking changes the effect of {a} and adds to the risk of bleeding.", advice: Keep to one drink a day at most.}
     - {drugs: ["lowers-sugar:strong"], severity: minor, why: "Alcohol with {a} can cause low blood sugar, even hours later.", advice: "Drink little, and never on an empty stomach."}
     - {drugs: ["sedating:moderate", antidepressants, antiseizure-drugs, "lowers-pressure:strong"], severity: minor}
@@ -39,7 +41,7 @@ grapefruit-juice:
   source: FDA's consumer update on grapefruit juice, and the drug's labeling
   rules:
     - {drugs: [atorvastatin], severity: minor, why: "Large amounts of grapefruit juice can raise the level of {a}.", advice: A glass a day is fine. Avoid drinking a quart or more.}
-    - {drugs: [corticosteroids, inhaled-corticosteroids, nasal-corticosteroids, beta-agonists, hiv-drugs], severity: none}
+    - {drugs: [corticosteroids & !budesonide, inhaled-corticosteroids, nasal-corticosteroids, beta-agonists, hiv-drugs], severity: none}
     - {drugs: ["cyp3a-substrate:strong", "avoid-cyp3a-inhibitors:strong", amiodarone, carbamazepine, nifedipine, colchicine], severity: moderate}
     - {drugs: [fexofenadine, aliskiren], severity: minor, why: "Grapefruit, orange and apple juice cut the absorption of {a}.", advice: Take it with water.}
 

@@ -6,7 +6,7 @@ cetirizine:
   classes: [antihistamines]
   properties: {sedating: weak, needs-kidneys: moderate}
   use: allergies and hives
-  maxDaily: 20 mg
+  maxDaily: 10 mg
   variants:
     - {brands: [Zerviate], route: ophthalmic, form: drops, type: rx, use: itchy eyes}
     - {brands: [Quzyttir], route: injection, form: injection, type: rx, use: allergies and hives}
@@ -24,7 +24,7 @@ levocetirizine:
   properties: {sedating: weak, needs-kidneys: strong}
   use: allergies and hives
   timeOfDay: evening
-  maxDaily: 10 mg
+  maxDaily: 5 mg
 fexofenadine:
   brands: [Allegra, Allegra Allergy]
   type: otc
@@ -78,7 +78,7 @@ diphenhydramine:
   classes: [sedating-antihistamines]
   properties: {harms-nursing: moderate, cyp2d6-inhibitor: weak, prolongs-qt: weak}
   use: allergies and trouble sleeping
-  maxDaily: 400 mg
+  maxDaily: 300 mg
   variants:
     - {brands: [Benadryl Itch Stopping], route: topical, form: cream, type: otc, use: itchy skin}
     - {route: injection, form: injection, type: rx, use: allergies and trouble sleeping}
@@ -87,7 +87,7 @@ hydroxyzine:
   classes: [sedating-antihistamines]
   properties: {harms-nursing: moderate, prolongs-qt: moderate, harms-fetus: moderate, needs-kidneys: moderate}
   use: anxiety, itching and allergies
-  maxDaily: 600 mg
+  maxDaily: 400 mg
   variants:
     - {route: injection, form: injection, type: rx, use: "anxiety, itching and allergies"}
 chlorpheniramine:
@@ -372,7 +372,7 @@ albuterol:
   brands: [ProAir, ProAir HFA, ProAir RespiClick, Ventolin, Ventolin HFA, Proventil, Proventil HFA, AccuNeb]
   route: inhaled
   form: inhaler
-  classes: [beta-agonists]
+  classes: [beta-agonists, short-acting-beta-agonists]
   properties: {}
   use: wheezing from asthma or COPD
   variants:
@@ -382,7 +382,7 @@ levalbuterol:
   brands: [Xopenex, Xopenex HFA]
   route: inhaled
   form: inhaler
-  classes: [beta-agonists]
+  classes: [beta-agonists, short-acting-beta-agonists]
   properties: {}
   use: wheezing from asthma or COPD
 terbutaline:

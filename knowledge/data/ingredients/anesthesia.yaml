@@ -127,7 +127,7 @@ ketamine:
   route: injection
   form: injection
   brands: [Ketalar]
-  classes: [general-anesthetics]
+  classes: [general-anesthetics, ketamines]
   properties: {slows-breathing: moderate, lowers-pressure: none, raises-pressure: moderate, cyp3a-substrate: weak, cyp2b6-substrate: weak}
   use: anesthesia, pain and severe depression
 

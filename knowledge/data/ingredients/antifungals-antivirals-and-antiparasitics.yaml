@@ -28,7 +28,7 @@ itraconazole:
 voriconazole:
   brands: [Vfend]
   classes: [azole-antifungals]
-  properties: {cyp3a-inhibitor: strong, cyp2c19-inhibitor: moderate, cyp2c9-inhibitor: weak, cyp2b6-inhibitor: weak, cyp2c19-substrate: moderate, cyp3a-substrate: weak, avoid-cyp3a-inducers: moderate, must-not-fail: strong, narrow-margin: moderate, prolongs-qt: moderate, raises-inr: strong, needs-liver: moderate, harms-fetus: strong}
+  properties: {cyp3a-inhibitor: strong, cyp2c19-inhibitor: moderate, cyp2c9-inhibitor: weak, cyp2b6-inhibitor: weak, cyp2c19-substrate: moderate, cyp3a-substrate: weak, avoid-cyp3a-inducers: strong, must-not-fail: strong, narrow-margin: moderate, prolongs-qt: moderate, raises-inr: strong, needs-liver: moderate, harms-fetus: strong}
   use: serious fungal infections
   food: empty_stomach
   maxDaily: 800 mg
@@ -307,7 +307,7 @@ docosanol:
   use: cold sores
 valganciclovir:
   brands: [Valcyte]
-  classes: [antivirals]
+  classes: [antivirals, ganciclovirs]
   properties: {suppresses-marrow: moderate, harms-kidneys: weak, needs-kidneys: moderate, oat-substrate: weak, harms-fetus: strong, harms-nursing: strong}
   use: cytomegalovirus infection
   food: with_food
@@ -316,7 +316,7 @@ ganciclovir:
   brands: [Cytovene]
   route: injection
   form: injection
-  classes: [antivirals]
+  classes: [antivirals, ganciclovirs]
   properties: {suppresses-marrow: moderate, harms-kidneys: weak, needs-kidneys: moderate, oat-substrate: weak, lowers-seizure-threshold: weak, harms-fetus: strong, harms-nursing: strong}
   use: cytomegalovirus infection
   variants:
@@ -470,14 +470,14 @@ ribavirin:
 tenofovir disoproxil:
   aliases: [tenofovir, tdf, tenofovir df, tenofovir-df]
   brands: [Viread]
-  classes: [nrtis]
+  classes: [nrtis, tenofovirs]
   properties: {harms-kidneys: moderate, needs-kidneys: moderate, oat-substrate: weak, pgp-substrate: weak, withdrawal: strong}
   use: HIV and hepatitis B
   maxDaily: 300 mg
 tenofovir alafenamide:
   aliases: [taf]
   brands: [Vemlidy]
-  classes: [nrtis]
+  classes: [nrtis, tenofovirs]
   properties: {harms-kidneys: weak, pgp-substrate: moderate, withdrawal: strong}
   use: HIV and hepatitis B
   maxDaily: 25 mg
@@ -485,13 +485,13 @@ emtricitabine:
   aliases: [ftc]
   brands: [Emtriva]
   form: capsule
-  classes: [nrtis]
+  classes: [nrtis, cytidine-analogs]
   properties: {needs-kidneys: moderate}
   use: HIV
 lamivudine:
   aliases: [3tc]
   brands: [Epivir, Epivir-HBV]
-  classes: [nrtis]
+  classes: [nrtis, cytidine-analogs]
   properties: {needs-kidneys: moderate}
   use: HIV and hepatitis B
   maxDaily: 300 mg
@@ -787,14 +787,14 @@ asunaprevir:
 hydroxychloroquine:
   aliases: [hcq]
   brands: [Plaquenil, Sovuna]
-  classes: [antimalarials]
+  classes: [antimalarials, chloroquines]
   properties: {prolongs-qt: strong, lowers-sugar: weak, lowers-seizure-threshold: weak, oxidant: weak, cyp2d6-inhibitor: weak, pgp-inhibitor: weak, bound-by-metals: moderate, triggers-porphyria: moderate, weakens-muscles: weak}
   use: lupus, rheumatoid arthritis and malaria
   food: with_food
   maxDaily: 1600 mg
 chloroquine:
   brands: [Aralen]
-  classes: [antimalarials]
+  classes: [antimalarials, chloroquines]
   properties: {prolongs-qt: strong, lowers-sugar: weak, lowers-seizure-threshold: moderate, oxidant: moderate, cyp2d6-inhibitor: weak, pgp-inhibitor: weak, bound-by-metals: moderate, triggers-porphyria: moderate, weakens-muscles: weak}
   use: malaria
 atovaquone:

@@ -64,13 +64,13 @@ valproate:
   properties: {ugt-inhibitor: strong, ugt-substrate: moderate, cyp2c9-inhibitor: weak, narrow-margin: moderate, harms-liver: strong, harms-pancreas: strong, bleeding: weak, suppresses-marrow: weak, triggers-porphyria: moderate, harms-fetus: strong, needs-liver: strong}
   use: seizures, bipolar disorder and preventing migraine
   variants:
-    - {release: delayed, brands: [Depakote, Depakote Sprinkles, Stavzor]}
+    - {release: delayed, meantBy: [divalproex, divalproex sodium], brands: [Depakote, Depakote Sprinkles, Stavzor]}
     - {release: extended, brands: [Depakote ER]}
     - {route: injection, form: injection, brands: [Depacon]}
 
 oxcarbazepine:
   brands: [Trileptal]
-  classes: [aromatic-antiseizure-drugs]
+  classes: [aromatic-antiseizure-drugs, carbamazepine-relatives]
   properties: {cyp3a-inducer: weak, cyp2c19-inhibitor: weak, lowers-sodium: moderate, harms-fetus: moderate, needs-kidneys: moderate}
   use: seizures
   maxDaily: 2400 mg
@@ -80,7 +80,7 @@ oxcarbazepine:
 carbamazepine:
   aliases: [CBZ]
   brands: [Tegretol, Epitol]
-  classes: [aromatic-antiseizure-drugs]
+  classes: [aromatic-antiseizure-drugs, carbamazepine-relatives]
   properties: {cyp3a-inducer: strong, cyp2b6-inducer: strong, cyp2c9-inducer: weak, cyp2c19-inducer: weak, cyp2c8-inducer: weak, cyp1a2-inducer: weak, pgp-inducer: strong, ugt-inducer: strong, cyp3a-substrate: moderate, narrow-margin: strong, lowers-sodium: moderate, suppresses-marrow: moderate, harms-liver: moderate, serotonergic: weak, sedating: moderate, anticholinergic: weak, triggers-porphyria: strong, harms-fetus: strong, harms-nursing: moderate}
   use: seizures, facial nerve pain and bipolar disorder
   food: with_food
@@ -93,7 +93,7 @@ phenytoin:
   aliases: [diphenylhydantoin]
   form: capsule
   brands: [Dilantin, Dilantin Infatabs, Phenytek]
-  classes: [aromatic-antiseizure-drugs]
+  classes: [aromatic-antiseizure-drugs, phenytoins]
   properties: {cyp3a-inducer: strong, cyp1a2-inducer: moderate, cyp2c19-inducer: moderate, cyp2c9-inducer: weak, cyp2b6-inducer: weak, cyp2c8-inducer: weak, pgp-inducer: moderate, ugt-inducer: moderate, cyp2c9-substrate: moderate, cyp2c19-substrate: moderate, narrow-margin: strong, easily-bound: moderate, harms-liver: weak, raises-sugar: weak, raises-inr: moderate, triggers-porphyria: moderate, harms-fetus: strong, needs-liver: moderate}
   use: seizures
   maxDaily: 600 mg
@@ -105,7 +105,7 @@ fosphenytoin:
   route: injection
   form: injection
   brands: [Cerebyx, Sesquient]
-  classes: [aromatic-antiseizure-drugs]
+  classes: [aromatic-antiseizure-drugs, phenytoins]
   properties: {cyp3a-inducer: strong, cyp1a2-inducer: moderate, cyp2c19-inducer: moderate, cyp2c9-inducer: weak, cyp2b6-inducer: weak, cyp2c8-inducer: weak, pgp-inducer: moderate, ugt-inducer: moderate, cyp2c9-substrate: moderate, cyp2c19-substrate: moderate, narrow-margin: strong, harms-liver: weak, raises-sugar: weak, raises-inr: moderate, slows-pulse: moderate, lowers-pressure: moderate, triggers-porphyria: moderate, harms-fetus: strong, needs-liver: moderate}
   use: seizures in the hospital
   washoutDays: 14
@@ -173,7 +173,7 @@ brivaracetam:
 
 eslicarbazepine:
   brands: [Aptiom]
-  classes: [aromatic-antiseizure-drugs]
+  classes: [aromatic-antiseizure-drugs, carbamazepine-relatives]
   properties: {cyp3a-inducer: moderate, cyp2c19-inhibitor: weak, lowers-sodium: moderate, needs-kidneys: moderate}
   use: seizures
   maxDaily: 1600 mg
@@ -602,7 +602,7 @@ flunarizine:
 levodopa:
   aliases: [L-dopa]
   brands: [Larodopa]
-  classes: [parkinson-drugs]
+  classes: [parkinson-drugs, levodopas]
   properties: {boosts-dopamine: strong, boosts-norepinephrine: moderate, lowers-pressure: weak, sedating: weak, bound-by-metals: moderate}
   use: Parkinson's disease
   variants:
@@ -622,7 +622,7 @@ benserazide:
 foslevodopa:
   route: injection
   form: injection
-  classes: [parkinson-drugs]
+  classes: [parkinson-drugs, levodopas]
   properties: {boosts-dopamine: strong, boosts-norepinephrine: moderate, lowers-pressure: weak, sedating: weak}
   use: advanced Parkinson's disease
 

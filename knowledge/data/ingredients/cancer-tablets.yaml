@@ -42,25 +42,25 @@ asciminib:
   food: empty_stomach
 ibrutinib:
   brands: [Imbruvica]
-  classes: [kinase-inhibitors]
+  classes: [kinase-inhibitors, btk-inhibitors]
   properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, pgp-inhibitor: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, raises-pressure: moderate, weakens-heart: weak, needs-liver: strong, harms-liver: moderate}
   use: leukemia and lymphoma
   maxDaily: 560 mg
 acalabrutinib:
   brands: [Calquence]
-  classes: [kinase-inhibitors]
+  classes: [kinase-inhibitors, btk-inhibitors]
   properties: {cyp3a-substrate: strong, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: moderate, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: strong, harms-liver: moderate}
   use: leukemia and lymphoma
 zanubrutinib:
   brands: [Brukinsa]
   form: capsule
-  classes: [kinase-inhibitors]
+  classes: [kinase-inhibitors, btk-inhibitors]
   properties: {cyp3a-substrate: moderate, avoid-cyp3a-inducers: strong, cyp3a-inducer: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-liver: moderate, cyp2c19-inducer: weak, harms-liver: moderate}
   use: leukemia and lymphoma
   maxDaily: 320 mg
 pirtobrutinib:
   brands: [Jaypirca]
-  classes: [kinase-inhibitors]
+  classes: [kinase-inhibitors, btk-inhibitors]
   properties: {cyp3a-substrate: weak, avoid-cyp3a-inhibitors: moderate, avoid-cyp3a-inducers: strong, cyp2c8-inhibitor: moderate, bcrp-inhibitor: moderate, pgp-inhibitor: weak, cyp3a-inhibitor: weak, cyp2c19-inhibitor: weak, bleeding: moderate, suppresses-marrow: moderate, suppresses-immunity: moderate, needs-kidneys: moderate, harms-liver: moderate}
   use: leukemia and lymphoma
 idelalisib:

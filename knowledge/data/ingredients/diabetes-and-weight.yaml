@@ -26,7 +26,7 @@ insulin glargine:
   aliases: [glargine]
   route: injection
   form: injection
-  brands: [Lantus, Lantus SoloStar, Basaglar, Toujeo, Semglee, Rezvoglar]
+  brands: [Lantus, Lantus SoloStar, Basaglar, Semglee, Rezvoglar]
   classes: [long-acting-insulins]
   properties: {}
   use: diabetes

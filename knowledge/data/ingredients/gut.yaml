@@ -363,7 +363,7 @@ ondansetron:
   classes: [serotonin-antiemetics]
   properties: {prolongs-qt: strong, cyp3a-substrate: weak, needs-liver: moderate}
   use: nausea and vomiting
-  maxDaily: 32 mg
+  maxDaily: 24 mg
   variants:
     - {route: injection, form: injection, use: nausea and vomiting, maxDaily: 48 mg}
 granisetron:

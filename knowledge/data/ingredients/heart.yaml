@@ -4,6 +4,7 @@ lisinopril:
   brands: [Prinivil, Zestril, Qbrelis]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure and heart failure
   maxDaily: 80 mg
 
@@ -126,6 +127,7 @@ benazepril:
   brands: [Lotensin]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure
   maxDaily: 80 mg
 
@@ -180,7 +182,7 @@ isosorbide:
 isosorbide mononitrate:
   aliases: [ISMN, isosorbide MN, isosorbide mono]
   brands: [Monoket, Ismo]
-  classes: [nitrates]
+  classes: [nitrates, isosorbide-nitrates]
   properties: {}
   use: preventing chest pain
   maxDaily: 40 mg
@@ -216,6 +218,7 @@ prazosin:
 
 sacubitril:
   properties: {causes-angioedema: strong, lowers-pressure: moderate, harms-fetus: strong, harms-nursing: strong, oatp1b-inhibitor: weak, needs-kidneys: moderate, needs-liver: strong}
+  washoutDays: 2
   use: heart failure, with valsartan
   maxDaily: 194 mg
 
@@ -239,6 +242,7 @@ enalapril:
   brands: [Vasotec, Epaned]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure and heart failure
   maxDaily: 40 mg
 
@@ -307,6 +311,7 @@ ramipril:
   brands: [Altace]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure and preventing heart attacks and strokes
   maxDaily: 20 mg
 
@@ -397,6 +402,7 @@ captopril:
   brands: [Capoten]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure and heart failure
   food: empty_stomach
   maxDaily: 450 mg
@@ -405,6 +411,7 @@ quinapril:
   brands: [Accupril]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure and heart failure
   maxDaily: 80 mg
 
@@ -412,6 +419,7 @@ fosinopril:
   brands: [Monopril]
   classes: [ace-inhibitors]
   properties: {}
+  washoutDays: 2
   use: high blood pressure and heart failure
   maxDaily: 80 mg
 
@@ -419,6 +427,7 @@ trandolapril:
   brands: [Mavik]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure and heart failure
   maxDaily: 8 mg
 
@@ -426,6 +435,7 @@ perindopril:
   brands: [Aceon, Coversyl]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure and heart disease
   maxDaily: 16 mg
 
@@ -433,6 +443,7 @@ moexipril:
   brands: [Univasc]
   classes: [ace-inhibitors]
   properties: {needs-kidneys: moderate}
+  washoutDays: 2
   use: high blood pressure
   food: empty_stomach
   maxDaily: 60 mg
@@ -851,7 +862,7 @@ aprocitentan:
 isosorbide dinitrate:
   aliases: [ISDN, isosorbide DN]
   brands: [Isordil]
-  classes: [nitrates]
+  classes: [nitrates, isosorbide-nitrates]
   properties: {}
   use: preventing chest pain, and heart failure
   maxDaily: 480 mg
@@ -953,7 +964,7 @@ mavacamten:
 aficamten:
   brands: [Myqorzo]
   classes: [cardiac-myosin-inhibitors]
-  properties: {cyp2c9-substrate: moderate, cyp3a-substrate: weak, narrow-margin: moderate}
+  properties: {avoid-cyp3a-inducers: moderate, cyp2c9-substrate: moderate, cyp3a-substrate: weak, narrow-margin: moderate}
   use: a thickened heart muscle that blocks blood flow
 
 tafamidis:

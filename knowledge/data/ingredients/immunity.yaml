@@ -39,8 +39,10 @@ voclosporin:
 mycophenolate mofetil:
   aliases: [mmf]
   brands: [CellCept, Myhibbin]
+  classes: [mycophenolates]
   properties: {suppresses-immunity: strong, suppresses-marrow: moderate, must-not-fail: strong, narrow-margin: moderate, ugt-substrate: moderate, easily-bound: strong, bound-by-metals: moderate, needs-stomach-acid: weak, harms-fetus: strong, harms-nursing: strong}
   use: preventing transplant rejection
+  food: empty_stomach
   maxDaily: 3000 mg
   variants:
     - {route: injection, form: injection, use: preventing transplant rejection}
@@ -48,6 +50,7 @@ mycophenolate:
   aliases: [mycophenolic acid, mycophenolate sodium]
   brands: [Myfortic]
   release: delayed
+  classes: [mycophenolates]
   properties: {suppresses-immunity: strong, suppresses-marrow: moderate, must-not-fail: strong, narrow-margin: moderate, ugt-substrate: moderate, easily-bound: strong, bound-by-metals: moderate, harms-fetus: strong, harms-nursing: strong}
   use: preventing transplant rejection
   food: empty_stomach
@@ -103,6 +106,7 @@ axatilimab:
   use: graft-versus-host disease
 leflunomide:
   brands: [Arava]
+  classes: [leflunomides]
   properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: strong, harms-nerves: moderate, cyp2c8-inhibitor: moderate, cyp1a2-inducer: moderate, bcrp-inhibitor: moderate, oatp1b-inhibitor: weak, oat-inhibitor: moderate, raises-inr: moderate, easily-bound: strong, harms-fetus: strong, harms-nursing: strong, needs-liver: strong}
   use: rheumatoid arthritis
   maxDaily: 100 mg
@@ -491,6 +495,7 @@ dimethyl fumarate:
   brands: [Tecfidera]
   release: delayed
   form: capsule
+  classes: [fumarates]
   properties: {suppresses-immunity: moderate, harms-liver: moderate}
   use: multiple sclerosis
   maxDaily: 480 mg
@@ -498,6 +503,7 @@ diroximel fumarate:
   brands: [Vumerity]
   release: delayed
   form: capsule
+  classes: [fumarates]
   properties: {suppresses-immunity: moderate, harms-liver: moderate, needs-kidneys: strong}
   use: multiple sclerosis
   maxDaily: 924 mg
@@ -505,10 +511,12 @@ monomethyl fumarate:
   brands: [Bafiertam]
   release: delayed
   form: capsule
+  classes: [fumarates]
   properties: {suppresses-immunity: moderate, harms-liver: moderate}
   use: multiple sclerosis
 teriflunomide:
   brands: [Aubagio]
+  classes: [leflunomides]
   properties: {suppresses-immunity: strong, suppresses-marrow: moderate, harms-liver: strong, harms-nerves: moderate, cyp2c8-inhibitor: moderate, cyp1a2-inducer: moderate, bcrp-inhibitor: moderate, oatp1b-inhibitor: weak, oat-inhibitor: moderate, lowers-inr: weak, easily-bound: strong, harms-fetus: strong, harms-nursing: strong, needs-liver: strong}
   use: multiple sclerosis
   maxDaily: 14 mg

@@ -22,7 +22,8 @@ bupropion:
   use: depression and quitting smoking
   maxDaily: 450 mg
   variants:
-    - {release: extended, brands: [Wellbutrin SR, Wellbutrin XL, Zyban, Aplenzin, Forfivo XL, Forfivo, Budeprion SR], maxDaily: 522 mg}
+    - {release: extended, brands: [Wellbutrin SR, Wellbutrin XL, Zyban, Forfivo XL, Forfivo, Budeprion SR], maxDaily: 450 mg}
+    - {release: extended, salt: hydrobromide, brands: [Aplenzin], maxDaily: 522 mg}
 
 fluoxetine:
   form: capsule
@@ -192,6 +193,7 @@ lithium:
   aliases: [lithium carbonate, lithium citrate]
   form: capsule
   brands: [Eskalith]
+  classes: [lithium-salts]
   properties: {narrow-margin: strong, must-not-fail: moderate, serotonergic: moderate, prolongs-qt: moderate, weakens-muscles: weak, harms-kidneys: weak, raises-calcium: weak, needs-kidneys: strong, harms-fetus: strong, harms-nursing: strong, withdrawal: moderate}
   use: bipolar disorder
   maxDaily: 2400 mg
@@ -317,7 +319,7 @@ esketamine:
   route: nasal
   form: spray
   brands: [Spravato]
-  classes: [antidepressants]
+  classes: [antidepressants, ketamines]
   properties: {sedating: strong, slows-breathing: weak, raises-pressure: moderate, harms-fetus: strong, harms-nursing: strong, withdrawal: none}
   use: depression that other medicines have not helped
 

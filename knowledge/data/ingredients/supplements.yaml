@@ -576,6 +576,7 @@ dimethylamylamine:
 lithium orotate:
   form: capsule
   type: supplement
+  classes: [lithium-salts]
   properties: {serotonergic: weak, needs-kidneys: strong, harms-fetus: moderate}
   use: mood
 soy isoflavones:

@@ -5,11 +5,13 @@ metals:
   source: FDA labeling of the drug that is bound
   cues: [absor, hours, chelat, bioavailab]
   rules:
+    - {a: [aluminum-salts & antacids, magnesium-salts & antacids], b: [raltegravir], severity: major, advice: Spacing the doses does not help. Ask about another heartburn treatment.}
+    - {a: [metal-ion], b: [baloxavir], severity: moderate, advice: "The label says not to take {b} together with {a}. Ask how long to leave between them."}
     - {a: [metal-ion], b: [moxifloxacin & bound-by-metals], severity: moderate, hoursApart: 8, hoursBefore: 4, advice: "Take {b} at least 4 hours before, or 8 hours after, {a}."}
     - {a: [metal-ion], b: [levofloxacin & bound-by-metals, ofloxacin & bound-by-metals], severity: moderate, hoursApart: 2}
     - {a: [metal-ion], b: [quinolones & bound-by-metals, integrase-inhibitors & bound-by-metals], severity: moderate, hoursApart: 6, hoursBefore: 2, advice: "Take {b} at least 2 hours before, or 6 hours after, {a}."}
     - {a: [metal-ion], b: [bisphosphonates & bound-by-metals], severity: moderate, hoursApart: 2, advice: "Take {b} first, with plain water, and leave {a} for at least {hours} hours later."}
-    - {a: [metal-ion], b: [thyroid-hormones & bound-by-metals, eltrombopag], severity: moderate, hoursApart: 4}
+    - {a: [metal-ion], b: [thyroid-hormones & bound-by-metals, omadacycline & bound-by-metals, eltrombopag], severity: moderate, hoursApart: 4}
     - {a: [metal-ion], b: [tetracyclines & bound-by-metals], severity: moderate, hoursApart: 3}
     - {a: [metal-ion], b: [bound-by-metals], severity: moderate, hoursApart: 2}
     - {a: [calcium-salts & metal-ion, antacids & metal-ion], b: [iron-salts & metal-ion], severity: minor, hoursApart: 2}
@@ -21,7 +23,7 @@ binders:
   source: FDA labeling of bile acid resins and other binders
   cues: [absor, hours, bind, bioavailab, exposure]
   rules:
-    - {a: [bile-acid-resins], b: [mycophenolate, leflunomide, teriflunomide], severity: major, why: "{a} pulls {b} out of the body, however far apart they are taken.", advice: These are not usually taken together.}
+    - {a: [bile-acid-resins], b: [mycophenolates, leflunomides], severity: major, why: "{a} pulls {b} out of the body, however far apart they are taken.", advice: These are not usually taken together.}
     - {a: [orlistat], b: [cyclosporine], severity: major, hoursApart: 3, advice: "Take {b} {hours} hours after {a}, and have its level checked."}
     - {a: [antacids, calcium-salts, magnesium-salts], b: [potassium-binders], severity: moderate, hoursApart: 3, why: "{a} can keep {b} from binding potassium, and can upset the blood's acid balance.", advice: "Keep them at least {hours} hours apart."}
     - {a: ["binds-drugs:moderate"], b: [easily-bound, bound-by-metals], severity: moderate, hoursApart: 4}

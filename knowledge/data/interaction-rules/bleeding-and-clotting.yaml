@@ -6,12 +6,19 @@ bleeding:
   source: FDA labeling of anticoagulants, antiplatelets and NSAIDs
   cues: [bleed, hemorrhag, hemostasis, hematoma, ulcer, blood.thinning]
   mutual: true
+  lingers: true
   rules:
     - a: [anticoagulants]
       b: [nsaids]
       severity: major
       why: "{a} slows clotting, and {b} weakens platelets and can cause stomach ulcers. Together they can cause serious bleeding."
       advice: Ask what to take for pain instead. Acetaminophen is usually the safer choice.
+    - a: [anticoagulants]
+      b: [antiplatelets]
+      severity: major
+      why: "{a} and {b} are sometimes prescribed together on purpose, as after a stent, but together they make serious bleeding much more likely."
+      advice: Take both only if the prescriber means it. Ask for how long, and about protecting the stomach.
+    - {a: [abrocitinib], b: [antiplatelets & !aspirin], severity: major, why: "{a} can lower the platelets, so its label bars {b} in the first 3 months.", source: FDA labeling of abrocitinib}
     - {a: ["bleeding:strong"], b: ["bleeding:moderate"], severity: major}
     - {a: [anticoagulants], b: [salicylates], severity: major}
     - a: [ketorolac]
@@ -19,8 +26,8 @@ bleeding:
       severity: major
       why: "{a} must not be taken with {b}: together they can cause serious stomach bleeding and kidney harm."
       source: FDA labeling of ketorolac
-    - {a: [ibrutinib, acalabrutinib, zanubrutinib, dasatinib, ponatinib], b: ["bleeding:moderate"], severity: major}
-    - {a: [ibrutinib, acalabrutinib, zanubrutinib, tipranavir], b: ["bleeding & !topical-nsaids"], severity: moderate, advice: "Tell the prescriber about both, and report any unusual bleeding or bruising."}
+    - {a: [btk-inhibitors, dasatinib, ponatinib], b: ["bleeding:moderate"], severity: major}
+    - {a: [btk-inhibitors, tipranavir], b: ["bleeding & !topical-nsaids"], severity: moderate, advice: "Tell the prescriber about both, and report any unusual bleeding or bruising."}
     - a: [aspirin]
       b: [antiplatelets]
       severity: moderate
@@ -30,7 +37,7 @@ bleeding:
     - a: [vitamin-k-antagonists]
       b: [ginkgo, danshen, dong quai]
       severity: major
-      source: NIH NCCIH fact sheets, and the herbal table of warfarin's labeling
+      source: The section on botanicals in warfarin's labeling, and published case reports
     - {a: ["bleeding:moderate"], b: [ssris, snris, clomipramine, vortioxetine, vilazodone], severity: moderate, why: "{b} weakens platelets, which adds to the risk of bleeding from {a}.", advice: Report any unusual bleeding or bruising.}
     - {a: ["bleeding:strong"], b: ["bleeding & !topical-nsaids"], severity: moderate, advice: "Tell the prescriber about both, and report any unusual bleeding or bruising."}
     - {a: ["bleeding:moderate"], b: [ginkgo], severity: moderate, source: NIH NCCIH fact sheet on ginkgo}
@@ -53,41 +60,44 @@ stomach-ulcers:
 aspirin-blocked:
   title: Aspirin protects the heart less
   why: "{b} can keep low-dose {a} from protecting against heart attack and stroke."
-  advice: Take the aspirin at least 30 minutes before, or 8 hours after, {b}. For regular use, ask about another pain reliever.
+  advice: Spacing the doses may not prevent it. For regular use, ask about another pain reliever.
   source: FDA's advisory on ibuprofen with aspirin
   cues: [cardioprotect, antiplatelet, benefit of aspirin, heart attack]
   rules:
-    - {a: [aspirin], b: [ibuprofen, naproxen], severity: moderate}
+    - {a: [aspirin], b: [ibuprofen], severity: moderate, advice: "Take uncoated aspirin at least 30 minutes before, or 8 hours after, a single dose of {b}. With coated aspirin or regular use, ask about another pain reliever."}
+    - {a: [aspirin], b: [naproxen], severity: moderate, source: FDA labeling of naproxen}
 
 warfarin-stronger:
   title: Serious bleeding
-  why: "{b} strengthens {a}, so the blood can become too thin."
-  advice: The INR should be checked within a few days of starting or stopping {b}, and the dose may need to change.
+  why: "{a} strengthens {b}, so the blood can become too thin."
+  advice: The INR should be checked within a few days of starting or stopping {a}, and the dose may need to change.
   watchFor: Black or bloody stools, unusual bruises, bleeding that does not stop.
   source: FDA labeling of warfarin
   cues: [inr, prothrombin, bleed, anticoagula, cyp2c9, blood.thinning, coagulation]
+  lingers: true
   rules:
-    - a: [vitamin-k-antagonists]
-      b: [acetaminophen]
+    - a: [acetaminophen]
+      b: [vitamin-k-antagonists]
       severity: minor
       title: The INR may rise with regular use
-      why: A dose of {b} now and then is the usual choice with {a}. Several days of full doses can raise the INR.
+      why: A dose of {a} now and then is the usual choice with {b}. Several days of full doses can raise the INR.
       advice: Tell the anticoagulation clinic if it is needed for more than a few days.
-    - {a: [vitamin-k-antagonists], b: [statins, corticosteroids, proton-pump-inhibitors, thyroid-hormones, ssris, snris], severity: moderate, title: The INR may change, why: "{b} can change the effect of {a}."}
-    - {a: [vitamin-k-antagonists], b: ["raises-inr:strong", "cyp2c9-inhibitor:moderate", azole-antifungals], severity: major}
-    - {a: [vitamin-k-antagonists], b: [raises-inr, cyp2c9-inhibitor, "cyp3a-inhibitor:moderate", "cyp1a2-inhibitor:moderate", antibiotics & !rifamycins & !lowers-inr], severity: moderate, title: The INR may rise, why: "{b} can strengthen {a}."}
+    - {a: [statins, corticosteroids, proton-pump-inhibitors, thyroid-hormones, ssris, snris], b: [vitamin-k-antagonists], severity: moderate, title: The INR may change, why: "{a} can change the effect of {b}."}
+    - {a: ["raises-inr:strong", "cyp2c9-inhibitor:moderate", azole-antifungals], b: [vitamin-k-antagonists], severity: major}
+    - {a: [raises-inr, cyp2c9-inhibitor, "cyp3a-inhibitor:moderate", "cyp1a2-inhibitor:moderate", antibiotics & !rifamycins & !lowers-inr], b: [vitamin-k-antagonists], severity: moderate, title: The INR may rise, why: "{a} can strengthen {b}."}
 
 warfarin-weaker:
   title: Blood clots
-  why: "{b} weakens {a}, so a clot can form. When {b} is stopped, the blood can become too thin."
-  advice: The INR should be checked within a few days of starting or stopping {b}.
+  why: "{a} weakens {b}, so a clot can form. When that effect wears off, the blood can become too thin."
+  advice: The INR should be checked within a few days of starting or stopping {a}.
   watchFor: A swollen, painful leg, sudden breathlessness, or signs of a stroke.
   source: FDA labeling of warfarin
   cues: [inr, prothrombin, anticoagula, induc, decrease]
+  lingers: true
   rules:
-    - {a: [vitamin-k-antagonists], b: ["cyp3a-inducer:strong", "cyp2c9-inducer:moderate", st. john's wort], severity: major}
-    - {a: [vitamin-k-antagonists], b: ["lowers-inr:moderate", cyp2c9-inducer, "cyp3a-inducer:moderate"], severity: moderate}
-    - {a: [vitamin-k-antagonists], b: [lowers-inr], severity: minor, title: The INR may fall, why: "There are a few reports that {b} weakens {a}."}
+    - {a: ["cyp3a-inducer:strong", "cyp2c9-inducer:moderate", st. john's wort], b: [vitamin-k-antagonists], severity: major}
+    - {a: ["lowers-inr:moderate", cyp2c9-inducer, "cyp3a-inducer:moderate"], b: [vitamin-k-antagonists], severity: moderate}
+    - {a: [lowers-inr], b: [vitamin-k-antagonists], severity: minor, title: The INR may fall, why: "There are a few reports that {a} weakens {b}."}
 
 clots:
   title: Blood clots

@@ -51,13 +51,15 @@ maoi-crisis:
   lingers: true
   rules:
     - {a: [mao-b-inhibitors], b: [levodopa, carbidopa, dopamine-agonists, comt-inhibitors, amantadine], severity: minor, title: Stronger effect, why: "{a} and {b} are often prescribed together for Parkinson's, and each strengthens the other.", advice: "Report new jerky movements, dizziness or hallucinations.", watchFor: "Jerky movements, dizziness on standing, hallucinations."}
+    - {a: [maois], b: [epinephrine], severity: major, title: A surge in blood pressure, why: "{a} can strengthen the effect of {b} on the heart and blood pressure.", advice: "In a severe allergic reaction, still use the epinephrine and call 911.", watchFor: "A pounding headache, chest pain."}
+    - {a: [maois & antidepressants], b: [alcohol], severity: major, title: A blood pressure crisis or deep drowsiness, why: "With {a}, the tyramine in some beers and wines can cause a surge in blood pressure, and {b} adds to drowsiness.", advice: Do not drink.}
     - {a: [maois], b: [serotonin-antiemetics], severity: moderate, title: Serotonin syndrome, advice: Make sure that the prescriber knows of both.}
     - {a: [maois], b: [naratriptan, eletriptan, frovatriptan], severity: moderate, title: Serotonin syndrome, advice: Make sure that the prescriber knows of both.}
     - a: [maois]
-      b: ["serotonergic:moderate", opioids, "boosts-norepinephrine:moderate", antidepressants, stimulants, carbamazepine, oxcarbazepine, vmat2-inhibitors, reserpine, methyldopa, guanethidine, comt-inhibitors, apraclonidine]
+      b: ["serotonergic:moderate", opioids, "boosts-norepinephrine:moderate", antidepressants, stimulants, carbamazepine, oxcarbazepine, vmat2-inhibitors, reserpine, methyldopa, guanethidine, comt-inhibitors, apraclonidine, ozanimod]
       severity: major
     - a: [maois]
-      b: [serotonergic, boosts-norepinephrine, stimulating, brimonidine, sedating-antihistamines, ozanimod]
+      b: [serotonergic, boosts-norepinephrine, stimulating, brimonidine, sedating-antihistamines]
       severity: moderate
       title: A rise in blood pressure or serotonin
       why: "{a} can strengthen the effect of {b} on the heart, blood pressure and brain."
@@ -75,6 +77,10 @@ serotonin:
   rules:
     # The mechanism above speaks for MAO inhibitors.
     - {a: [maois], b: [serotonergic], severity: none}
+    - a: [ssris, snris]
+      b: [triptans, trazodone, mirtazapine, buspirone, lithium, amphetamines]
+      severity: major
+      why: "{a} and {b} are often prescribed together, but both act on serotonin. Rarely, that causes serotonin syndrome, which can be life-threatening."
     - {a: ["serotonergic:strong"], b: ["serotonergic:moderate"], severity: major}
     - {a: [tricyclics], b: ["serotonergic:moderate"], severity: moderate}
     - {a: ["serotonergic:moderate"], b: ["serotonergic:moderate"], severity: moderate}
@@ -105,10 +111,10 @@ anticholinergic:
   cues: [anticholinergic, antimuscarinic, urinary retention, ileus, constipation]
   mutual: true
   rules:
-    - {a: [clozapine], b: ["anticholinergic:strong"], severity: major, title: A blocked bowel}
+    - {a: [clozapine], b: ["anticholinergic:strong"], severity: major, title: A blocked bowel, why: "{a} and {b} both slow the gut, and the constipation can become a life-threatening blockage.", advice: Ask about a laxative to prevent it., watchFor: "No bowel movement for 3 days, a swollen or painful belly, vomiting.", source: FDA labeling of clozapine}
     - {a: ["anticholinergic:strong"], b: ["anticholinergic:moderate"], severity: moderate}
     - {a: ["anticholinergic:strong"], b: [inhaled-anticholinergics], severity: minor}
-    - {a: ["anticholinergic:strong"], b: [opioids], severity: moderate, title: Severe constipation or trouble urinating, why: "{a} and {b} both slow the gut and the bladder."}
+    - {a: ["anticholinergic:strong"], b: [opioids], severity: moderate, title: Severe constipation or trouble urinating, why: "{a} and {b} both slow the gut and the bladder.", source: FDA labeling of opioids}
 
 anticholinergic-and-solid-potassium:
   title: Ulcers in the gut
@@ -175,6 +181,7 @@ skull-pressure:
   source: FDA labeling of retinoids and tetracyclines
   cues: [pseudotumor, intracranial, hypervitaminosis, additive toxic]
   mutual: true
+  lingers: true
   rules:
     - {a: [retinoids], b: [raises-skull-pressure], severity: major}
     - {a: [tetracyclines], b: [vitamin a], severity: moderate, advice: Keep to the daily value of vitamin A.}

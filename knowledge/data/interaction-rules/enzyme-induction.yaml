@@ -3,12 +3,21 @@
 cyp3a-induction:
   <<: &falls
     title: A medicine may stop working
-    advice: Ask whether {b} needs another dose, or one of the two should be swapped. The effect lasts for some weeks after {a} is stopped.
+    advice: Ask whether {b} needs a different dose, or one of the two should be swapped. The effect lasts for some weeks after {a} is stopped.
     source: FDA's table of enzyme and transporter substrates, inhibitors and inducers
     cues: [decreas, induc, reduc, lower, loss of, efficacy, effectiveness, clearance]
     lingers: true
   why: "{a} speeds up CYP3A, the enzyme that clears {b}, so the level of {b} can fall too low to work."
   rules:
+    - a: [cyp3a-inducer & !corticosteroids]
+      b: [medroxyprogesterone & hormonal-contraceptives]
+      severity: moderate
+      title: Birth control may work less well
+      why: "{a} speeds up the clearing of {b}. The injection is affected less than the pill."
+      advice: Have each injection on time, and ask whether a backup is needed.
+      source: CDC's US Medical Eligibility Criteria for Contraceptive Use
+    - {a: [cyp3a-inducer & corticosteroids], b: [nnrtis & avoid-cyp3a-inducers:strong], severity: major}
+    - {a: [cyp3a-inducer & aromatic-antiseizure-drugs], b: [nnrtis & avoid-cyp3a-inducers], severity: major}
     - a: [cyp3a-inducer & !corticosteroids, griseofulvin]
       b: [hormonal-contraceptives]
       severity: major
@@ -39,7 +48,7 @@ cyp2c19-induction:
   why: "{a} speeds up CYP2C19, the enzyme that clears {b}, so the level of {b} can fall too low to work."
   rules:
     - {a: ["cyp2c19-inducer:moderate"], b: [cyp2c19-prodrug], severity: moderate, title: Bleeding, why: "{a} turns more of {b} into its active form.", advice: Report any unusual bleeding or bruising.}
-    - {a: ["cyp2c19-inducer:moderate"], b: ["cyp2c19-substrate:moderate & must-not-fail:strong"], severity: major}
+    - {a: ["cyp2c19-inducer:moderate", ritonavir], b: ["cyp2c19-substrate:moderate & must-not-fail:strong"], severity: major}
     - {a: ["cyp2c19-inducer:moderate"], b: ["cyp2c19-substrate:moderate"], severity: moderate}
 
 cyp2c9-induction:
@@ -77,6 +86,6 @@ other-induction:
     - {a: ["ugt-inducer:moderate"], b: ["ugt-substrate:moderate & must-not-fail:strong"], severity: major}
     - {a: ["ugt-inducer:moderate"], b: ["ugt-substrate:moderate"], severity: moderate}
     - {a: [sugammadex], b: [hormonal-contraceptives], severity: major, title: Birth control may fail, why: "{a} binds the hormones of {b}.", advice: Use condoms as well for 7 days.}
-    - {a: [mycophenolate, mycophenolate mofetil], b: [hormonal-contraceptives], severity: major, title: Birth control may fail, why: "{a} may weaken {b}, and it causes miscarriage and birth defects.", advice: "Use a barrier method as well, or an IUD."}
+    - {a: [mycophenolates], b: [hormonal-contraceptives], severity: major, title: Birth control may fail, why: "{a} may weaken {b}, and it causes miscarriage and birth defects.", advice: "Use a barrier method as well, or an IUD."}
     - {a: [tirzepatide], b: [hormonal-contraceptives & easily-bound], severity: moderate, title: Birth control may fail, why: "{a} slows the stomach, so less {b} may be absorbed.", advice: Use condoms as well for 4 weeks after starting it and after each dose increase.}
     - {a: [rifamycins], b: [atovaquone], severity: major}

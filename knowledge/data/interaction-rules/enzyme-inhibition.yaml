@@ -24,9 +24,16 @@ cyp3a-inhibition:
       watchFor: Being hard to wake, or slow or shallow breathing. Call 911 for these.
     # Warfarin has rules of its own.
     - {a: [cyp3a-inhibitor], b: [vitamin-k-antagonists], severity: none}
-    - {a: ["cyp3a-inhibitor:moderate"], b: ["avoid-cyp3a-inhibitors:strong", "cyp3a-substrate:moderate & narrow-margin:strong"], severity: major}
+    - {a: [cyp3a-inhibitor], b: [pimozide], severity: major, title: A dangerous heart rhythm, advice: These are not meant to be taken together., watchFor: A racing heart or fainting. Call 911.}
+    - &barred
+      a: ["cyp3a-inhibitor:moderate"]
+      b: ["avoid-cyp3a-inhibitors:strong"]
+      severity: major
+      advice: The label for {b} warns against taking it with a medicine that blocks this enzyme. Ask whether one of the two should be swapped.
+    - {<<: *barred, a: ["cyp3a-inhibitor:strong", hiv-protease-inhibitors], b: [avoid-cyp3a-inhibitors]}
+    - {a: ["cyp3a-inhibitor:moderate"], b: ["cyp3a-substrate:moderate & narrow-margin:strong"], severity: major}
     - a: ["cyp3a-inhibitor:strong"]
-      b: [avoid-cyp3a-inhibitors, "cyp3a-substrate:strong", "cyp3a-substrate:moderate & narrow-margin", "cyp3a-substrate & narrow-margin:strong", "cyp3a-substrate & opioids", "cyp3a-substrate:moderate & prolongs-qt:moderate", "cyp3a-substrate:moderate & statins"]
+      b: ["cyp3a-substrate:strong", "cyp3a-substrate:moderate & narrow-margin", "cyp3a-substrate & narrow-margin:strong", "cyp3a-substrate & opioids", "cyp3a-substrate:moderate & prolongs-qt:moderate", "cyp3a-substrate:moderate & statins"]
       severity: major
     - {a: ["cyp3a-inhibitor:strong"], b: [cyp3a-substrate], severity: moderate}
     - {a: ["cyp3a-inhibitor:moderate"], b: ["cyp3a-substrate:strong", "cyp3a-substrate:moderate & narrow-margin", "cyp3a-substrate & narrow-margin:strong", "cyp3a-substrate & anticoagulants", "cyp3a-substrate & opioids", "cyp3a-substrate:moderate & sedating:moderate", "cyp3a-substrate:moderate & lowers-pressure:moderate", "cyp3a-substrate:moderate & statins", "cyp3a-substrate:moderate & corticosteroids", "cyp3a-substrate:moderate & pde5-inhibitors"], severity: moderate}
@@ -39,7 +46,8 @@ cyp2d6-inhibition:
   rules:
     - {a: ["cyp2d6-inhibitor:moderate"], b: [tamoxifen], severity: major, title: Weaker cancer treatment, why: "{a} blocks CYP2D6, the enzyme that turns {b} into its active form.", advice: Ask about a medicine that leaves this enzyme alone., watchFor: There are no signs to go by.}
     - {a: ["cyp2d6-inhibitor:moderate"], b: [cyp2d6-prodrug], severity: moderate, title: Less pain relief, why: "{a} blocks CYP2D6, the enzyme that turns {b} into its active form.", advice: "Do not take extra {b} if it seems weak. Ask about another medicine."}
-    - {a: [cyp2d6-inhibitor], b: [thioridazine], severity: major}
+    - &barred-rhythm {a: [cyp2d6-inhibitor], b: [thioridazine, pimozide], severity: major, title: A dangerous heart rhythm, advice: These are not meant to be taken together., watchFor: A racing heart or fainting. Call 911.}
+    - {<<: *barred-rhythm, a: [hiv-protease-inhibitors], b: [class-1c-antiarrhythmics], why: "{a}, or the booster that is taken with it, slows the clearing of {b}, which can rise to a dangerous level."}
     - {a: ["cyp2d6-inhibitor:moderate"], b: ["cyp2d6-substrate:moderate & narrow-margin:strong"], severity: major}
     - {a: ["cyp2d6-inhibitor:strong"], b: [tricyclics, "cyp2d6-substrate:moderate & avoid-qt-drugs", "cyp2d6-substrate:moderate & prolongs-qt:strong"], severity: major}
     - {a: ["cyp2d6-inhibitor:strong"], b: ["cyp2d6-substrate:moderate"], severity: moderate}
@@ -89,7 +97,7 @@ cyp1a2-inhibition:
   rules:
     - {a: [cyp1a2-inhibitor], b: [tizanidine], severity: major, title: Very low blood pressure and deep drowsiness, advice: These are not usually taken together., watchFor: "Fainting, a slow pulse, being hard to wake."}
     - {a: [cyp1a2-inhibitor], b: [fezolinetant], severity: major}
-    - {a: [hormonal-contraceptives], b: [tizanidine], severity: moderate}
+    - {a: [hormonal-contraceptives, famotidine], b: [tizanidine], severity: moderate, why: "{a} may slow the clearing of {b}, which can lower blood pressure and cause drowsiness.", source: FDA labeling of tizanidine}
     - {a: ["cyp1a2-inhibitor:moderate"], b: [caffeine, melatonin], severity: moderate, advice: "Cut down on {b} while {a} is taken."}
     - {a: ["cyp1a2-inhibitor:moderate", cimetidine], b: ["cyp1a2-substrate:moderate & narrow-margin:strong"], severity: major}
     - {a: ["cyp1a2-inhibitor:strong", ciprofloxacin], b: ["cyp1a2-substrate:strong", "cyp1a2-substrate:moderate & narrow-margin"], severity: major}
@@ -121,6 +129,7 @@ liver-uptake-inhibition:
   rules:
     - {a: ["oatp1b-inhibitor:moderate", "bcrp-inhibitor:strong"], b: ["statins & oatp1b-substrate:moderate"], severity: major, title: Muscle breakdown, watchFor: "Muscle pain or weakness, dark urine."}
     - {a: ["oatp1b-inhibitor:strong"], b: ["oatp1b-substrate:moderate"], severity: major}
+    - {a: ["oatp1b-inhibitor:moderate"], b: [hepatitis-c-protease-inhibitors], severity: major, title: Liver harm, advice: These are not usually taken together.}
     - {a: [hiv-protease-inhibitors, ritonavir, cobicistat, cyclosporine], b: [bosentan], severity: major}
     - {a: [oatp1b-inhibitor], b: ["oatp1b-substrate:moderate"], severity: moderate}
     - {a: ["bcrp-inhibitor:moderate"], b: ["bcrp-substrate:moderate"], severity: moderate}
@@ -151,6 +160,7 @@ other-enzyme-inhibition:
   why: "{a} slows the breakdown of {b}, so the level of {b} can rise and its side effects with it."
   source: FDA labeling of the two drugs
   rules:
+    - {<<: *barred-rhythm, a: [propranolol, pindolol], b: [thioridazine]}
     - {a: [valproate], b: [lamotrigine], severity: major, title: A life-threatening rash, why: "{a} doubles the level of {b}, which makes a life-threatening rash more likely.", advice: "They are combined only with a lower, slower lamotrigine schedule.", watchFor: "Any rash, mouth sores or fever. Get care at once."}
     - {a: [brivudine], b: [fluoropyrimidines, flucytosine], severity: major, advice: These must not be taken within 4 weeks of each other.}
     - {a: [metronidazole], b: [busulfan], severity: major}

@@ -9,6 +9,7 @@ qt:
   lingers: true
   rules:
     - {a: ["prolongs-qt:strong"], b: ["prolongs-qt:strong"], severity: major}
+    - {a: [lithium], b: ["antipsychotics & prolongs-qt:moderate & !prolongs-qt:strong"], severity: moderate, why: "{a} and {b} are often prescribed together. Each can lengthen the heart's QT interval."}
     - {a: [avoid-qt-drugs, "prolongs-qt:strong & narrow-margin"], b: ["prolongs-qt:moderate"], severity: major}
     - {a: [ivabradine], b: ["prolongs-qt:strong", avoid-qt-drugs], severity: major, why: "{a} slows the heart, which makes a dangerous rhythm from {b} more likely."}
     - {a: [ivabradine], b: ["prolongs-qt:moderate"], severity: moderate, why: "{a} slows the heart, which makes a dangerous rhythm from {b} more likely."}
@@ -76,6 +77,7 @@ slow-pulse:
     - {a: [s1p-modulators, ceritinib, crizotinib], b: ["slows-pulse:strong", cardiac-glycosides], severity: major}
     - {a: [amiodarone], b: [sofosbuvir], severity: major, why: "{a} with {b} has caused a dangerously slow pulse and cardiac arrest.", source: FDA's 2015 safety communication on amiodarone with sofosbuvir}
     - {a: ["slows-pulse:moderate"], b: ["slows-pulse:moderate"], severity: moderate}
+    - {a: [beta-blockers], b: [antiplatelets & slows-pulse], severity: minor, why: "{a} and {b} are often prescribed together. Both can slow the pulse."}
     - {a: ["slows-pulse:strong"], b: [slows-pulse], severity: moderate}
 
 low-pressure:
@@ -86,6 +88,7 @@ low-pressure:
   source: FDA labeling of the two drugs
   cues: [hypotens, blood pressure, syncope]
   mutual: true
+  lingers: true
   rules:
     - a: [pde5-inhibitors, guanylate-cyclase-stimulators]
       b: [nitrates, guanylate-cyclase-stimulators, nitroprusside]
@@ -95,12 +98,14 @@ low-pressure:
       advice: These must never be taken together. For chest pain after {a}, call 911 and tell them when it was taken.
       watchFor: Fainting, chest pain. Call 911.
       source: FDA labeling of nitrates, PDE5 inhibitors and riociguat
+    - {a: [riociguat], b: [dipyridamole, methylxanthines], severity: major, title: A dangerous drop in blood pressure, why: "{b} strengthens the widening of the blood vessels by {a}.", advice: These must not be taken together.}
     - {a: [pde5-inhibitors], b: [alpha-blockers], severity: moderate, hoursApart: 4, advice: "Start {a} at the lowest dose, and keep it {hours} hours apart from {b}."}
     - {a: [tizanidine], b: [central-alpha-agonists], severity: major}
     - {a: [tizanidine, amifostine], b: ["lowers-pressure:moderate", alpha-blockers], severity: moderate}
     - {a: [apomorphine], b: [serotonin-antiemetics], severity: major, title: A dangerous drop in blood pressure, why: "{a} with {b} has caused collapse from very low blood pressure.", advice: These must not be taken together.}
     - {a: [dantrolene], b: [rate-slowing-calcium-blockers], severity: major, why: "{a} with {b} has caused collapse with high potassium.", advice: These are not meant to be taken together.}
-    - {a: [alcohol], b: ["lowers-pressure:strong", flibanserin], severity: moderate}
+    - {a: [alcohol], b: [flibanserin], severity: major, why: "{a} close in time to {b} can cause very low blood pressure and fainting.", advice: "Wait at least 2 hours after one or two drinks, and skip the dose after three or more.", source: FDA's boxed warning for flibanserin}
+    - {a: [alcohol], b: ["lowers-pressure:strong"], severity: moderate}
     - {a: ["lowers-pressure:strong"], b: ["lowers-pressure:strong"], severity: moderate}
     - {a: ["lowers-pressure:strong", pde5-inhibitors], b: ["lowers-pressure:moderate"], severity: minor}
     - {a: [ras-blockers], b: [loop-diuretics, thiazides], severity: minor, why: "{a} and {b} are often prescribed together. Blood pressure can dip at first, or with too little to drink."}
@@ -115,14 +120,17 @@ high-pressure:
   cues: [hypertensi, blood pressure, pressor, sympathomimetic, cardiovascular]
   mutual: true
   rules:
+    - {a: [tricyclics], b: [epinephrine], severity: major, why: "{a} makes the body far more sensitive to {b}, which can cause a surge in blood pressure or a rhythm problem.", advice: "In a severe allergic reaction, still use the epinephrine and call 911."}
     - {a: [tricyclics], b: [pressors, phenylephrine], severity: major, why: "{a} makes the body far more sensitive to {b}, which can cause a surge in blood pressure or a rhythm problem."}
     - a: [nonselective-beta-blockers]
       b: [epinephrine]
       severity: major
       why: With {a}, {b} can cause a surge in blood pressure and a slow pulse, and may work less well against a severe allergic reaction.
       advice: In a severe allergic reaction, still use the epinephrine and call 911.
+    - {a: [appetite-suppressants], b: [stimulants], severity: major, advice: These are not meant to be taken together.}
     - {a: [ephedra, cocaine], b: ["stimulating:moderate", "raises-pressure:strong", caffeine], severity: major}
     - {a: [inhaled-anesthetics], b: [pressors], severity: moderate, title: A heart rhythm problem, why: "{a} makes the heart more sensitive to {b}."}
+    - {a: [epinephrine], b: ["raises-pressure:strong", "boosts-norepinephrine:moderate", "stimulating:moderate"], severity: moderate, advice: "In a severe allergic reaction, still use the epinephrine and call 911."}
     - {a: ["raises-pressure:strong"], b: ["raises-pressure:strong", "boosts-norepinephrine:moderate", "stimulating:moderate"], severity: moderate}
     - {a: ["raises-pressure:strong"], b: ["raises-pressure:moderate"], severity: minor}
     - {a: ["stimulating:moderate"], b: [stimulating], severity: minor, title: Jitters and poor sleep, why: "{a} and {b} are both stimulants."}

@@ -14,6 +14,7 @@ opioid-withdrawal:
       advice: In an overdose, use it without waiting and call 911.
     - {a: [opioid-blockers, partial-opioids], b: [opioids], severity: major}
     - {a: [gut-opioid-blockers], b: [opioid-blockers], severity: moderate, why: "{a} and {b} both block opioids, which makes withdrawal more likely."}
+    - {a: [alvimopan], b: [opioids], severity: moderate, title: Cramps and diarrhea, why: "{a} must not be started after more than 7 days in a row of {b}.", advice: Tell the surgical team how long it has been taken.}
 
 dopamine-opposed:
   title: Each works against the other
@@ -23,6 +24,7 @@ dopamine-opposed:
   cues: [dopamin, antagoni, effectiveness, diminish, parkinson]
   rules:
     - {a: ["blocks-dopamine:strong"], b: ["boosts-dopamine:strong"], severity: major}
+    - {a: ["antipsychotics & blocks-dopamine & !blocks-dopamine:moderate"], b: [boosts-dopamine], severity: moderate, why: "{a} blocks dopamine only weakly, which is why it is often chosen in Parkinson's, but it can still work against {b}.", advice: Report more stiffness or tremor.}
     - {a: [blocks-dopamine], b: [boosts-dopamine], severity: moderate}
 
 acetylcholine-opposed:
@@ -42,7 +44,8 @@ airways-opposed:
   source: FDA labeling of beta agonists
   cues: [bronchospasm, pulmonary effect, bronchodilat, block the]
   rules:
-    - {a: [nonselective-beta-blockers], b: [beta-agonists, methylxanthines], severity: major}
+    - {a: [nonselective-beta-blockers], b: [beta-agonists], severity: major}
+    - {a: [nonselective-beta-blockers], b: [methylxanthines], severity: major, title: Wheezing, why: "{a} can tighten the airways, which works against {b}, and can raise its level."}
     - {a: [beta-blockers], b: [beta-agonists], severity: moderate, why: "{a} acts mainly on the heart, but at higher doses it can weaken the effect of {b}.", advice: Tell the prescriber if breathing gets worse.}
 
 pressure-opposed:
@@ -126,3 +129,12 @@ scan-opposed:
   cues: [uptake, norepinephrine, catecholamine]
   rules:
     - {a: ["boosts-norepinephrine:moderate", antidepressants, st. john's wort, labetalol], b: [iobenguane], severity: moderate}
+
+uric-acid-opposed:
+  title: Each works against the other
+  why: "{a} keeps {b} from clearing uric acid, so gout can flare."
+  advice: These are not usually taken together.
+  source: FDA labeling of probenecid
+  cues: [uricosuric, uric acid]
+  rules:
+    - {a: [salicylates], b: [probenecid], severity: moderate}

@@ -11,6 +11,7 @@ muscle-breakdown:
     - {a: [simvastatin, lovastatin], b: [danazol], severity: major}
     - {a: [simvastatin, lovastatin], b: [amiodarone, dronedarone, ranolazine, lomitapide], severity: major, why: "{b} raises the level of {a}, which can damage muscle.", advice: "The label limits the dose of {a} with {b}. Ask whether yours is within it."}
     - {a: [simvastatin], b: [amlodipine], severity: moderate, why: "{b} raises the level of {a}, which can damage muscle.", advice: The label limits simvastatin to 20 mg a day with amlodipine. Ask whether yours is within it.}
+    - {a: [simvastatin, lovastatin], b: [ticagrelor], severity: moderate, why: "{b} raises the level of {a}, which can damage muscle.", advice: "The label limits {a} to 40 mg a day with {b}. Ask whether yours is within it.", source: FDA labeling of ticagrelor}
     - {a: [statins], b: [statins], severity: none}
     - {a: ["harms-muscles:moderate"], b: [harms-muscles], severity: moderate}
 
@@ -32,11 +33,13 @@ liver-harm:
   source: FDA labeling of the two drugs, and NIH LiverTox
   cues: [hepat, liver, transaminase]
   mutual: true
+  lingers: true
   rules:
     - {a: [leflunomide, teriflunomide, lomitapide, mipomersen, pexidartinib], b: ["harms-liver:moderate"], severity: major}
     - {a: [methotrexate], b: [retinoids, alcohol], severity: major}
     - {a: [acetaminophen], b: [alcohol], severity: major, why: "Three or more drinks a day make severe liver damage from {a} more likely."}
-    - {a: [pyrazinamide], b: [rifampin], severity: major}
+    - {a: [pyrazinamide], b: [rifampin], severity: major, why: "{a} and {b} are standard treatment together for active tuberculosis, but each can injure the liver."}
+    - {a: [isoniazid], b: [rifamycins, pyrazinamide], severity: moderate, why: "{a} and {b} are standard treatment together for tuberculosis, but each can injure the liver."}
     - {a: ["harms-liver:strong"], b: ["harms-liver:strong", alcohol], severity: moderate}
     - {a: [acetaminophen], b: [isoniazid, carbamazepine, phenytoin, rifampin], severity: moderate, why: "{b} turns more of {a} into a form that harms the liver.", advice: Keep well under the daily maximum of acetaminophen.}
     - {a: ["harms-liver:strong"], b: ["harms-liver:moderate"], severity: minor}
@@ -68,18 +71,21 @@ infections:
     - {a: [tnf-blockers, jak-inhibitors], b: [cytotoxics & !methotrexate], severity: major}
     - {a: [corticosteroids], b: [corticosteroids], severity: none}
     - {a: [corticosteroids], b: [calcineurin-inhibitors, mtor-inhibitors, thiopurines, methotrexate, cancer-drugs], severity: minor, why: "{a} and {b} are often prescribed together. Both weaken the immune system."}
+    - &planned-pair {a: [mycophenolates, thiopurines], b: [calcineurin-inhibitors, corticosteroids], severity: moderate, why: "{a} and {b} are often prescribed together on purpose. Both weaken the immune system, so serious infections are more likely.", advice: Keep up the blood tests.}
+    - {<<: *planned-pair, a: [tnf-blockers], b: [methotrexate]}
     - {a: ["suppresses-immunity:strong"], b: ["suppresses-immunity:moderate"], severity: moderate}
 
 live-vaccines:
   title: Infection from a vaccine
-  why: "{b} weakens the immune system, so the live germs in {a} can cause an infection."
+  why: "{a} weakens the immune system, so the live germs in {b} can cause an infection."
   advice: Live vaccines are usually put off until some months after the treatment. Tell whoever gives the vaccine.
   source: CDC's General Best Practice Guidelines for Immunization
   cues: [vaccin]
+  lingers: true
   rules:
-    - {a: [live-vaccines], b: ["suppresses-immunity:moderate"], severity: major}
-    - {a: [live-vaccines], b: [suppresses-immunity], severity: moderate}
-    - {a: [vaccines], b: ["suppresses-immunity:strong"], severity: minor, title: The vaccine may work less well, why: "{b} can weaken the response to {a}.", advice: "It is still worth having. Ask about the best time for it."}
+    - {a: ["suppresses-immunity:moderate"], b: [live-vaccines], severity: major}
+    - {a: [suppresses-immunity], b: [live-vaccines], severity: moderate}
+    - {a: ["suppresses-immunity:strong"], b: [vaccines], severity: minor, title: The vaccine may work less well, why: "{a} can weaken the response to {b}.", advice: "It is still worth having. Ask about the best time for it."}
 
 marrow:
   title: Low blood counts
@@ -93,7 +99,7 @@ marrow:
     - {a: [clozapine, deferiprone], b: ["suppresses-marrow:moderate"], severity: major}
     - {a: [thiopurines], b: [xanthine-oxidase-inhibitors, ribavirin], severity: major, why: "{b} keeps the body from clearing {a}, which can shut down the bone marrow.", advice: "They are either kept apart, or the dose of {a} is cut to a fraction, with close blood tests."}
     - {a: [methotrexate, pemetrexed, pralatrexate], b: [antifolate], severity: major, why: "{a} and {b} both block folate. Together they can shut down the bone marrow, which can be fatal."}
-    - {a: [zidovudine], b: [ganciclovir, valganciclovir, ribavirin], severity: major}
+    - {a: [zidovudine], b: [ganciclovirs, ribavirin], severity: major}
     - {a: [thiopurines], b: [ace-inhibitors, aminosalicylates, trimethoprim], severity: moderate, why: "{b} makes low blood counts from {a} more likely."}
     - {a: ["suppresses-marrow:strong"], b: ["suppresses-marrow:moderate"], severity: moderate}
 
@@ -118,7 +124,7 @@ reaction-to-alcohol:
   mutual: true
   rules:
     - {a: [alcohol-reaction], b: [alcohol], severity: major}
-    - {a: [disulfiram], b: [nitroimidazoles], severity: major, title: Confusion or psychosis, why: "{a} with {b} has caused sudden confusion and psychosis.", advice: These are not meant to be taken within 2 weeks of each other.}
+    - {a: [disulfiram], b: [nitroimidazoles, benznidazole, fexinidazole], severity: major, title: Confusion or psychosis, why: "{a} with {b} has caused sudden confusion and psychosis.", advice: These are not meant to be taken within 2 weeks of each other.}
 
 rare-toxicities:
   title: A serious side effect
@@ -136,3 +142,5 @@ rare-toxicities:
     - {a: [allopurinol], b: [ace-inhibitors], severity: moderate, title: A severe rash, why: "A severe allergic reaction to {a} is more likely with {b}, above all with weak kidneys.", advice: Report any rash or fever at once.}
     - {a: [allopurinol], b: [aminopenicillins, thiazides], severity: minor, title: A rash, why: "A rash from {a} is more likely with {b}.", advice: Report any rash at once.}
     - {a: [aminolevulinic acid], b: [st. john's wort, tetracyclines, quinolones, thiazides, phenothiazines], severity: moderate, title: Severe sunburn, why: "{a} and {b} both make the skin sensitive to light.", advice: Ask whether to pause one around the treatment.}
+    - {a: [acitretin], b: [alcohol], severity: major, title: Birth defects for years, why: "{b} turns {a} into a form that stays in the body for years and causes birth defects.", advice: "Anyone who can become pregnant must not drink during the treatment or for 2 months after it."}
+    - {a: [oritavancin, telavancin], b: [heparin], severity: major, title: A wrong heparin dose, why: "{a} falsifies the clotting test by which the dose of {b} is set.", advice: Tell the hospital team about both.}
