@@ -76,6 +76,13 @@ describe('a warning about another drug', () => {
     ['calcium carbonate', INTERACTIONS, 'Avoid use with atorvastatin calcium or calcium channel blockers.'],
     ['diuretics', INTERACTIONS, 'Avoid use with thiazide diuretics.'],
     ['valsartan', 'contraindications', 'Do not take Zorbex with sacubitril/valsartan.'],
+    ['selegiline', 'contraindications', 'Zorbex may be given together with a low dose of selegiline.'],
+    [
+      'ribavirin',
+      'contraindications',
+      'Zorbex in combination with ribavirin is contraindicated in pregnant women.',
+    ],
+    ['digoxin', 'boxed_warning', 'Zorbex can cause humming. Concomitant digoxin may lower the risk.'],
     ['diazepam', 'contraindications', 'Abrupt discontinuation of diazepam.'],
   ])('is not read into a passage that names %s in %s: %s', (id, section, text) => {
     expect(warning(id, section, text)).toBeUndefined();
@@ -146,6 +153,16 @@ describe('a warning about a condition or an allergen', () => {
     expect(warning('angioedema', 'contraindications', 'Angioedema has been reported.')).toBeUndefined();
     expect(warning('gout', WARNINGS, 'Avoid Zorbex in patients with gout.')?.tone).toBe('avoid');
     expect(warning('gout', WARNINGS, 'In patients with gills, Zorbex may cause gout.')).toBeUndefined();
+  });
+
+  it.each([
+    ['pacemaker', 'Patients with heart block, unless a pacemaker is fitted.'],
+    ['diabetes', 'Do not coadminister quuxazepam with Zorbex in patients with diabetes.'],
+    ['angioedema', 'Known allergy to Zorbex. Reactions include humming and angioedema.'],
+    ['depression', 'Patients with severe central nervous system depression.'],
+    ['asthma', 'Zorbex is contraindicated in acute episodes of asthma.'],
+  ])('does not read a bar on %s into: %s', (id, text) => {
+    expect(warning(id, 'contraindications', text)).toBeUndefined();
   });
 
   it('finds an inactive ingredient only where the label warns of it', () => {

@@ -19,7 +19,7 @@ export interface FoundEvidence {
 }
 
 const FOR_CONDITIONS_ONLY = /^(pregnancy|lactation|nursing|use_in|pediatric|geriatric)/;
-const HARMLESS_HEADING = /\b(no|without|not)\b[^.]{0,30}\b(clinically|interactions?|adjustments?)/i;
+const HARMLESS_HEADING = /\b(no|without|not)\b[^.]{0,30}\b(clinically|interactions?|adjustments?|affecting)/i;
 /** The drugs that this one is meant to be taken with; what follows is about their own labels. */
 const INTENDED_REGIMEN = /^combination therapy with/i;
 /** Older labels keep their interactions among the precautions, between these headings. */

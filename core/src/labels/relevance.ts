@@ -42,11 +42,11 @@ const REMEDY =
 const REMEDY_AFTER =
   /^[^.;]{0,50}\b((should|may|must|can) be (\w+ )?(available|instituted|useful|helpful|indicated|used to)|to (treat|reverse)|for (the )?emergency)/;
 const BODY_SUBSTANCE =
-  /^(potassium|calcium|magnesium|sodium|glucose|dextrose|insulin|iron|zinc|phosph\w+|testosterone|estr(ogens?|adiol|one|iol)|progesterone|androgens?|(nor)?epinephrine|dopamine|histamine|catecholamines?|(para)?thyroid( hormones?)?|thyroxine|folate|folic acid|vitamin \w+|albumin|oxygen|urea|creatine|copper|glucagon|vasopressin|adenosine|melatonin|growth hormone|nitric oxide|acetylcholine|bicarbonate|selenium|carnitine|glutathione|prostacyclin|interferon|corticotropin|lactate|lipase|amylase|protease|tyrosine|iodine|saline|angiotensin ii)$/;
+  /^(potassium|calcium|magnesium|sodium|glucose|dextrose|insulin|iron|zinc|phosph\w+|testosterone|estr(ogens?|adiol|one|iol)|progesterone|androgens?|(nor)?epinephrine|dopamine|histamine|catecholamines?|(para)?thyroid( hormones?)?|thyroxine|folate|folic acid|vitamin \w+( \d+)?|albumin|oxygen|urea|creatine|copper|glucagon|vasopressin|adenosine|melatonin|growth hormone|nitric oxide|acetylcholine|bicarbonate|selenium|carnitine|glutathione|prostacyclin|interferon|corticotropin|lactate|lipase|amylase|protease|tyrosine|iodine|saline|angiotensin ii)$/;
 const AS_MEASURE_BEFORE =
   /\b(serum|plasma|blood|urinary|urine|endogenous|circulating|dietary|total|free|fasting|low|elevated|(loss|excretion|secretion|release|reuptake|deficiency|retention|synthesis) of) (\w+,? (and |or )?){0,3}$/;
 const AS_MEASURE_AFTER =
-  /^[- ](\w+ )?(levels?|concentrations?|excretion|secretion|release|reuptake|deficiency|resistance|sensitivity|loss|retention|balance|metabolism|receptors?|channels?|stores|function|sparing|depleting|wasting|lowering|control|tolerance|values?|tests?|homeostasis|production|\w*kinase|dehydrogenase|inhibitors?|binding|(ant)?agonists?)\b/;
+  /^[- ](\w+ )?(levels?|concentrations?|excretion|secretion|release|reuptake|deficiency|resistance|sensitivity|loss|retention|balance|metabolism|receptors?|channels?|stores|function|sparing|depleting|wasting|lowering|control|tolerance|values?|tests?|homeostasis|production|\w*kinase|dehydrogenase|inhibitors?|binding|blockers?|response|(ant)?agonists?)\b/;
 const AS_PRODUCT =
   /^[- ,]*(\w+ )?(supplement|containing|salts?|preparations?|products?|therapy)|^[^.;]{0,40}\b(supplements|antacids)/;
 const SELF_DESCRIPTION =
@@ -61,6 +61,12 @@ const EXCEPTED =
 const WITH_OTHERS = /^ (with|and) (certain |some )?other (drugs|medications) (can|may|is|are)/;
 const OTHER_LABELS =
   /\bfor whom\b[^.]{0,120}contraindicated|^(?!.*contraindicated).*\b(refer to|see|consult)\b[^.]{0,120}\b(prescribing information|package inserts?|labeling)/;
+/** The bar is on pregnancy, or is another label's, in a regimen that is meant to be taken. */
+const BARS_ANOTHER_USE =
+  /^[^.;]{0,90}\b(is contraindicated in (pregnant|women who are pregnant)|the contraindications (to|for|applicable))/;
+const PERMITS =
+  /\b(may|can) be (administered|given|used) (concomitantly|concurrently|together) with\b[^.;]*$/;
+const PROTECTS = /^[^.;]{0,40}\b(may|can) (lower|reduce) the risk\b/;
 const DRUGS = /\b(drugs?|agents?|medications?|medicines?|products?|therap(y|ies)|treatments?|substances?)\b/;
 /** Property words name either the drugs that have it ("CYP3A inhibitor") or only an effect ("myopathy"). */
 const NAMES_DRUGS =
@@ -98,6 +104,8 @@ export function isAboutCombining(naming: Naming): boolean {
     return false;
   if (WITH_OTHERS.test(after) || (sentence.has(OTHER_LABELS) && sentence.tone !== 'avoid')) return false;
   if (REMEDY.test(near) || REMEDY_AFTER.test(after) || sentence.has(LABORATORY)) return false;
+  if (BARS_ANOTHER_USE.test(after) || PROTECTS.test(after) || (PERMITS.test(before) && !sentence.advises))
+    return false;
   if (sentence.has(ALLERGY) && (!sentence.has(COMBINING) || ALLERGY.test(near))) return false;
   const saysNothing = sentence.has(NOT_IN_PEOPLE) || sentence.has(NOT_KNOWN) || sentence.has(STUDY_DESIGN);
   if (saysNothing && !sentence.advises) return false;
@@ -113,6 +121,25 @@ const HAPPENED =
   /^[^.;]{0,60}\b((has|have) (also )?(been reported|occurred)|may (occur|develop)|(was|were) reported)/;
 const MOTHERHOOD = /pregnan|breast[- ]?fe|nursing|lactat/;
 const BOILERPLATE = /registry|background risk|pregnancy test|outcomes in|health benefits of|mg\/kg/;
+/** Words before a condition in a contraindication which show that having it is not what is barred. */
+const NOT_BARRED_BEFORE = new RegExp(
+  [
+    // "Heart block, unless a pacemaker is in place".
+    '\\b(unless|except|without|in the absence of|if no|never had)\\b[^.;,()]{0,55}$',
+    // The signs of an allergy or of an interaction.
+    '\\b(reactions?|symptoms|events|signs of \\w+)\\b[^.;•]{0,40}\\b(includ\\w+|such as|like)\\b[^.;•]*$',
+    '\\bprogressing to\\b[^.;]{0,30}$',
+    // Barred only together with another drug, or only in pregnancy.
+    '\\b(co-?administ\\w+|concomitant\\w*|administer)\\b[^.;•]{0,110}\\bin (patients with )?$',
+    '\\bpregnant women with $',
+    // What a drug is, or is not, used for.
+    '\\b(to treat|(treatment|prophylaxis|reduction) of( invasive)?|(may|can) be used in patients with|anti-?) ?$',
+    '\\bacute episodes of( \\w+ or)? $',
+    // Part of another condition's name.
+    '\\b(nervous system|cns|pulmonary arterial|type i) $',
+  ].join('|'),
+);
+const NOT_BARRED_AFTER = /^\)? (protease inhibitors?|medications)\b/;
 const LISTS_CONDITIONS = ['contraindications', 'do_not_use', 'ask_doctor'];
 
 /** Whether the sentence is about people who already have the condition, rather than about getting it from the drug. */
@@ -123,6 +150,8 @@ export function isAboutHaving({ section, sentence, before, name, after }: Naming
     return sentence.advises || !sentence.has(NOT_KNOWN);
   }
   const isListed = LISTS_CONDITIONS.includes(section);
+  const bars = isListed || sentence.tone === 'contraindicated';
+  if (bars && (NOT_BARRED_BEFORE.test(before) || NOT_BARRED_AFTER.test(after))) return false;
   const hasIt = /^ (patients|subjects)\b/.test(after) || HAVING.test(before);
   if (!hasIt && (!isListed || HAPPENED.test(after))) return false;
   const sinceCue = before.slice([...before.matchAll(HAVING_OR_LIST)].at(-1)?.index ?? 0);
