@@ -165,7 +165,9 @@ describe('"For you"', () => {
     const { shown } = await answer('what is the dose of ibuprofen for my wife', {
       medications: ['warfarin'],
     });
-    expect(shown?.parts.forYou).toMatch(/about your wife, not Pat[^]*Major interaction/);
+    expect(shown?.parts.forYou).toMatch(
+      /about your wife, not Pat[^]*If it is for Pat after all: Major interaction/,
+    );
   });
 });
 

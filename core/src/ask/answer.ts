@@ -138,10 +138,11 @@ export async function composeAnswer(
     findingsOf: (medicine) => checks[indexOf(medicine)]?.findings ?? [],
   };
 
-  // The reading of whom it is about can be wrong, so what is grave for the profile's own record is kept.
-  const ownRecord = patient.someoneElse
-    ? medicines.flatMap(({ entry }) => findingsAbout(knowledge, record, entry, now).findings)
-    : [];
+  // The reading that it is about another adult can be wrong, so what is grave for the profile's own record is kept.
+  const ownRecord =
+    patient.someoneElse && !patient.isChild
+      ? medicines.flatMap(({ entry }) => findingsAbout(knowledge, record, entry, now).findings)
+      : [];
   const reply = wholeReply(setting);
   const personal = checks
     .flatMap((check) => check.findings)
@@ -167,7 +168,7 @@ export async function composeAnswer(
       warnings: findings.filter(({ kind, severity }) => kind === 'allergy' || severity !== 'minor'),
     };
 
-  const forYou = forYouText(question, record, { findings, told: reply.told ?? [], checks });
+  const forYou = forYouText(question, record, { findings, ownRecord, told: reply.told ?? [], checks });
   // Directions must not be read before the reason not to follow them.
   const isDirections =
     question.asks.some(({ topic }) => topic.dosing || topic.by === 'use') && !reply.told?.length;

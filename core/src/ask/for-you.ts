@@ -49,6 +49,8 @@ export interface Personal {
   findings: Finding[];
   /** Those that the reply has told already. */
   told: readonly Finding[];
+  /** Those of the profile's own record, when the question is about someone else. */
+  ownRecord: readonly Finding[];
   checks: readonly CheckResult[];
 }
 
@@ -62,12 +64,15 @@ const isAmong = (findings: readonly Finding[], finding: Finding) =>
 export function forYouText(
   question: ReadQuestion,
   record: ProfileRecord,
-  { findings, told, checks }: Personal,
+  { findings, told, ownRecord, checks }: Personal,
 ): string {
   const { medicines, asks, patient } = question;
   const lines = findings
     .filter((finding) => finding.kind === 'allergy' || !isAmong(told, finding))
-    .map(lineFor);
+    .map(
+      (finding) =>
+        (isAmong(ownRecord, finding) ? `If it is for ${record.name} after all: ` : '') + lineFor(finding),
+    );
   if (patient.someoneElse) {
     const { who, profileId } = patient.someoneElse;
     const advice = profileId

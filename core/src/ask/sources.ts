@@ -2,18 +2,10 @@ import type { Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import type { Label } from '../labels/label';
 import { genericNameOf } from '../names/describe-product';
-import { saltsOf } from '../names/salts';
+import { labelFit } from '../pack/label-fit';
 import { summaryCitation, summaryFor } from '../pack/summaries';
 import { entryOf } from '../pack/traits';
-import { questionWords } from './patterns';
 import type { AskedMedicine, LabelLibrary, Source } from './types';
-
-const brandApart = (pack: Pack, name: string) =>
-  questionWords(pack, 'brands-apart').find((brand) => name.toLowerCase().includes(brand.toLowerCase()));
-
-/** Ozempic's label is not Wegovy's, nor is generic finasteride's Propecia's. */
-const isOtherBrand = (pack: Pack, medicine: AskedMedicine, labelName: string) =>
-  brandApart(pack, medicine.properName) !== undefined && !fitsBrand(pack, medicine, labelName);
 
 /** Over-the-counter directions count tablets, so they hold for one strength only. */
 function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statement: string): boolean {
@@ -28,25 +20,6 @@ function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statemen
 const fitsType = (medicine: AskedMedicine, type: string) =>
   type === medicine.type || medicine.properName === genericNameOf(medicine.product);
 
-function saltsIn(pack: Pack, name: string): string[] {
-  return (name.toLowerCase().match(/[a-z]{3,}/g) ?? []).flatMap(
-    (word) => saltsOf(pack).get(word)?.name ?? [],
-  );
-}
-
-/** Diclofenac sodium is not dosed as diclofenac potassium is. */
-function fitsSalt(pack: Pack, { entry }: AskedMedicine, labelName: string): boolean {
-  const [asked, labeled] = [saltsIn(pack, entry.name), saltsIn(pack, labelName)];
-  return asked.length === 0 || labeled.length === 0 || asked.some((salt) => labeled.includes(salt));
-}
-
-/** Silenor's doses are not those of doxepin in general. */
-const fitsBrand = (pack: Pack, { properName }: AskedMedicine, labelName: string) =>
-  brandApart(pack, properName) === brandApart(pack, labelName);
-
-const fitsName = (pack: Pack, medicine: AskedMedicine, labelName: string) =>
-  fitsBrand(pack, medicine, labelName) && fitsSalt(pack, medicine, labelName);
-
 async function openAs(
   pack: Pack,
   library: LabelLibrary,
@@ -57,23 +30,22 @@ async function openAs(
   const source: Source = {};
 
   const found = library.find(product, { name, type, form });
-  const label =
-    found && !isOtherBrand(pack, medicine, found.drug) ? await library.open(found.setId) : undefined;
+  const fit = found && labelFit(pack, medicine.entry.name, found.drug);
+  const label = found && fit !== 'other' ? await library.open(found.setId) : undefined;
   if (found && label) {
     const fits = found.type !== 'otc' || fitsStrength(pack, medicine, label.text('active_ingredient'));
     source.imported = {
       label,
-      exact: found.exact && fits && fitsName(pack, medicine, found.drug) && fitsType(medicine, found.type),
+      exact: found.exact && fits && fit === 'same' && fitsType(medicine, found.type),
     };
   }
 
-  const match = summaryFor(pack, product, type);
-  if (match && !isOtherBrand(pack, medicine, match.summary.label.name)) {
+  const match = summaryFor(pack, product, type, medicine.entry.name);
+  if (match) {
     const { summary } = match;
     const directions = `${summary.label.name} ${summary.topics.dose?.text ?? ''}`;
     const fits = summary.type !== 'otc' || fitsStrength(pack, medicine, directions);
-    const exact =
-      match.exact && fits && fitsName(pack, medicine, summary.label.name) && fitsType(medicine, summary.type);
+    const exact = match.exact && fits && fitsType(medicine, summary.type);
     source.summary = { summary, exact, label: await library.open(summary.label.setId) };
   }
   return source;

@@ -1,6 +1,7 @@
 import type { Pack, Summary, SummaryNote } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import type { Product } from '../contracts/product';
+import { labelFit } from './label-fit';
 import { perPack } from './per-pack';
 
 const keyOf = ({ ingredients, route }: Pick<Product, 'ingredients' | 'route'>) =>
@@ -20,11 +21,24 @@ export interface SummaryMatch {
   exact: boolean;
 }
 
-/** Our summary of the label of the same ingredients by the same route, the closest form first. */
-export function summaryFor(pack: Pack, product: Product, type?: string): SummaryMatch | undefined {
-  const matches = (summariesByProduct(pack).get(keyOf(product)) ?? []).map((summary) => ({
+/**
+ * Our summary of the label of the same ingredients by the same route, the closest form first. With the medicine's `name`,
+ * never that of a brand with other uses and doses.
+ */
+export function summaryFor(
+  pack: Pack,
+  product: Product,
+  type?: string,
+  name?: string,
+): SummaryMatch | undefined {
+  const fitOf = ({ label }: Summary) => (name === undefined ? 'same' : labelFit(pack, name, label.name));
+  const summaries = (summariesByProduct(pack).get(keyOf(product)) ?? []).filter(
+    (one) => fitOf(one) !== 'other',
+  );
+  const matches = summaries.map((summary) => ({
     summary,
     exact:
+      fitOf(summary) === 'same' &&
       summary.release === product.release &&
       (!summary.salt || !product.salt || summary.salt === product.salt) &&
       !product.forChildren,

@@ -33,6 +33,8 @@ who should not:
   asks:
     - contra ?indicat\w*|who (should|can|must) not|who should avoid|when (should|can) (i|you) not $take|when not to $take|reasons? not to
   notes: [whoShouldNot]
+  # Some labels bar pregnancy in a boxed warning, and leave it out of the contraindications.
+  alsoNote: {drugs: ['harms-fetus:strong'], note: pregnancy}
   places:
     - sections: [do_not_use, ask_doctor]
       quotes: 2

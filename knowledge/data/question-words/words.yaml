@@ -36,6 +36,7 @@ states-hurry:
 states-bystander:
   - my ($grown-up|$child) (says?|said|told|tells|thinks?|gave|recommend\w*|suggest\w*|offered|bought)
   - i .. my ($grown-up|$child)s
+  - ^(?!.*(give|gave|giving|for my)).*(can|could|should|may) i (take|drink|have)
 states-whole-record:
   - my( (other|current|regular|usual|daily|own))* (medicines|medications|meds|drugs|prescriptions|pills|list)
   - (anything|everything|what|$medicine)( else)?( that)? i( am)?( already| currently)? (take|taking|on)

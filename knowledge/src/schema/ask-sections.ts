@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { referenceTo, text } from './common';
+import { referenceTo, selectorsSchema, text } from './common';
 import { summaryTopicSchema } from './summary';
 
 /**
@@ -70,6 +70,8 @@ const questionTopicSchema = z.strictObject({
   /** The topics of a summary that answer it, the likeliest first, and what such a note must say to do so. */
   notes: z.array(summaryTopicSchema).optional(),
   noteSays: labelPatternSchema.optional(),
+  /** A further note that is added for these medicines. */
+  alsoNote: z.strictObject({ drugs: selectorsSchema, note: summaryTopicSchema }).optional(),
   /** Where a label answers it. The first place that does is quoted. */
   places: z.array(placeSchema).optional(),
   /** The topic that answers it when neither a note nor a place does. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { checkRecord } from '@medq/core';
 import type { AskRequest, FollowUpRequest, Message, ProfileRecord, Thread } from '@medq/core';
 import type { ServerContext } from '../context';
 import { precompiled } from '../db/precompiled';
@@ -11,7 +12,7 @@ import { refuseIfFlooding, refuseIfFull } from './quotas';
 import { assessmentOf, dueFrom, insertMessage, isWaiting, PLAIN_MESSAGE } from './rows';
 import { toMessageRow, UNCLAIMED, type Assessment } from './rows';
 import { questionSignal } from './signal';
-import { checkRecord, takeSnapshot } from './snapshot';
+import { takeSnapshot } from './snapshot';
 import { findQuestion, toThread } from './threads';
 
 const insertQuestion = precompiled((db, row: QuestionRow) =>

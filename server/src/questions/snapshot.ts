@@ -1,17 +1,4 @@
-import { calendarDate, checkSafety } from '@medq/core';
-import type { CheckResult, ContextSnapshot, Finding, Knowledge, ProfileRecord } from '@medq/core';
-
-const checks = new WeakMap<ProfileRecord, { knowledge: Knowledge; day: string; check: CheckResult }>();
-
-/** The result holds until the record, the labels or the date changes. */
-export function checkRecord(knowledge: Knowledge, record: ProfileRecord, now: Date): CheckResult {
-  const day = calendarDate(now);
-  const kept = checks.get(record);
-  if (kept?.knowledge === knowledge && kept.day === day) return kept.check;
-  const check = checkSafety(knowledge, record, now);
-  checks.set(record, { knowledge, day, check });
-  return check;
-}
+import type { CheckResult, ContextSnapshot, Finding, ProfileRecord } from '@medq/core';
 
 const identityOf = ({ kind, title, involves, concerns }: Finding) =>
   JSON.stringify([kind, title, [...involves].sort(), concerns]);

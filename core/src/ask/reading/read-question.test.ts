@@ -138,6 +138,7 @@ describe('whom it is about', () => {
     ['Motrin dose for a two year old', { isUnderTwo: false, isChild: true }],
     ['my son is 1, how much Tylenol', { isUnderTwo: true }],
     ['how much Advil can my 30 year old son take', { isChild: false }],
+    ['I have to drive my son to school, can I take Benadryl', { someoneElse: undefined, isChild: false }],
     ['what is baby aspirin for', { isChild: false, isUnderTwo: false }],
     ['my husband says I should not take Advil', { someoneElse: undefined }],
   ])('reads "%s"', (text, patient) => expect(read(text).patient).toMatchObject(patient));

@@ -2,6 +2,7 @@ import type { Pack, QuestionTopic, SummaryNote } from '@medq/knowledge';
 import { stemmer } from 'stemmer';
 import type { Label } from '../../labels/label';
 import { describeProduct } from '../../names/describe-product';
+import { productMatches } from '../../pack/traits';
 import { capitalise, listOf } from '../../wording';
 import { labelPattern } from '../patterns';
 import { findQuotes, quotesAt } from '../quotes';
@@ -78,7 +79,18 @@ function fromSummary(setting: Setting, topic: QuestionTopic, medicine: AskedMedi
     topic.dosing && type === 'otc' && /\d (tablet|cap|softgel)/.test(note.text)
       ? strength
       : topic.closesNotes && topic.closing;
-  return { ...fromNote(summary, note), text: paragraphs(note.text, closing), notes, tool: topic.tool };
+  const { alsoNote } = topic;
+  const applies = alsoNote && productMatches(setting.knowledge.pack, medicine.product, alsoNote.drugs);
+  const told = [note, applies ? summary.summary.topics[alsoNote.note] : undefined].filter(
+    (one) => one !== undefined,
+  );
+  return {
+    text: paragraphs(...told.map(({ text }) => text), closing),
+    citations: told.map((one) => citeNote(summary, one)),
+    confidence: CONFIDENCE.summary,
+    notes,
+    tool: topic.tool,
+  };
 }
 
 function fromLabel(setting: Setting, topic: QuestionTopic, medicine: AskedMedicine): Reply | undefined {

@@ -87,7 +87,7 @@ function Uses({ medication }: Pick<MedicineProps, 'medication'>) {
   const { pack } = useKnowledge();
   const { product, type, doseText, timing, foodRule, startDate } = medication;
   const use = product && describeProduct(pack, product).use;
-  const match = product && summaryFor(pack, product, type ?? undefined);
+  const match = product && summaryFor(pack, product, type ?? undefined, medication.name);
   const howToTake = match?.exact && match.summary.topics.howToTake;
   const plain = describeDirections(timing);
   return (

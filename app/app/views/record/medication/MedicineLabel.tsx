@@ -32,7 +32,7 @@ export function MedicineLabel({ medication: { name, product } }: { medication: M
     );
   }
   if (!currentData?.label) {
-    const known = product && summaryFor(pack, product);
+    const known = product && summaryFor(pack, product, undefined, name);
     return (
       <>
         <Text tone="muted">
