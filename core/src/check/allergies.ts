@@ -29,7 +29,7 @@ const SIGNS = 'Hives or a rash. Call 911 for swelling of the face or throat, whe
 const SEVERE_REACTION = /anaphyla|throat|breath|angioedema|stevens|sjs|\bdress\b|necrolysis|shock/i;
 const ABOUT_ALLERGY = /allerg|hypersensitiv|anaphyla|cross-?(reactiv|sensitiv)/i;
 
-type Match = Pick<Concern, 'severity' | 'why' | 'source'> & { citations?: Citation[] };
+type Match = Pick<Concern, 'severity' | 'why' | 'source' | 'advice'> & { citations?: Citation[] };
 
 function crossReacts(rule: AllergyRule, allergen: string[], drug: string[], route: Route): boolean {
   if (rule.routes && !rule.routes.includes(route)) return false;
@@ -104,18 +104,19 @@ function concernsOf(
     const matches = medicine.parts.map(
       (part) => [activeMatch(pack, id, part, medicine.product.route, severe), part.phrase] as const,
     );
-    return [...matches, [inactiveMatch(pack, id, medicine), medicine.name] as const].flatMap(
-      ([match, phrase]) =>
-        match
-          ? {
-              ...WORDING[match.severity],
-              severity: match.severity,
-              why: fill(match.why, phrase, named),
-              watchFor: SIGNS,
-              source: match.source,
-              citations: match.citations ?? allergyPassage(pack, medicine, id),
-            }
-          : [],
+    const inactive = matches.some(([match]) => match?.advice) ? undefined : inactiveMatch(pack, id, medicine);
+    return [...matches, [inactive, medicine.name] as const].flatMap(([match, phrase]) =>
+      match
+        ? {
+            title: WORDING[match.severity].title,
+            advice: match.advice ?? WORDING[match.severity].advice,
+            severity: match.severity,
+            why: fill(match.why, phrase, named),
+            watchFor: SIGNS,
+            source: match.source,
+            citations: match.citations ?? allergyPassage(pack, medicine, id),
+          }
+        : [],
     );
   });
 }
@@ -126,7 +127,8 @@ export function allergyFindings(
   medicines: readonly Medicine[],
   allergy: RecordedAllergy,
 ): Finding[] {
-  const severe = allergy.severity === 'severe' || SEVERE_REACTION.test(allergy.reaction ?? '');
+  const severe =
+    allergy.severity === 'severe' || SEVERE_REACTION.test(`${allergy.reaction} ${allergy.substance}`);
   return medicines.flatMap((medicine) => {
     const concerns = [
       ...allergy.allergens.flatMap((allergen) =>

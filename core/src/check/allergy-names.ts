@@ -25,6 +25,14 @@ const FILLERS = new Set(
   ),
 );
 
+/** Words for what an allergy did, which people write beside it: "penicillin (hives)". */
+const REACTION_WORDS = new Set(
+  termWords(
+    'mild severe hives rash itching itchy swelling angioedema anaphylaxis nausea vomiting diarrhea cough wheezing ' +
+      'throat face lip trouble breathing stomach upset gi muscle pain ache confusion intolerance reaction unknown',
+  ),
+);
+
 const NO_ALLERGY = /^(nka|nkda|none|none known|n\/?a|no( known)?( drug)? allerg(y|ies))\.?$/i;
 
 const indexOf = perPack((pack) => {
@@ -78,7 +86,8 @@ export function resolveAllergy(knowledge: Knowledge, text: string): AllergyReadi
   if (whole) return { allergens: [whole], guesses: [], certain: true };
 
   const reading: AllergyReading = { allergens: [], guesses: [], certain: true };
-  for (const part of text.split(/[,;/&+()]|\b(?:and|or)\b/i).filter((piece) => piece.trim())) {
+  for (const part of text.split(/[,;:/&+()–]| - |\b(?:and|or)\b/i)) {
+    if (termWords(part).every((word) => REACTION_WORDS.has(word))) continue;
     const allergen = exactly(knowledge, part);
     if (allergen) reading.allergens.push(allergen);
     else reading.guesses.push(...guessesAt(knowledge, part));

@@ -67,6 +67,9 @@ function isAboutOthers(
   return drugs.length > 0 && !drugs.some((id) => traits.has(id)) && !OPEN_ENDED.test(passage);
 }
 
+/** A trial report names its drugs as arms and background treatment, so a plain warning is better evidence. */
+const TRIAL_REPORT = /\b(trials?|stud(y|ies)|patients treated with)\b|% per year/i;
+
 const FORBIDS = TONES.indexOf('avoid');
 
 /** Above zero when the passage supports the claim: it names the subject, and either the risk or a ban. */
@@ -78,7 +81,8 @@ function scoreOf(pack: Pack, label: LabelEvidence, claim: Claim, id: string, men
   if (!mention.aboutCombining || (!cued && (rank < 0 || tone > FORBIDS))) return 0;
   if (isProperty && isAboutOthers(pack, label, claim, id, mention.excerpt)) return 0;
   const closeness = rank === 0 ? 4 : isProperty ? 2 : rank > 0 ? 3 : 1.5;
-  return closeness + (cued ? 4 : 0) + (tone <= FORBIDS ? 1.4 : tone < TONES.length - 1 ? 1 : 0);
+  const force = tone <= FORBIDS ? 1.4 : tone < TONES.length - 1 ? 1 : 0;
+  return closeness + (cued ? 4 : 0) + force - (TRIAL_REPORT.test(mention.excerpt) ? 1.9 : 0);
 }
 
 const idsOf = (claim: Claim) => [...claim.subjects, ...(claim.alsoKnownAs ?? [])];

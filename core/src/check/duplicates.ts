@@ -67,7 +67,8 @@ function sameClass(pack: Pack, pair: [Medicine, Medicine], x: MedicinePart, y: M
   if (!classId || !duplicate) return [];
   return [
     {
-      severity: duplicate,
+      // Little of an eye drop reaches the rest of the body.
+      severity: pair.some(({ product }) => product.route === 'ophthalmic') ? 'moderate' : duplicate,
       title: `Two ${name}`,
       why: fill(
         `{a} and {b} are both ${name}. Two of a kind seldom help more, and their side effects add up.`,

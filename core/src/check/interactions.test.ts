@@ -46,6 +46,12 @@ describe('interactions', () => {
     expect(check(stopped('2026-11-01')).items.map(({ name }) => name)).toEqual(['phenelzine']);
   });
 
+  it('takes a stop with no date to be as recent as its entry', () => {
+    const entered = (createdAt) => [{ name: 'phenelzine', active: false, createdAt }, 'sertraline'];
+    expect(severityOf('interaction', entered('2027-01-10T09:00:00Z'))).toBe('major');
+    expect(severityOf('interaction', entered('2026-01-10T09:00:00Z'))).toBe('none');
+  });
+
   it('gives the hours to keep apart, in each order', () => {
     expect(findingsOf('interaction', ['Synthroid', 'ferrous sulfate'])[0].hoursApart).toBe(4);
     const product = (name) => (knowledge.resolver.resolve(name) as { product: Product }).product;

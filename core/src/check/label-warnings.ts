@@ -62,10 +62,15 @@ export function labelConcerns(pack: Pack, subject: Medicine, other: Medicine, ru
   if (!subject.label) return [];
   const { byId, barredClasses } = warningsIn(pack)(subject.label.mentions);
   const concerns: Concern[] = [];
-  for (const { id, traits, phrase } of other.parts) {
+  for (const { id, traits, phrase, exclusiveClasses } of other.parts) {
     const named = byId.get(id);
     const barred = ruled === 0 && barredClasses.find(([classId]) => traits.has(classId));
     if (!(named || barred) || subject.product.ingredients.includes(id)) continue;
+    // A label names others of its class for comparison, and two of a class are a duplicate anyway.
+    const isSibling = subject.parts.some((own) =>
+      exclusiveClasses.some((classId) => own.traits.has(classId)),
+    );
+    if (isSibling && named?.tone !== 'contraindicated') continue;
     // A label that names ketoconazole does not mean the shampoo, which lacks that trait.
     if (named && traits.has(id)) {
       const adds =

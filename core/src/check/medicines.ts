@@ -53,13 +53,13 @@ function partOf(pack: Pack, id: string, entry: MedicineEntry, product: Product):
 
 function stillActing(pack: Pack, entry: MedicineEntry, product: Product, now: Date): string[] {
   if (entry.active !== false) return product.ingredients;
-  if (!entry.stopDate) return [];
-  const days = daysSince(entry.stopDate, now);
+  const stopped = entry.stopDate ?? entry.createdAt;
+  const days = stopped ? daysSince(stopped, now) : 0;
   return product.ingredients.filter((id) => days <= (entryOf(pack.ingredients, id)?.washoutDays ?? -1));
 }
 
 function noteOn(medicine: Medicine, resolution: Resolution): string | undefined {
-  if (medicine.washingOut) return 'No longer taken, but it still acts in the body, so it was checked too.';
+  if (medicine.washingOut) return 'No longer taken, but it may still act in the body, so it was checked too.';
   const wasAssumed =
     !medicine.entry.product && resolution.status === 'recognised' && resolution.otherRoutes.length > 0;
   if (!wasAssumed) return undefined;

@@ -43,6 +43,18 @@ describe('allergies', () => {
     expect(result.unchecked.allergies).toEqual(['penicilin']);
   });
 
+  it('reads a reaction written beside the substance', () => {
+    const result = check(['cephalexin'], { allergies: ['penicillin (anaphylaxis)', 'lisinopril - cough'] });
+    expect(result.unchecked.allergies).toEqual([]);
+    expect(result.findings[0]).toMatchObject({ kind: 'allergy', severity: 'major' });
+  });
+
+  it('never tells someone to hold back a rescue medicine', () => {
+    expect(findingsOf('allergy', ['EpiPen'], { allergies: ['sulfites'] })[0].advice).toMatch(
+      /^In a severe.*still use/,
+    );
+  });
+
   it('puts an allergy before a major interaction', () => {
     expect(check(['warfarin', 'ibuprofen'], { allergies: ['aspirin'] }).findings[0].kind).toBe('allergy');
   });

@@ -26,6 +26,8 @@ export interface MedicineEntry {
   active?: boolean;
   /** The calendar date on which it was stopped or paused. */
   stopDate?: string | null;
+  /** When it was entered. It stands in for a missing stop date, since the stop may have been recent. */
+  createdAt?: string;
 }
 
 /** As much of a person as is known. A stored profile with its three lists fits this. */

@@ -198,7 +198,8 @@ rescue-with-sulfite:
   allergies: [sulfite]
   drugs: [epinephrine]
   severity: major
-  why: In a severe allergic reaction, still use {a} at once and call 911, even though it contains a sulfite and the record lists an allergy to {b}.
+  why: The record lists an allergy to {b}, and {a} contains a sulfite.
+  advice: In a severe allergic reaction, still use it at once and call 911. Tell the prescriber of the allergy.
   source: FDA labeling of epinephrine injection
 
 peanut-oil:

@@ -108,6 +108,8 @@ const allergyRuleSchema = z.strictObject({
   /** The severity when the recorded reaction was severe. */
   ifSevere: severitySchema.optional(),
   why: text,
+  /** In place of the usual advice to call before another dose, which must not delay a rescue medicine. */
+  advice: text.optional(),
   source: text,
 });
 export type AllergyRule = z.infer<typeof allergyRuleSchema>;
