@@ -1,6 +1,8 @@
 import type { AccountChanges, PasswordChange, User } from '@medq/core';
+import { removeDoseEvents } from '../device/calendar';
 import { callApi } from '../http';
 import { defineOutboxKind } from '../outbox/kind';
+import { selectRecords } from '../record/records';
 import { endSession } from '../session/end';
 import { selectUser, userChanged } from '../session/slice';
 import type { Thunk } from '../store';
@@ -35,8 +37,9 @@ export const changePassword = (data: PasswordChange) =>
 
 export const deleteAccount = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const user = selectUser(getState());
+  const profileIds = selectRecords(getState())?.map(({ id }) => id) ?? [];
   await dispatch(callApi({ method: 'DELETE', url: '/account' }));
-  await dispatch(endSession('left'));
+  await Promise.all([dispatch(endSession('left')), removeDoseEvents(profileIds)]);
   // The socket may have ended the session first, which keeps unsent writes for a sign-in that will never come.
   if (user) await forgetAccount(user.id, { keepOutbox: false });
 };
