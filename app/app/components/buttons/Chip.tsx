@@ -26,7 +26,7 @@ export function Chip({
     <Touchable
       label={`${verb} ${label}`}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center gap-1.5 rounded-full px-inset py-2 ${fill}`}
+      className={`max-w-full flex-row items-center gap-1.5 rounded-tile px-inset py-2 ${fill}`}
     >
       <Text tone={ink} className="shrink">
         {label}

@@ -36,7 +36,6 @@ export function EmergencyBanner({
       >
         {title}
       </Text>
-      {message ? <Text tone="white">{message}</Text> : null}
       {calls.map(({ label, number }) => (
         <Button
           key={number}
@@ -51,6 +50,8 @@ export function EmergencyBanner({
       {undialed ? (
         <Text tone="white">This device cannot place calls. Dial {undialed} from a phone.</Text>
       ) : null}
+      {/* After the buttons, so that at a large text size it cannot push them off the screen. */}
+      {message ? <Text tone="white">{message}</Text> : null}
     </View>
   );
 }

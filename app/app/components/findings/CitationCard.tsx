@@ -26,8 +26,14 @@ export function DailyMedLink({ setId }: { setId: string }) {
   );
 }
 
+interface CitationCardProps {
+  citation: Citation;
+  /** The answer that it stands under. A summary that says the same is not printed twice. */
+  answer?: string;
+}
+
 /** Only the label's own words stand in quotation marks. Our summary says that it is one. */
-export function CitationCard({ citation }: { citation: Citation }) {
+export function CitationCard({ citation, answer }: CitationCardProps) {
   const navigation = useAppNavigation();
   const { drug, section, labelDate, verbatim, excerpt } = citation;
   const heading = verbatim ? 'From the label' : 'Our summary of the label';
@@ -40,7 +46,9 @@ export function CitationCard({ citation }: { citation: Citation }) {
       <Text variant="caption" tone="muted">
         {where}
       </Text>
-      <Text className="pt-1.5">{verbatim ? `“${excerpt}”` : excerpt}</Text>
+      {(verbatim || !answer?.includes(excerpt)) && (
+        <Text className="pt-1.5">{verbatim ? `“${excerpt}”` : excerpt}</Text>
+      )}
     </>
   );
 

@@ -14,7 +14,7 @@ export const fieldBox = (error?: string) =>
 /** A control with its label above, and its error or hint below. */
 export function Labeled({ label, hint, error, children }: LabelProps & { children: ReactNode }) {
   return (
-    <View className="gap-1.5">
+    <View className="gap-2">
       <Text variant="strong">{label}</Text>
       {children}
       {error ? (

@@ -22,7 +22,7 @@ export interface PillProps {
 export function Pill({ label, tone = 'neutral', icon }: PillProps) {
   const [fill, ink] = LOOKS[tone];
   return (
-    <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-full px-2.5 py-1 ${fill}`}>
+    <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-card px-2.5 py-1 ${fill}`}>
       {icon && <Icon glyph={icon} color={ink} size={15} />}
       <Text variant="label" tone={ink} className="shrink">
         {label}

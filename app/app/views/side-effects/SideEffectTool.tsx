@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Emergency, screenForEmergency, sideEffectRequestSchema } from '@medq/core';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '@/app/components/buttons/Button';
 import { Chip, Wrap } from '@/app/components/buttons/Chip';
@@ -23,7 +23,9 @@ export function SideEffectTool({ record, params }: ToolProps) {
     resolver: zodResolver(sideEffectRequestSchema),
     defaultValues: { profileId: record.id, medication: params.medicine ?? '', symptom: '' },
   });
+  const typed = useWatch({ control, name: 'medication' }).trim().toLowerCase();
   const taken = [...new Set(record.medications.filter(({ active }) => active).map(({ name }) => name))];
+  const offered = taken.filter((name) => name.toLowerCase().includes(typed) && name.toLowerCase() !== typed);
 
   const submit = handleSubmit(
     async (request) => {
@@ -52,14 +54,21 @@ export function SideEffectTool({ record, params }: ToolProps) {
       <EmergencyBanner message={emergency?.message} calls={emergency && callsOf(emergency.phones)} />
       <TextField
         control={control}
+        name="symptom"
+        label="Symptom"
+        hint="In your own words: what it is, how bad, and since when."
+        multiline
+      />
+      <TextField
+        control={control}
         name="medication"
         label="Medicine"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {taken.length > 0 && (
+      {offered.length > 0 && (
         <Wrap>
-          {taken.map((name) => (
+          {offered.map((name) => (
             <Chip
               key={name}
               label={name}
@@ -69,13 +78,6 @@ export function SideEffectTool({ record, params }: ToolProps) {
           ))}
         </Wrap>
       )}
-      <TextField
-        control={control}
-        name="symptom"
-        label="Symptom"
-        hint="In your own words: what it is, how bad, and since when."
-        multiline
-      />
     </Body>
   );
 }

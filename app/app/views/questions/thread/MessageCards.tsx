@@ -24,13 +24,13 @@ function Subheading({ children }: { children: string }) {
   );
 }
 
-function Sources({ citations }: { citations: Citation[] }) {
+function Sources({ citations, answer }: { citations: Citation[]; answer: string }) {
   if (citations.length === 0) return null;
   return (
     <>
       <Subheading>{citations.length > 1 ? 'Sources' : 'Source'}</Subheading>
       {citations.map((citation, index) => (
-        <CitationCard key={index} citation={citation} />
+        <CitationCard key={index} citation={citation} answer={answer} />
       ))}
     </>
   );
@@ -97,7 +97,7 @@ export function MessageCards({ message: { body, parts, citations, signature } }:
           {signature && <SignatureBlock signature={signature} />}
         </Card>
       )}
-      <Sources citations={citations} />
+      <Sources citations={citations} answer={parts?.type === 'answer' ? parts.reply : body} />
     </>
   );
 }
