@@ -210,6 +210,12 @@ describe('wording that must not reverse an order', () => {
     ['Please do not take any more Celebrex.', 'celebrex stopped'],
     ['Stop taking your blood pressure medicine, lisinopril.', 'lisinopril stopped'],
     ['Stop the oxycodone when the pain improves.', 'oxycodone unclear'],
+    [`${LIST}No longer taking:\nWarfarin 5 mg daily`, 'warfarin stopped'],
+    [`${LIST}No longer taking:\nWarfarin 5 mg daily`, 'lisinopril new add'],
+    [`${LIST}2. Stopped medications\nWarfarin 5 mg daily`, 'warfarin stopped'],
+    [`${LIST}Discontinued medications (1)\nWarfarin 5 mg daily`, 'warfarin stopped'],
+    [`${LIST}** STOP taking these 2 medications **\nWarfarin\nAspirin`, 'aspirin stopped'],
+    [`${LIST}Stop date:\n1/14\nAspirin 81 mg daily`, 'aspirin new add'],
     ['D/C meds: Plavix 75 mg daily', 'plavix unclear'],
   ])('reads %j as %s', (text, expected) => {
     expect(changes(text)).toContain(expected);
@@ -221,6 +227,18 @@ describe('wording that must not reverse an order', () => {
     expect(changes(course + LIST, 'metformin', 'losartan').slice(0, 2)).toEqual([
       'metformin stopped stop',
       'losartan unclear',
+    ]);
+  });
+
+  it('finds the warning signs that come straight after a list of stops', () => {
+    const { medications, warningSigns } = decode(
+      'STOP taking:\nWarfarin\nCall 911 if you have:\n- chest pain\n- black stools',
+    );
+    expect(medications).toHaveLength(1);
+    expect(warningSigns.map(({ source }) => source)).toEqual([
+      'Call 911 if you have:',
+      'chest pain',
+      'black stools',
     ]);
   });
 

@@ -1,5 +1,5 @@
 const MEDICINES = '(?:medications?|medicines?|meds|drugs|prescriptions?)';
-const THESE = `(?: (?:how you take|taking|using))?(?: (?:these|this|the following|your))?(?: home)?(?: ${MEDICINES})?(?: (?:which|that) have(?: not)? changed| at home| now)?`;
+const THESE = `(?: (?:how you take|taking|using))?(?: (?:these|this|the following|your))?(?: home)?(?: ${MEDICINES})?(?: (?:which|that) have(?: not)? changed| at home| now| immediately)?`;
 const list = (adjectives: string) => `(?:${adjectives})(?: home| discharge)? ${MEDICINES}(?: .{0,30})?`;
 
 /** The first that fits a whole heading, in lower case and without punctuation, is its section. */
@@ -9,10 +9,10 @@ const HEADINGS = {
   // "D/C" stands for discharge and for discontinue.
   askMedicines: `ask(?: your (?:doctor|nurse|provider|care team))?(?: about| how to take)${THESE}|d ?c ${MEDICINES}`,
   changedMedicines: `(?:change|changed|increased?|decreased?|reduced?)${THESE}|continue these ${MEDICINES} (?:which|that) have changed|${list('changed|modified|adjusted')}|${MEDICINES} (?:that (?:have )?changed|changed(?: this admission)?|with changes)|dose change[sd]?`,
-  stoppedMedicines: `(?:stop|stopped|discontinue|discontinued|do not take|don t take|no longer take)${THESE}|${list('stopped|discontinued')}|${MEDICINES} (?:to stop|to discontinue|stopped|discontinued|you should stop|not to take|to avoid|(?:that )?(?:you )?(?:should not|must not|no longer|do not) (?:take|need))(?: .{0,30})?`,
+  stoppedMedicines: `what (?:to stop|not to take)(?: taking)?|(?:stop|stopped|discontinue|discontinued|do not take|don t take|no longer take)${THESE}|${list('stopped|discontinued')}|${MEDICINES} (?:to stop|to discontinue|stopped|discontinued|you should stop|not to take|to avoid|(?:that )?(?:you )?(?:should not|must not|no longer|do not) (?:take|need))(?: .{0,30})?`,
   heldMedicines: `(?:hold|held|pause|paused|on hold)${THESE}|${list('held|paused')}|${MEDICINES} (?:on hold|to hold|held|to pause)`,
   newMedicines: `(?:start|started|begin|new)${THESE}|${list('new')}|${MEDICINES} (?:to start|started(?: at discharge| this admission)?)(?: taking)?`,
-  continuedMedicines: `(?:continue|continued|keep|resume|unchanged)${THESE}|same as before|${list('continued|unchanged')}|(?:home )?${MEDICINES} (?:to continue|continued|resumed|with no changes?|unchanged)(?: .{0,30})?`,
+  continuedMedicines: `(?:continue|continued|keep|resume|unchanged)${THESE}|same as before|what (?:stays the same|to continue|to keep taking)|${list('continued|unchanged')}|(?:home )?${MEDICINES} (?:to continue|continued|resumed|with no changes?|unchanged)(?: .{0,30})?`,
   hospitalMedicines: `(?:inpatient|hospital|in hospital|administered) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:(?:you )?(?:were )?(?:given|administered|received)|during|in (?:the )?hospital)(?: .{0,40})?|(?:given|treatments?)(?: given)? in (?:the )?(?:hospital|ed|er)`,
   dischargeMedicines: `(?:hospital |your )?(?:discharge|take home) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:at|on|upon|for|after) discharge|${MEDICINES} to take(?: at home)?|take these ${MEDICINES}|your ${MEDICINES}(?: list)?|medication (?:changes|list)|prescriptions?|rx`,
   homeMedicines: `(?:home|admission|preadmission|pre admission|prior to admission|outpatient|previous|prior) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:on|at|prior to|before) (?:admission|arrival|home)`,
@@ -45,8 +45,11 @@ export const MAX_HEADING_LENGTH = 80;
 const withLettersMended = (heading: string) =>
   heading.replace(/(?<=[A-Z])[01l](?=[A-Z])/g, (misread) => (misread === '0' ? 'O' : 'I'));
 
+/** How many the list holds: "Stopped medications (2)", "these 2 medications". */
+const COUNT = /\(\d{1,2}\)|(?<=these) \d{1,2}\b/i;
+
 export function sectionOfHeading(scanned: string): Section | undefined {
-  const heading = withLettersMended(scanned);
+  const heading = withLettersMended(scanned).replace(COUNT, '');
   if (heading.length > MAX_HEADING_LENGTH || /\d/.test(heading)) return undefined;
   const words = heading
     .toLowerCase()
@@ -61,7 +64,7 @@ const LEAD_INS: [Section, RegExp][] = [
   ['heldMedicines', /\b(?:hold|pause|temporarily)\b/i],
   [
     'stoppedMedicines',
-    /\b(?:stop(?:ped)?|discontinued?|(?:not|never|don.t)(?: to| be)? (?:take|taken|use|need|continue|resume)|no longer|avoid|quit)\b/i,
+    /\b(?:stop(?:ped)?|discontinued?|(?:not|never|don.t)(?: to| be)? (?:take|taken|use|need|continue|resume)|no longer|avoid|quit|removed)\b/i,
   ],
   ['changedMedicines', /\b(?:changed?|increased|decreased|adjusted)\b/i],
   ['continuedMedicines', /\b(?:continued?|resume|keep taking|the same|unchanged)\b/i],
@@ -69,13 +72,19 @@ const LEAD_INS: [Section, RegExp][] = [
   ['dischargeMedicines', /\b(?:discharged?|home with|take)\b/i],
 ];
 
-/** The list that a sentence such as "Please stop taking the following medicines:" opens. */
-export function sectionOfLeadIn(sentence: string): Section | undefined {
-  if (/^no changes?:$/i.test(sentence)) return 'continuedMedicines';
-  if (
-    !new RegExp(`\\b(?:${MEDICINES}|the following)\\b`, 'i').test(sentence) ||
-    /\b(?:if|call|symptoms)\b/i.test(sentence)
-  )
+const ABOUT_MEDICINES = new RegExp(`\\b(?:${MEDICINES}|the following)\\b`, 'i');
+/** These label a line about the entry above them, and open no list. */
+const FIELD_OF_AN_ENTRY = /\b(?:date|time|what changed|reason|dose|for|on|after|how|when)\b|^take:$/i;
+
+export const isAboutMedicines = (sentence: string): boolean => ABOUT_MEDICINES.test(sentence);
+
+/**
+ * The list that a sentence such as "Please stop taking the following medicines:" opens. After a list of medicines it
+ * need not say that it is about them: "No longer taking:".
+ */
+export function sectionOfLeadIn(sentence: string, current: Section): Section | undefined {
+  const followsList = isMedicineList(current) && !FIELD_OF_AN_ENTRY.test(sentence);
+  if (!(followsList || isAboutMedicines(sentence)) || /\b(?:if|call|symptoms)\b/i.test(sentence))
     return undefined;
   if (/\b(?:not|never|no) (?:stop|change)/i.test(sentence)) return 'continuedMedicines';
   if (/\b(?:during|in the hospital|received|were given)\b/i.test(sentence)) return 'hospitalMedicines';

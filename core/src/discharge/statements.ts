@@ -4,6 +4,7 @@ import { namesIn, type PrintedName } from '../scans/scanned-medicine';
 import { linesOf, sentencesOf } from '../scans/sentences';
 import { isOrder } from './cues';
 import {
+  isAboutMedicines,
   isMedicineList,
   MAX_HEADING_LENGTH,
   pointsToList,
@@ -60,10 +61,13 @@ function isContinuation(previous: string, text: string): boolean {
   );
 }
 
+const OPENS_AFTERCARE =
+  /\b(?:call|return|seek|go to|come back|contact|notify|help|watch|911|follow[ -]?up|appointments?|see)\b/i;
+
 /** The section that a sentence opens, and what follows the heading. */
 function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean, current: Section) {
   const leadsIn = sentence.endsWith(':') || (isWholeLine && pointsToList(sentence));
-  const leadIn = leadsIn && !sectionOfHeading(sentence) && sectionOfLeadIn(sentence);
+  const leadIn = leadsIn && !sectionOfHeading(sentence) && sectionOfLeadIn(sentence, current);
   if (leadIn && namesIn(knowledge, sentence).length === 0) return { section: leadIn, rest: '' };
   const colon = sentence.slice(0, MAX_HEADING_LENGTH).search(/:(?!\d)/);
   if (colon < 0 && !isWholeLine) return undefined;
@@ -84,12 +88,14 @@ function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean,
   // "Stop: 3/14" under a medicine is its end date, and opens no list of stops.
   if (section && isMedicineList(section) && !heading.includes(' ') && WHEN.test(rest)) return undefined;
   if (section) return { section, rest };
+  // "Call 911 if you have:" ends a list of medicines, and is itself part of the advice that follows.
+  if (isMedicineList(current) && colon >= 0 && !rest && OPENS_AFTERCARE.test(heading))
+    return { section: 'other' as const, rest: sentence };
   // What stands under a heading that we cannot read is not known to belong to the list above it.
-  const isAboutMedicines =
-    /^(?:\w+ )?(?:medications|medicines|meds)\b/i.test(heading) && !/[.\d]/.test(heading);
+  const namesAList = /^(?:\w+ )?(?:medications|medicines|meds)\b/i.test(heading) && !/[.\d]/.test(heading);
   const isHeading = colon >= 0 || /^(?:Take (?:only )?as|As) needed$/.test(heading);
   const endsStops = isHeading && (current === 'stoppedMedicines' || current === 'heldMedicines');
-  if (isMedicineList(current) && (isAboutMedicines || endsStops) && !rest)
+  if (isMedicineList(current) && (namesAList || endsStops) && !rest)
     return { section: 'askMedicines' as const, rest };
   const isCapitals =
     /^[A-Z][A-Z ,/&'-]{5,}$/.test(heading) && !/\b(?:TAKE|CALL|IF|DO|DAILY|MOUTH|NEEDED)\b/.test(heading);
@@ -130,7 +136,11 @@ export function readStatements(knowledge: Knowledge, text: string) {
       let section: Section = standing;
       sentences.forEach((sentence, index) => {
         if (TABLE_HEADER.test(sentence)) return;
-        const heading = headingOf(knowledge, sentence, sentences.length === 1 && !isMarked, section);
+        // Headings are numbered and starred too: "2. Stopped medications".
+        const isMarkedList =
+          isAboutMedicines(sentence) && isMedicineList(sectionOfHeading(sentence) ?? 'other');
+        const isWholeLine = sentences.length === 1 && (!isMarked || isMarkedList);
+        const heading = headingOf(knowledge, sentence, isWholeLine, section);
         if (heading) sections.add((section = heading.section));
         // A heading inside a list entry ("- Diet: low salt") holds for that entry alone.
         if (heading && !(isMarked && heading.rest)) standing = section;
