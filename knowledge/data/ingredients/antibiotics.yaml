@@ -545,13 +545,14 @@ spectinomycin:
   use: gonorrhea
 azithromycin:
   aliases: [azithro]
-  brands: [Zithromax, Z-Pak, Zpack, Zmax]
+  brands: [Zithromax, Z-Pak, Zpack]
   classes: [macrolides]
   properties: {prolongs-qt: strong, pgp-inhibitor: weak, raises-inr: moderate, harms-liver: weak}
   use: bacterial infections
   maxDaily: 2000 mg
   variants:
     - {route: injection, form: injection, use: bacterial infections}
+    - {release: extended, form: liquid, brands: [Zmax], food: empty_stomach, maxDaily: 2000 mg}
     - {brands: [AzaSite], route: ophthalmic, form: drops, use: eye infections}
 clarithromycin:
   brands: [Biaxin]
@@ -765,13 +766,16 @@ sulfadoxine:
   properties: {needs-kidneys: strong, suppresses-marrow: weak}
   use: malaria
 nitrofurantoin:
-  brands: [Macrobid, Macrodantin, Furadantin]
+  aliases: [nitrofurantoin monohydrate/macrocrystals, nitrofurantoin mono-macro, nitrofurantoin mono-mcr]
+  brands: [Macrodantin, Furadantin]
   form: capsule
   classes: [antibiotics]
   properties: {needs-kidneys: strong, oxidant: moderate, harms-nerves: moderate, harms-liver: moderate, harms-fetus: moderate, causes-methemoglobinemia: weak}
   use: bladder infections
   food: with_food
   maxDaily: 400 mg
+  variants:
+    - {release: extended, brands: [Macrobid], meantBy: [nitrofurantoin monohydrate/macrocrystals, nitrofurantoin mono-macro, nitrofurantoin mono-mcr]}
 metronidazole:
   brands: [Flagyl, Likmez]
   classes: [antibiotics, nitroimidazoles]

@@ -310,6 +310,11 @@ NovoLog Mix 70/30:
   ingredients: [insulin aspart]
   route: injection
   use: diabetes
+Toujeo:
+  brands: [Toujeo SoloStar, Toujeo Max SoloStar]
+  ingredients: [insulin glargine]
+  route: injection
+  use: diabetes
 Ryzodeg:
   ingredients: [insulin degludec, insulin aspart]
   route: injection
