@@ -38,8 +38,9 @@ async function npmStep(args) {
 }
 
 export async function install() {
-  if (Number(process.versions.node.split('.')[0]) < 20)
-    fail(`This needs Node 20 or newer, not ${process.version}.`);
+  const [major, minor] = process.versions.node.split('.').map(Number);
+  if (major < 20 || (major === 20 && minor < 15))
+    fail(`This needs Node 20.15 or newer, not ${process.version}.`);
   if (!matchesLockFile()) {
     say('Installing packages. The first time, this takes a few minutes.');
     await npmStep(['install', '--no-save', '--include=dev', '--no-audit', '--no-fund']);

@@ -24,7 +24,6 @@ export const newCollaborationEntrySchema = z.object({
 export type NewCollaborationEntry = z.infer<typeof newCollaborationEntrySchema>;
 
 export const collaborationEntryChangesSchema = z.object(entryFields).partial();
-export type CollaborationEntryChanges = z.infer<typeof collaborationEntryChangesSchema>;
 
 export const newCollabRequestSchema = z.object({
   id: idSchema.optional(),

@@ -71,7 +71,6 @@ export const allergySeveritySchema = z.enum(
   ['mild', 'moderate', 'severe'],
   'Choose mild, moderate or severe.',
 );
-export type AllergySeverity = z.infer<typeof allergySeveritySchema>;
 
 const allergyFields = {
   substance: requiredText('A substance', 200, 'Enter what causes the allergy.'),

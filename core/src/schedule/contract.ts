@@ -101,4 +101,3 @@ export const scheduleSchema = dosingPlanSchema.extend({
   calendarEventIds: z.array(z.string()),
   createdAt: timestampSchema,
 });
-export type Schedule = z.infer<typeof scheduleSchema>;

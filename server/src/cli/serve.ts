@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { readConfig, type Config } from '../config';
 import { startServer, type RunningServer } from '../server';
+import { warmUp } from '../warm-up';
 import { stopOnSignal } from './shutdown';
 
 const SETTINGS = `
@@ -19,7 +20,9 @@ Settings (environment variables):
 
 export async function listen(config: Config): Promise<RunningServer> {
   try {
-    return await startServer(config);
+    const server = await startServer(config);
+    warmUp(server.context.labels.knowledge(), new Date());
+    return server;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new Error(`Port ${config.PORT} is in use. Stop what is using it, or set PORT to another.`);
