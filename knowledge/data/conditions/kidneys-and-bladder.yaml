@@ -3,7 +3,7 @@
 kidney-disease:
   name: Kidney disease
   icd10: N18.9
-  aliases: [CKD, chronic kidney disease, renal disease, renal insufficiency, renal impairment, kidney problems, CKD stage 3, CKD 3, stage 3 kidney disease, nephropathy, diabetic kidney disease, reduced kidney function]
+  aliases: [CKD, chronic kidney disease, renal disease, renal insufficiency, renal impairment, kidney problems, bad kidneys, weak kidneys, CKD stage 2, CKD stage 3, CKD stage 3a, CKD stage 3b, CKD 3, stage 3 kidney disease, nephropathy, diabetic kidney disease, reduced kidney function]
   labelWords: [renal impairment, kidney disease, renal disease, renal insufficiency, impaired renal function]
 
 severe-kidney-disease:

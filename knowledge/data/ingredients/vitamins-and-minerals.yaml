@@ -253,13 +253,14 @@ calcium chloride:
   use: low calcium
 potassium chloride:
   aliases: [kcl, potassium]
-  brands: [Klor-Con, Klor-Con M, K-Dur, K-Tab, Micro-K, Slow-K, Pokonza]
+  brands: [Klor-Con, Pokonza]
   classes: [potassium-salts]
   properties: {stomach-irritant: moderate}
   use: low potassium
   food: with_food
   maxDaily: 200 mEq
   variants:
+    - {release: extended, brands: [Klor-Con M, K-Dur, K-Tab, Micro-K, Slow-K]}
     - {route: injection, form: injection, properties: {stomach-irritant: none}, use: low potassium}
 potassium citrate:
   brands: [Urocit-K]
