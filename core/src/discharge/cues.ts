@@ -74,19 +74,19 @@ const AFTER: [Cue, RegExp][] = [
   [
     'hold',
     after(
-      `held|on hold|paused|(?:hold|pause)${NO_OBJECT}|${NOT} (?:be )?(?:restart|resume)(?:e?d)?|(?:resume|restart) (?:on|in|after|when)`,
+      `(?:with)?held|on hold|paused|suspended|(?:hold|pause)${NO_OBJECT}|${NOT} (?:be )?(?:restart|resume)(?:e?d)?|(?:resume|restart) (?:on|in|after|when)`,
     ),
   ],
   [
     'stop',
     after(
-      `(?:stop|discontinue|avoid)${NO_OBJECT}|(?:stopped|discontinued)(?! (?:after|when))|d/c['’]?d|${NOT} (?:take|use)(?= ?(?:$|[.)]|it\\b|this\\b|any ?more|until))|no longer (?:needed|required|taking)|${NOT} be (?:taken|used)(?= ?(?:$|[.)]|any ?more|until))|ceased|cancell?ed|(?:switched|changed) to(?= ?$)|replaced (?:by|with)`,
+      `(?:stop|discontinue|avoid)${NO_OBJECT}|(?:stopped|discontinued)(?! (?:after|when))|d/c['’]?d|${NOT} (?:take|use)(?= ?(?:$|[.)]|it\\b|this\\b|any ?more|until))|no longer (?:needed|required|taking)|${NOT} be (?:taken|used)(?= ?(?:$|[.)]|any ?more|until))|ceased|cancell?ed|withdrawn|(?:switched|changed) to(?= ?$)|replaced (?:by|with)`,
     ),
   ],
   ['given', after('given (?:in|during|once)|administered|completed|course complete')],
   [
     'change',
-    /\b(?:increased?|decreased?|reduced?|changed|lowered|raised|doubled|halved|dose is now|new dose|dose change)\b|\((?:was|previously) |->|→/i,
+    /\b(?:(?<!\bto )(?:increased?|decreased?|reduced?)|changed|lowered|raised|doubled|halved|dose is now|new dose|dose change)\b|\((?:was|previously) |->|→/i,
   ],
   ['start', after('new|started(?! ?\\d| [a-z]{3,9} \\d)|start|added|prescribed')],
   ['continue', after('continued?|unchanged|no changes?|resumed?|home med(?:ication)?')],
@@ -98,7 +98,7 @@ const CONDITIONAL = /\b(?:if|unless|in case)\b|\bhold for (?!\d|a |one|two|three
 const LATER =
   /\b(?:(?:after|in) (?:\w+ ){1,2}(?:days?|weeks?|months?|years?|doses)|\w+ (?:hours|days?|weeks?) (?:before|prior)|when|once (?:the|your?))\b/i;
 /** A form with boxes prints every choice, and a scan cannot be trusted to show which is ticked. */
-const CHECKBOX = /\[ ?[x✓✔]? ?\]|[☐☑☒□]/i;
+const CHECKBOX = /[[(] ?[x✓✔]? ?[\])]|[☐☑☒□■○◉✗✘]/i;
 const COMBINED = /^ ?(?:[a-z]+ )?(?:with|together|within|at the same time|on an empty|more than)\b/i;
 const FOR_A_TIME =
   /\b(?:until|till|temporarily|for now|for (?:the next )?\w+ (?:days?|weeks?|hours)|(?:resume|restart))\b/i;

@@ -9,6 +9,7 @@ import { reconcile, recordedMedicines, swapNotes, type Recorded } from './reconc
 import { checkDischargeMedication } from './record-changes';
 import { readStatements, type Statement } from './statements';
 import { summarise } from './summary';
+import { wordAgainstTaking } from './unread-words';
 import { verdictOn, type Verdict } from './verdict';
 
 const HOME_LISTS: Section[] = ['dischargeMedicines', 'newMedicines', 'continuedMedicines'];
@@ -46,11 +47,14 @@ function besideRecord(verdict: Verdict, recorded: Recorded | undefined): Verdict
       why: 'The paper lists it as an allergy, yet it is in the record. Ask before the next dose.',
     };
   if (verdict.isSettled) return { role: 'stop', mention };
-  if (role === 'hospital' && (mention.cue === 'stop' || mention.cue === 'hold' || mention.cue === 'change'))
+  if (
+    role === 'hospital' &&
+    (['stop', 'hold', 'change'].includes(mention.cue ?? '') || wordAgainstTaking(mention.source))
+  )
     return {
       role: 'unclear',
       mention,
-      why: 'It was stopped or changed in the hospital, and the paper does not say what to do at home.',
+      why: 'It may have been stopped or changed in the hospital, and the paper does not say what to do at home.',
     };
   return verdict;
 }
@@ -104,9 +108,9 @@ export function decodeDischarge(
   text: string,
   now: Date,
 ): DischargeResult {
-  const { statements, sections } = readStatements(knowledge, text);
-  const hasHomeList = HOME_LISTS.some((section) => sections.has(section));
-  const verdicts = verdictsOf(readMentions(statements), hasHomeList);
+  const { statements, headings } = readStatements(knowledge, text);
+  const hasHomeList = headings.some(({ section }) => HOME_LISTS.includes(section));
+  const verdicts = verdictsOf(readMentions(statements, headings), hasHomeList);
 
   function itemsOf(some: Statement[]): DischargeItem[] {
     const distinct = new Map(

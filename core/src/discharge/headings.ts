@@ -1,3 +1,5 @@
+import { wordAgainstEnding, wordAgainstTaking } from './unread-words';
+
 const MEDICINES = '(?:medications?|medicines?|meds|drugs|prescriptions?)';
 const THESE = `(?: (?:how you take|taking|using))?(?: (?:these|this|the following|your))?(?: home)?(?: ${MEDICINES})?(?: (?:which|that) have(?: not)? changed| at home| now| immediately)?`;
 const list = (adjectives: string) => `(?:${adjectives})(?: home| discharge)? ${MEDICINES}(?: .{0,30})?`;
@@ -9,12 +11,12 @@ const HEADINGS = {
   // "D/C" stands for discharge and for discontinue.
   askMedicines: `ask(?: your (?:doctor|nurse|provider|care team))?(?: about| how to take)${THESE}|d ?c ${MEDICINES}`,
   changedMedicines: `(?:change|changed|increased?|decreased?|reduced?)${THESE}|continue these ${MEDICINES} (?:which|that) have changed|${list('changed|modified|adjusted')}|${MEDICINES} (?:that (?:have )?changed|changed(?: this admission)?|with changes)|dose change[sd]?`,
-  stoppedMedicines: `what (?:to stop|not to take)(?: taking)?|(?:stop|stopped|discontinue|discontinued|do not take|don t take|no longer take)${THESE}|${list('stopped|discontinued')}|${MEDICINES} (?:to stop|to discontinue|stopped|discontinued|you should stop|not to take|to avoid|(?:that )?(?:you )?(?:should not|must not|no longer|do not) (?:take|need))(?: .{0,30})?`,
+  stoppedMedicines: `what (?:to stop|not to take)(?: taking)?|(?:stop|stopped|ceased|discontinue|discontinued|do not take|don t take|no longer take)${THESE}(?: this admission)?|${list('stopped|discontinued')}|${MEDICINES} (?:to stop|to discontinue|stopped|discontinued|you should stop|not to take|to avoid|(?:that )?(?:you )?(?:should not|must not|no longer|do not) (?:take|need))(?: .{0,30})?`,
   heldMedicines: `(?:hold|held|pause|paused|on hold)${THESE}|${list('held|paused')}|${MEDICINES} (?:on hold|to hold|held|to pause)`,
   newMedicines: `(?:start|started|begin|new)${THESE}|${list('new')}|${MEDICINES} (?:to start|started(?: at discharge| this admission)?)(?: taking)?`,
   continuedMedicines: `(?:continue|continued|keep|resume|unchanged)${THESE}|same as before|what (?:stays the same|to continue|to keep taking)|${list('continued|unchanged')}|(?:home )?${MEDICINES} (?:to continue|continued|resumed|with no changes?|unchanged)(?: .{0,30})?`,
   hospitalMedicines: `(?:inpatient|hospital|in hospital|administered) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:(?:you )?(?:were )?(?:given|administered|received)|during|in (?:the )?hospital)(?: .{0,40})?|(?:given|treatments?)(?: given)? in (?:the )?(?:hospital|ed|er)`,
-  dischargeMedicines: `(?:hospital |your )?(?:discharge|take home) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:at|on|upon|for|after) discharge|${MEDICINES} to take(?: at home)?|take these ${MEDICINES}|your ${MEDICINES}(?: list)?|medication (?:changes|list)|prescriptions?|rx`,
+  dischargeMedicines: `(?:hospital |your )?(?:discharge|take home|tto|tta) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:at|on|upon|for|after) discharge|${MEDICINES} to take(?: at home)?|take these ${MEDICINES}|your ${MEDICINES}(?: list)?|medication (?:changes|list)|prescriptions?|rx`,
   homeMedicines: `(?:home|admission|preadmission|pre admission|prior to admission|outpatient|previous|prior) ${MEDICINES}(?: .{0,30})?|${MEDICINES} (?:on|at|prior to|before) (?:admission|arrival|home)`,
   medicines: `(?:current |active |where to (?:get|pick up) your )?${MEDICINES}`,
   diagnoses:
@@ -48,6 +50,32 @@ const withLettersMended = (heading: string) =>
 /** How many the list holds: "Stopped medications (2)", "these 2 medications". */
 const COUNT = /\(\d{1,2}\)|(?<=these) \d{1,2}\b/i;
 
+export const isEndingList = (section: Section): boolean =>
+  section === 'stoppedMedicines' || section === 'heldMedicines';
+/** A list whose heading says what became of its medicines. */
+export const isStatusList = (section: Section): boolean =>
+  /^(?:new|changed|continued|stopped|held)Medicines$/.test(section);
+
+const OFFERS_A_CHOICE = /\b(?:or|and|vs) (?:to )?(?:start|continue|change|new)/i;
+
+/** "Discharge medications on hold" opens no list to take, and "Medicines to stop or continue" no list of stops. */
+function unlessContradicted(section: Section | undefined, heading: string): Section | undefined {
+  if (!section || !isMedicineList(section) || section === 'hospitalMedicines') return section;
+  const isContradicted = isEndingList(section)
+    ? wordAgainstEnding(heading) || OFFERS_A_CHOICE.test(heading)
+    : wordAgainstTaking(heading);
+  return isContradicted ? 'askMedicines' : section;
+}
+
+const PLAIN_SUBHEADING = new RegExp(
+  `^(?:(?:${MEDICINES}|other|printed|electronic|scheduled|regular|routine|prn|as needed|over the counter|morning|noon|evening|bedtime|drug|name|dose|dosage|strength|route|frequency|directions|instructions|details|sig|status|action|comments?|notes|reason|indication|quantity|refills|(?:start|stop|end) date|next|last|due|and)(?:\\W+|$))+$`,
+  'i',
+);
+
+/** Divides a list or names its columns, and says nothing about taking or stopping. */
+export const isPlainSubheading = (line: string): boolean =>
+  line.length <= MAX_HEADING_LENGTH && PLAIN_SUBHEADING.test(line);
+
 export function sectionOfHeading(scanned: string): Section | undefined {
   const heading = withLettersMended(scanned).replace(COUNT, '');
   if (heading.length > MAX_HEADING_LENGTH || /\d/.test(heading)) return undefined;
@@ -56,7 +84,7 @@ export function sectionOfHeading(scanned: string): Section | undefined {
     .replace(/[^a-z]+/g, ' ')
     .trim()
     .replace(/^(?:please|you should) /, '');
-  return MATCHERS.find(([, matcher]) => matcher.test(words))?.[0];
+  return unlessContradicted(MATCHERS.find(([, matcher]) => matcher.test(words))?.[0], words);
 }
 
 const LEAD_INS: [Section, RegExp][] = [
@@ -88,7 +116,7 @@ export function sectionOfLeadIn(sentence: string, current: Section): Section | u
     return undefined;
   if (/\b(?:not|never|no) (?:stop|change)/i.test(sentence)) return 'continuedMedicines';
   if (/\b(?:during|in the hospital|received|were given)\b/i.test(sentence)) return 'hospitalMedicines';
-  return LEAD_INS.find(([, cue]) => cue.test(sentence))?.[0];
+  return unlessContradicted(LEAD_INS.find(([, cue]) => cue.test(sentence))?.[0], sentence);
 }
 
 /** A line that points ahead to a list without a colon: "These medicines are no longer needed". */

@@ -5,7 +5,10 @@ import { linesOf, sentencesOf } from '../scans/sentences';
 import { isOrder } from './cues';
 import {
   isAboutMedicines,
+  isEndingList,
   isMedicineList,
+  isPlainSubheading,
+  isStatusList,
   MAX_HEADING_LENGTH,
   pointsToList,
   sectionOfHeading,
@@ -13,11 +16,17 @@ import {
   type Section,
 } from './headings';
 
+export interface Heading {
+  text: string;
+  section: Section;
+}
+
 /** A sentence or a list entry of the paper. */
 export interface Statement {
   text: string;
   line: number;
   section: Section;
+  heading: Heading | undefined;
   /** It starts a line, with a bullet or number or without. */
   opening: 'marked' | 'plain' | undefined;
   names: PrintedName[];
@@ -94,7 +103,7 @@ function headingOf(knowledge: Knowledge, sentence: string, isWholeLine: boolean,
   // What stands under a heading that we cannot read is not known to belong to the list above it.
   const namesAList = /^(?:\w+ )?(?:medications|medicines|meds)\b/i.test(heading) && !/[.\d]/.test(heading);
   const isHeading = colon >= 0 || /^(?:Take (?:only )?as|As) needed$/.test(heading);
-  const endsStops = isHeading && (current === 'stoppedMedicines' || current === 'heldMedicines');
+  const endsStops = isHeading && isEndingList(current);
   if (isMedicineList(current) && (namesAList || endsStops) && !rest)
     return { section: 'askMedicines' as const, rest };
   const isCapitals =
@@ -126,7 +135,7 @@ function leavesTheFacts(sentence: string, names: PrintedName[], section: Section
 /** Reads a paper as statements, each under the section that its heading gives it. */
 export function readStatements(knowledge: Knowledge, text: string) {
   const statements: Statement[] = [];
-  const sections = new Set<Section>();
+  const headings: Heading[] = [];
   let standing: Section = 'other';
 
   for (const { text: whole, line } of unwrap(linesOf(text))) {
@@ -140,8 +149,13 @@ export function readStatements(knowledge: Knowledge, text: string) {
         const isMarkedList =
           isAboutMedicines(sentence) && isMedicineList(sectionOfHeading(sentence) ?? 'other');
         const isWholeLine = sentences.length === 1 && (!isMarked || isMarkedList);
+        // Straight under "Stop taking", the word "Medication" names a column and opens no other list.
+        const isFirstLine = statements.at(-1)?.heading !== headings.at(-1);
+        const namesAColumn =
+          isPlainSubheading(sentence) && (sectionOfHeading(sentence) ?? 'medicines') === 'medicines';
+        if (isFirstLine && isStatusList(section) && namesAColumn) return;
         const heading = headingOf(knowledge, sentence, isWholeLine, section);
-        if (heading) sections.add((section = heading.section));
+        if (heading) headings.push({ text: sentence, section: (section = heading.section) });
         // A heading inside a list entry ("- Diet: low salt") holds for that entry alone.
         if (heading && !(isMarked && heading.rest)) standing = section;
         const words = heading ? heading.rest : sentence;
@@ -149,7 +163,7 @@ export function readStatements(knowledge: Knowledge, text: string) {
         const names = namesIn(knowledge, words);
         if (!heading && LISTS_OF_FACTS.includes(section) && leavesTheFacts(words, names, section))
           section = standing = 'other';
-        if (words) statements.push({ text: words, line, section, opening, names });
+        if (words) statements.push({ text: words, line, section, heading: headings.at(-1), opening, names });
       });
     }
   }
@@ -159,5 +173,5 @@ export function readStatements(knowledge: Knowledge, text: string) {
     if (statement.section !== 'medicines') below = statement.section;
     else if (below === 'background') statement.section = 'homeMedicines';
   }
-  return { statements, sections };
+  return { statements, headings };
 }

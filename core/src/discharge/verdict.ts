@@ -1,6 +1,7 @@
 import { strengthOf } from '../scans/scanned-medicine';
-import type { Mention, Role } from './mentions';
+import type { Mention } from './mentions';
 import { prescribedDose } from './prescribed-dose';
+import type { Role } from './roles';
 
 /** What the paper as a whole says about one medicine, and the place that says it. */
 export interface Verdict {
@@ -60,7 +61,15 @@ export function verdictOn(mentions: Mention[], facts: PaperFacts): Verdict {
   const withRole = (...roles: Role[]) => mentions.filter(({ role }) => roles.includes(role));
   const taking = withRole(...TAKING);
   const [ending] = [...withRole('hold'), ...withRole('stop')];
+  const contested = mentions.find(({ objection }) => objection?.contests);
+  if (contested && !ending) return unclear(contested, contested.objection!.why);
   if (taking.length > 0) {
+    const inHospital = withRole('hospital').at(-1);
+    if (inHospital?.cue === 'stop' && !isByVein(inHospital) && taking.every(({ role }) => role === 'listed'))
+      return unclear(
+        taking[0]!,
+        `The paper lists it here, but says on line ${inHospital.line} that it was stopped.`,
+      );
     const verdict = verdictOnTaking(taking, ending, facts);
     if (verdict.role !== 'listed' || withRole('before').length === 0) return verdict;
     const isAsBefore = strengthsOf([...withRole('before'), verdict.mention]).size <= 1;
@@ -71,7 +80,11 @@ export function verdictOn(mentions: Mention[], facts: PaperFacts): Verdict {
   const [allergy] = withRole('allergy');
   if (allergy) return { role: 'allergy', mention: allergy };
   const [doubt] = withRole('doubt');
-  if (doubt) return unclear(doubt, 'The paper does not say clearly whether to take it at home.');
+  if (doubt)
+    return unclear(
+      doubt,
+      doubt.objection?.why ?? 'The paper does not say clearly whether to take it at home.',
+    );
   const [before] = withRole('before');
   if (before)
     return unclear(
