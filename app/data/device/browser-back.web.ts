@@ -1,41 +1,32 @@
 import type * as Native from './browser-back';
 
 /**
- * The browser's history holds one entry for each open screen or sheet. An entry carries only its depth: the address
- * never changes, so nothing about a person reaches the history, a bookmark or a server's log.
+ * The browser's history holds at least one entry for each open screen or sheet. An entry carries only its depth: the
+ * address never changes, so nothing about a person reaches the history, a bookmark or a server's log.
  */
 const steps: (() => void)[] = [];
-let isTraveling = false;
-let timer: ReturnType<typeof setTimeout> | undefined;
 
 const shownDepth = (): number => history.state?.depth ?? 0;
+let depth = shownDepth();
 
-function matchHistory() {
-  if (isTraveling) return;
-  const shown = shownDepth();
-  for (let depth = shown + 1; depth <= steps.length; depth++) history.pushState({ depth }, '');
-  if (shown <= steps.length) return;
-  isTraveling = true;
-  history.go(steps.length - shown);
-}
-
-/** Later, so that a sheet which closes as a screen opens changes nothing. */
-function matchHistorySoon() {
-  clearTimeout(timer);
-  timer = setTimeout(matchHistory);
+/** Entries of closed screens are used again. Going back over them now would cancel a navigation under way. */
+function fillHistory() {
+  while (depth < steps.length) history.pushState({ depth: ++depth }, '');
 }
 
 window.addEventListener('popstate', () => {
-  if (!isTraveling && shownDepth() < steps.length) steps.at(-1)?.();
-  isTraveling = false;
-  matchHistorySoon();
+  const wentBack = shownDepth() < depth;
+  depth = shownDepth();
+  if (!wentBack) return;
+  const goBack = steps.at(-1);
+  if (goBack) goBack();
+  else history.go(-depth - 1);
+  // A screen that stayed open needs its entry again.
+  setTimeout(fillHistory);
 });
 
 export const addBackStep: typeof Native.addBackStep = (goBack) => {
   steps.push(goBack);
-  matchHistorySoon();
-  return () => {
-    steps.splice(steps.indexOf(goBack), 1);
-    matchHistorySoon();
-  };
+  fillHistory();
+  return () => void steps.splice(steps.indexOf(goBack), 1);
 };

@@ -44,13 +44,18 @@ function ToolCard({ tool, badge }: { tool: Tool; badge?: PillProps }) {
   );
 }
 
-/** With what the interaction check already has to say. It never shows an all-clear. */
-function CheckCard({ tool, record }: { tool: Tool; record: ProfileRecord }) {
+/**
+ * Reports what the interaction check already has to say, which is never an all-clear. It is a component so that it can
+ * start late without replacing the card under a finger.
+ */
+function CheckWatcher({ record, onBadge }: { record: ProfileRecord; onBadge: (badge?: PillProps) => void }) {
   const { findings, items } = useCheck(record).result;
-  const worst = worstPill(findings);
-  if (worst) return <ToolCard tool={tool} badge={{ ...worst, label: `${worst.label} finding` }} />;
-  const count: PillProps = { label: countOf(items.length, 'medicine'), tone: 'tint' };
-  return <ToolCard tool={tool} badge={items.length > 0 ? count : undefined} />;
+  useEffect(() => {
+    const worst = worstPill(findings);
+    if (worst) onBadge({ ...worst, label: `${worst.label} finding` });
+    else onBadge(items.length > 0 ? { label: countOf(items.length, 'medicine'), tone: 'tint' } : undefined);
+  }, [findings, items.length, onBadge]);
+  return null;
 }
 
 function useIsAfterFirstFrame() {
@@ -65,6 +70,7 @@ function useIsAfterFirstFrame() {
 export function ToolCarousel({ record }: { record: ProfileRecord }) {
   // The first check builds the name index, which Home and its emergency button need not wait for.
   const mayCheck = useIsAfterFirstFrame();
+  const [checkBadge, setCheckBadge] = useState<PillProps>();
   const [index, setIndex] = useState(0);
   const turn = (step: number) => setIndex(turned(index, step));
   const tool = TOOLS[index];
@@ -79,13 +85,10 @@ export function ToolCarousel({ record }: { record: ProfileRecord }) {
         </View>
       }
     >
+      {mayCheck && <CheckWatcher record={record} onBadge={setCheckBadge} />}
       <Swipe onTurn={turn}>
-        {tool.id === 'interactions' && mayCheck ? (
-          <CheckCard tool={tool} record={record} />
-        ) : (
-          // A new button for each tool, so that the press which began a swipe cannot open the next one.
-          <ToolCard key={tool.id} tool={tool} />
-        )}
+        {/* A new button for each tool, so that the press which began a swipe cannot open the next one. */}
+        <ToolCard key={tool.id} tool={tool} badge={tool.id === 'interactions' ? checkBadge : undefined} />
       </Swipe>
       <View aria-hidden className="flex-row justify-center gap-1.5">
         {TOOLS.map(({ id }) => (
