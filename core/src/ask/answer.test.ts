@@ -32,6 +32,15 @@ describe('an answer from a summary', () => {
     ]);
   });
 
+  it('reads a name that was split in two, and says so', async () => {
+    const { shown } = await answer('what is lisi nopril for');
+    expect(shown?.parts.notes).toEqual([expect.stringContaining('“lisi nopril” was read as lisinopril')]);
+  });
+
+  it('reads past padding', async () => {
+    expect(await replyOf('what does this lisinopril pill really do')).toContain('moon sickness');
+  });
+
   it('answers two things about one medicine, but not about two', async () => {
     expect(await replyOf('What is lisinopril for, and what are the side effects?')).toMatch(
       /moon sickness[^]*hiccups/,
@@ -59,6 +68,14 @@ describe('an answer from a label alone', () => {
     const labels = [inventedLabel('Wegovy', LOSARTAN)];
     expect(await replyOf('dose of Wegovy', { labels })).toContain('9 mg');
     expect(await replyOf('dose of Ozempic', { labels })).toBeUndefined();
+  });
+
+  it('gives the dose of a shelf mixture only from that brand’s label', async () => {
+    const sections = { ...LOSARTAN, active_ingredient: 'In each thimble: 650 mg, 30 mg and 12.5 mg.' };
+    const own = inventedLabel('NyQuil', sections);
+    const other = { ...own, info: { ...own.info, drug: 'Goblin Night Cold' } };
+    expect(await replyOf('dose of NyQuil', { labels: [own] })).toContain('9 mg');
+    expect(await replyOf('dose of NyQuil', { labels: [other] })).toBeUndefined();
   });
 
   it('never gives the dose of another salt', async () => {
@@ -118,6 +135,13 @@ describe('an interaction question', () => {
     expect(findings).toMatchObject([{ kind: 'interaction', severity: 'major' }]);
   });
 
+  it('tells of two of a kind, cited by the class that their labels name', async () => {
+    const labels = [inventedLabel('Benadryl', { purpose: 'Antihistamine for gnomes' })];
+    const { shown } = await answer('can i take zyrtec and benadryl together', { labels });
+    expect(shown?.parts.reply).toContain('are both antihistamines');
+    expect(shown?.citations).toMatchObject([{ section: 'purpose' }]);
+  });
+
   it('says that none was found without calling the pair safe', async () => {
     const reply = await replyOf('can I take lisinopril with loratadine');
     expect(reply).toMatch(
@@ -171,10 +195,53 @@ describe('"For you"', () => {
   });
 });
 
+describe('a question about the asker’s son', () => {
+  const parent = { medications: ['warfarin', 'senna', 'biotin', 'metformin', 'Flonase'], pregnant: true };
+
+  it.each(['how much ibuprofen can I give my son', 'my son is 30, what is the dose of ibuprofen'])(
+    'carries nothing from the parent’s record, for "%s"',
+    async (text) => {
+      expect(await answer(text, parent)).toMatchObject({ findings: [], reasons: [] });
+    },
+  );
+
+  it.each(['can I take ibuprofen while I care for my son', 'will my ibuprofen harm my son'])(
+    'keeps the parent’s pregnancy when the parent takes it, as in "%s"',
+    async (text) => {
+      expect((await answer(text, parent)).reasons).toContain('pregnancy');
+    },
+  );
+});
+
+describe('how soon it works', () => {
+  const pharmacokinetics = 'Peak levels come 2 hours after moonrise. Steady state is reached in 9 days.';
+  const onsetOf = (name: string) =>
+    replyOf(`how long does it take for ${name} to work`, {
+      labels: [inventedLabel(name, { pharmacokinetics })],
+    });
+
+  it('is never the peak level of a medicine that works slowly', async () => {
+    expect(await onsetOf('sertraline')).toMatch(/several weeks[^]*general knowledge[^]*9 days/);
+    expect(await onsetOf('sertraline')).not.toContain('2 hours');
+    expect(await onsetOf('methotrexate')).toBeUndefined();
+  });
+
+  it('is told apart from the peak level of one that works quickly', async () => {
+    expect(await onsetOf('oxycodone')).toMatch(/only on its level in the blood[^]*2 hours/);
+  });
+});
+
 describe('a child', () => {
+  it('is not told the age limits of the adult tablets for an infants’ liquid', async () => {
+    const { shown, suggestedTool } = await answer("dose of Infants' Motrin");
+    expect(shown).toBeUndefined();
+    expect(suggestedTool).toEqual({ tool: 'paediatric', drug: "Infants' Motrin" });
+  });
+
   it.each([
     ['how much ibuprofen can I give my 6 year old', {}],
     ['how often can my daughter take ibuprofen', {}],
+    ['how much ibuprofen should I take along for my daughter', {}],
     ['dose of ibuprofen', { dob: '2012-06-01' }],
   ])('is sent to the calculator, with no amount, for "%s"', async (text, setup) => {
     const { shown, suggestedTool } = await answer(text, setup);
@@ -207,6 +274,8 @@ describe('routine or complex', () => {
 
   it.each([
     'how much does lisinopril cost',
+    'how much is lisinopril',
+    'how long do lisinopril side effects last',
     'why do I have a rash',
     'what is losartan for',
     'should I double my lisinopril or should I lower it',

@@ -140,7 +140,7 @@ export async function composeAnswer(
 
   // The reading that it is about another adult can be wrong, so what is grave for the profile's own record is kept.
   const ownRecord =
-    patient.someoneElse && !patient.isChild
+    patient.someoneElse && !patient.isChild && !patient.isTheirChild
       ? medicines.flatMap(({ entry }) => findingsAbout(knowledge, record, entry, now).findings)
       : [];
   const reply = wholeReply(setting);
@@ -157,7 +157,12 @@ export async function composeAnswer(
   const confidence = Math.max(0, Math.round((reply?.confidence ?? 0) * 100) / 100);
   const answer = {
     kind: kindOf(question),
-    reasons: reasonsFor(question, record, findings, reply && { ...reply, confidence }),
+    reasons: reasonsFor(
+      question,
+      patient.isTheirChild ? person : record,
+      findings,
+      reply && { ...reply, confidence },
+    ),
     confidence,
     findings,
     suggestedTool: tool && { tool, drug: medicine?.name },

@@ -64,7 +64,7 @@ function wordsOf(label: Label, sentence: Sentence, place: LabelPlace, focus?: Re
   const { text } = sentence.passage;
   const pattern = focus ?? (place.says && labelPattern(place.says));
   const at = sentence.start + (pattern ? Math.max(0, sentence.text.search(pattern)) : 0);
-  const span = focus ? spanOf(sentence) : withFollowing(label, sentence);
+  const span = focus || place.alone ? spanOf(sentence) : withFollowing(label, sentence);
   return cut(text, place.fromMatch ? { ...span, start: at } : span, at, focus ? USUAL_QUOTE : LONGEST_QUOTE);
 }
 

@@ -1,4 +1,5 @@
 import type { Pack, Release, Summary, SummaryNote } from '@medq/knowledge';
+import { termWords } from '../check/term-index';
 import type { Citation } from '../contracts/check';
 import type { Label } from '../labels/label';
 import { genericNameOf } from '../names/describe-product';
@@ -14,6 +15,13 @@ function fitsStrength(pack: Pack, { strength, product }: AskedMedicine, statemen
   return [strength ?? '', ...amounts].every((amount) =>
     (amount.match(/\d+(\.\d+)?/g) ?? []).every((number) => stated.includes(number)),
   );
+}
+
+/** Shelf mixtures and children's products come in many strengths under like names, so only the brand's own label counts. */
+function fitsBrand({ product, properName }: AskedMedicine, labelName: string): boolean {
+  if (!product.namedProduct || (product.ingredients.length === 1 && !product.forChildren)) return true;
+  const labeled = termWords(labelName);
+  return termWords(properName).every((word) => labeled.includes(word));
 }
 
 /** A bare generic name may mean the prescription product or the one on the shelf. Anything more says which. */
@@ -33,7 +41,9 @@ async function openAs(
   const fit = found && labelFit(pack, medicine.entry.name, found.drug);
   const label = found && fit !== 'other' ? await library.open(found.setId) : undefined;
   if (found && label) {
-    const fits = found.type !== 'otc' || fitsStrength(pack, medicine, label.text('active_ingredient'));
+    const fits =
+      found.type !== 'otc' ||
+      (fitsBrand(medicine, found.drug) && fitsStrength(pack, medicine, label.text('active_ingredient')));
     source.imported = {
       label,
       exact: found.exact && fits && fit === 'same' && fitsType(medicine, found.type),
@@ -44,7 +54,9 @@ async function openAs(
   if (match) {
     const { summary } = match;
     const directions = `${summary.label.name} ${summary.topics.dose?.text ?? ''}`;
-    const fits = summary.type !== 'otc' || fitsStrength(pack, medicine, directions);
+    const fits =
+      summary.type !== 'otc' ||
+      (fitsBrand(medicine, summary.label.name) && fitsStrength(pack, medicine, directions));
     const exact = match.exact && fits && fitsType(medicine, summary.type);
     source.summary = { summary, exact, label: await library.open(summary.label.setId) };
   }

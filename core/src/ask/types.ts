@@ -56,6 +56,8 @@ export interface Patient {
   isChild: boolean;
   isUnderTwo: boolean;
   someoneElse?: SuggestedProfile;
+  /** The wording leaves no doubt that the asker's son or daughter, of any age, takes it. The record then plays no part. */
+  isTheirChild: boolean;
 }
 
 export interface ReadQuestion {

@@ -1,9 +1,8 @@
 import type { DoseForm, MedicineType, Pack } from '@medq/knowledge';
 import type { Product } from '../contracts/product';
-import { catalogueOf } from '../names/catalogue';
 import { describeProduct, genericNameOf } from '../names/describe-product';
 import { presentationsOf } from '../names/presentations';
-import { keyOf } from '../names/words';
+import { productApart } from '../pack/label-fit';
 import { entryOf } from '../pack/traits';
 import { summariesBySetId } from './cited';
 import type { LabelInfo, LabelMatch } from './contract';
@@ -58,16 +57,6 @@ function isPackBrand(pack: Pack, product: Product, name: string): boolean {
     ? presentationsOf(ingredient).flatMap((presentation) => presentation.brands ?? [])
     : [];
   return brands.some((brand) => brand.toLowerCase() === name);
-}
-
-/**
- * The prescription product of one ingredient that a name stands for, where the pack sets it apart from the plain one:
- * NovoLog Mix 70/30 is not insulin aspart, and is not dosed like it.
- */
-function productApart(pack: Pack, name = ''): string | undefined {
-  const entry = catalogueOf(pack).get(keyOf(name));
-  if (!entry || entry.kind === 'family' || entry.ingredients.length > 1) return undefined;
-  return entry.presentations[0]?.type === 'rx' ? entry.namedProduct : undefined;
 }
 
 /** Chooses among the labels that are held. */

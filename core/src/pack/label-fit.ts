@@ -1,11 +1,23 @@
 import type { Pack } from '@medq/knowledge';
+import { catalogueOf } from '../names/catalogue';
 import { saltsOf } from '../names/salts';
+import { keyOf } from '../names/words';
 
 const brandApart = (pack: Pack, name: string) =>
   pack.questionWords['brands-apart']?.find((brand) => name.toLowerCase().includes(brand.toLowerCase()));
 
 const saltsIn = (pack: Pack, name: string) =>
   (name.toLowerCase().match(/[a-z]{3,}/g) ?? []).flatMap((word) => saltsOf(pack).get(word)?.name ?? []);
+
+/**
+ * The prescription product of one ingredient that a name stands for, where the pack sets it apart from the plain one:
+ * NovoLog Mix 70/30 is not insulin aspart, and is not dosed like it.
+ */
+export function productApart(pack: Pack, name = ''): string | undefined {
+  const entry = catalogueOf(pack).get(keyOf(name));
+  if (!entry || entry.kind === 'family' || entry.ingredients.length > 1) return undefined;
+  return entry.presentations[0]?.type === 'rx' ? entry.namedProduct : undefined;
+}
 
 /**
  * How a label of the same ingredients fits a medicine, by their names. Wegovy's is `other` than Ozempic's, and says

@@ -1,7 +1,7 @@
 import type { Pack, Summary, SummaryNote } from '@medq/knowledge';
 import type { Citation } from '../contracts/check';
 import type { Product } from '../contracts/product';
-import { labelFit } from './label-fit';
+import { labelFit, productApart } from './label-fit';
 import { perPack } from './per-pack';
 
 const keyOf = ({ ingredients, route }: Pick<Product, 'ingredients' | 'route'>) =>
@@ -17,7 +17,7 @@ const summariesByProduct = perPack((pack) => {
 
 export interface SummaryMatch {
   summary: Summary;
-  /** False when it is of another release form, salt or age group, whose doses differ. */
+  /** False when it is of another release form, salt, age group or make-up, whose doses differ. */
   exact: boolean;
 }
 
@@ -35,13 +35,15 @@ export function summaryFor(
   const summaries = (summariesByProduct(pack).get(keyOf(product)) ?? []).filter(
     (one) => fitOf(one) !== 'other',
   );
+  const apart = productApart(pack, product.namedProduct);
   const matches = summaries.map((summary) => ({
     summary,
     exact:
       fitOf(summary) === 'same' &&
       summary.release === product.release &&
       (!summary.salt || !product.salt || summary.salt === product.salt) &&
-      !product.forChildren,
+      !product.forChildren &&
+      (!apart || summary.label.name.toLowerCase().includes(apart.toLowerCase())),
   }));
   const fit = ({ summary, exact }: SummaryMatch) => Number(exact) * 2 + Number(summary.type === type);
   return matches.sort((a, b) => fit(b) - fit(a))[0];

@@ -19,7 +19,7 @@ milk and dairy:
   named: (?<!breast |human |breast-|maternal )milk(?! production| supply)|dairy|yogurt|cheese
   rule: dairy
 foods rich in vitamin K:
-  says: [leafy green, greens, green vegetable, spinach, kale, broccoli, salad]
+  says: [leafy green, greens, green vegetable, spinach, kale, broccoli, salad, cabbage, lettuce, collard, collard green, brussels sprout, chard, asparagus, parsley]
   named: leafy|vitamin K
   rule: leafy-greens
 potassium in food:

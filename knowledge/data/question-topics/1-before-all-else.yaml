@@ -6,6 +6,7 @@ price or supply:
   by: pharmacist
   asks:
     - price|prices|cost|costs|cheap\w*|expensive|afford|insurance|copay|coupon|medicare|medicaid|covered by
+    - how much (is|are|does|for) (a |the |generic |a month of )?DRUG( run| go for)?( (a|per) (month|$pill|bottle|pen)| at \w+| now| these days)?$|tier|formulary|dollars|out of pocket
     - buy|purchase|refills?|called in|shortage|recall|recalled|off the market|discontinued by|manufacturer|made by|who makes|pronounce
     - (drug|urine|toxicology) (test|tests|screen|screening)|get high|snort|smoke DRUG|(inject|smoke) .. $pill
     - dogs?|cats?|puppy|kitten|pets?|horse
@@ -23,6 +24,8 @@ judgment:
     - what (else )?(can|should|could) (i|you|we) $take for
     - (what|which) (other )?($medicine|CLASS) (can|could|may|will|do|does|should|is|are|that)? ?(i |we |you )?(cause|causes|treat|treats|help|helps|take for)
     - (miss|missed|skipped|forgot|been off|without) .. (([2-9]|\d\d|two|three|four|five|few|several|couple|couple of) ($pill|doses|days|nights|weeks|shots)|a week)
+    - (same|one) syringe|(what|which) CLASS .. (mix|mixed)
+    - how long (do|does|will|it takes?|does it take|until|till|before)( for)?( the| my)?( DRUG)? (withdrawals?|side effects?|SYMPTOM) .. (last|lasts|go away|stop|subside|end)
     - surgery|operation|colonoscopy|anesthesia|dental (work|procedure)|tooth (pulled|extraction)
 
 missed dose:

@@ -14,25 +14,26 @@ sameness:
   by: sameness
   asks:
     - DRUG .. (same(?! (time|day))|generic|brand|another name) .. DRUG
-    - DRUG (and|or) DRUG .. (same(?! (time|day))|different)
+    - DRUG (and|or) DRUG .. (same(?! (time|day))|different)|DRUG .. DRUG the same$
     - (differences?|differ|different|compare|comparison|similar|alike|same(?! (time|day))) .. DRUG .. DRUG|DRUG .. (compared?|similar|differ|different|like) .. DRUG|DRUG (and |or )?DRUG .. (differences?|compared|similar|alike)
     - DRUG versus DRUG|^is DRUG (an? |just )?DRUG$
   words: between name thing
 
 length of use:
   asks:
+    - how long .. (keep|stay|remain|be) .. on DRUG|(duration|length|course) of (DRUG )?(treatment|therapy|use)|DRUG (treatment )?duration|how many (days|weeks|months) of DRUG
     - how (long|many (days|weeks|months|years)) (can|should|do|does|will|must|may|to|is it (safe|ok) to)( (i|you|one|we|someone|a person))?( (safely|need to|have to))? ($take|be on|stay on|keep taking|continue)
     - how long (can|should|must|may|does|will) DRUG (need to |have to )?be (taken|used)
-    - $may .. $take .. (forever|for life|for years|indefinitely|every (day|night))
+    - $may .. $take .. (forever|for life|for years|indefinitely|every (day|night)|everyday)
   words: row straight
   exact: true
   dosing: true
   notes: [dose, howToTake, stopping, warnings]
-  noteSays: (more|longer) than \d+ (days|weeks|months)|for (up to )?\d+( to \d+)? (days|weeks|months)|for life|long.term|short.term|shortest
+  noteSays: (more|longer) than \d+ (days|weeks|months)|for (up to )?\d+( to \d+)? (days|weeks|months)(?!,? (and )?then)|for life|long.term|short.term|shortest
   places:
     - sections: [dosage_and_administration, stop_use, indications_and_usage, spl_medguide]
-      says: (more|longer) than \d+ (days|weeks|months)|duration of (treatment|therapy|use).{0,80}(days|weeks|months|years|not)|shortest (\w+ )?(duration|time)|short-term (use|treatment|relief)
-      unless: pediatric|mg/kg
+      says: (more|longer) than \d+ (days|weeks|months)|duration of (treatment|therapy|use).{0,80}(days|weeks|months|years|not)|shortest (\w+ )?(duration|time)|short-term (use|treatment|relief)|^patients should be treated with .{0,50} for \d+( to \d+)? (days|weeks|months)
+      unless: pediatric|mg/kg|\d ?mg|surgery|undergoing
   lead: 'On how long to use it, the label for {drug} says:'
   closing: For a prescription, the prescriber decides how long.
 

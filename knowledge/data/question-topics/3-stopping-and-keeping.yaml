@@ -6,20 +6,24 @@ stopping:
     - DRUG .. (be stopped|stop taking|stop suddenly)|(can|should|to) (i |you )?(just )?stop$
     - how .. (lower|reduce|decrease) .. $dose
   symptoms: [withdrawal]
-  words: suddenly abruptly slowly gradually danger dangerous results result effects side symptoms cause causes condition stable long own
+  words: suddenly abruptly slowly gradually danger dangerous results result effects side symptoms cause causes condition stable stabilize stabilizes improves long own necessary
   notes: [stopping]
   places:
     - sections: [spl_medguide, spl_patient_package_insert, boxed_warning, dosage_and_administration, information_for_patients, warnings_and_cautions, warnings, precautions, dependence]
       says: (do not|not to|never) (suddenly |abruptly )?(stop|discontinue)|(abrupt|sudden|rapid|premature)\w* (\w+ )?(discontinu|withdraw|cessation|stop)|(discontinu|withdraw|stopp)\w* (\w+ ){0,4}(abruptly|gradually|suddenly)|gradual\w* (\w+ ){0,2}(taper|reduc|withdraw|discontinu)|taper
       prefer: [gradual|taper|slowly, do not|avoid|should|warn|advise, withdrawal symptom|worse|exacerb|risk|cause]
       unless: neonat|thyrotox|before (beginning|starting|initiating)|may be helpful|\d+ mg/day tapered|steroid (dos|therap|taper)|breast|nursing|clonidine|without taper|convert|switch
+    - sections: [spl_medguide, spl_patient_package_insert, information_for_patients, dosage_and_administration]
+      says: (keep|continue) (taking|using|to take).{0,70}(until|even if|as long as|unless)|(discontinued|interrupted|stopped|stop taking).{0,60}for (several|a few|more than \w+) days|not be (discontinued|interrupted|stopped) without
+      unless: breast|nursing|pregnan|birth control
+      alone: true
   lead: 'On stopping, the label for {drug} says:'
   closing: Talk to the prescriber before you stop a prescription.
 
 dependence:
   asks:
-    - addict\w*|habit forming|dependence|dependency|dependent on|hooked
-    - controlled (substance|drug)|(what|which) schedule|schedule (drug|\d|ii|iii|iv)|DRUG a (narcotic|controlled)
+    - addict\w*|is DRUG additive|habit forming|dependence|dependency|dependent on|hooked
+    - controlled (substance|drug)|(what|which) schedule|schedule (drug|\d|ii|iii|iv)|DRUG (a |an )?(narcotic|controlled|scheduled)
   symptoms: [dependence]
   words: become cause causes substance
   notes: [warnings, stopping]

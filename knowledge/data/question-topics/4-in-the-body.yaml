@@ -12,6 +12,7 @@ driving:
 time in the body:
   asks:
     - (stay|stays|remain|remains|last|lasts|be|is) in .. $body|(out of|leave|leaves|clear|clears|exit) .. $body|half ?life
+    - how long (is|will|does) DRUG (be )?in .. $body
   words: long completely
   notes: [onset]
   noteSays: half-life|leaves? the body|stays? in
@@ -26,15 +27,39 @@ time in the body:
 onset:
   asks:
     - how (long|soon|fast|quickly|quick|many (days|weeks|hours)) .. (work|works|working|affect|lower|reduce|kick in|kicks in|effect|effective|help|helps|act|acts|feel better|results?|difference|relief)
+    - time (for|until|before) DRUG .. (work|works|take effect|takes effect)
     - when .. (start|starts|begin|begins) (to work|working|helping|to help)|when .. (kick in|take effect|feel better)|onset|kick in
+    - (how|time) (does it take|it takes|to take|taken) .. (work|working|effect|improvement|results?)|how (long|soon|fast|quickly|many (days|weeks|hours)) .. (improve|improves|improvement|notice|benefit|kicks?)|(fast|quick|slow) acting|DRUG work (right away|immediately|instantly|fast|quickly)
   words: see full long
   exact: true
   notes: [onset]
   places:
     - sections: [spl_medguide, spl_patient_package_insert, information_for_patients, pharmacodynamics, clinical_pharmacology, dosage_and_administration]
-      says: onset of (\w+ ){0,2}(action|effect|activity|diuresis|analgesia|relief).{0,120}(minutes?|hours?|days?|weeks?)|(may|can) take .{0,50}(days|weeks|months).{0,60}(effect|work|feel|improve|benefit)|(effect|response|improvement|relief)s? .{0,50}(within|as early as) .{0,20}(minutes|hours?|days|weeks)
+      says: onset of (\w+ ){0,2}(action|effect|activity|diuresis|analgesia|relief).{0,120}(minutes?|hours?|days?|weeks?)|(may|can) take .{0,50}(days|weeks|months).{0,60}(effect|work|feel|improve|benefit)|(effect|response|improvement|relief)s? .{0,50}(within|as early as) .{0,20}(minutes|hours?|days|weeks)|(starts?|begins?) (to work|working).{0,40}(minutes|hours?|days?|weeks?)
       unless: *special-groups
+  # A level in the blood says little of a medicine that works slowly, so it is given only where the two go together.
+  otherwise:
+    - topic: build-up
+      drugs: [antidepressants]
+      instead: As a rule, an antidepressant takes several weeks to help mood or anxiety. That is general knowledge; the app found no such time in this label, and the benefit comes later than the level in the blood. Do not stop it or take more because you feel no change at first.
+    - topic: peak
+      drugs: [opioids, nsaids, benzodiazepines, z-drugs, antihistamines, stimulants, triptans, pde5-inhibitors, muscle-relaxants]
+      instead: The app found nothing in the label on how soon it works, only on its level in the blood, which is a rough guide. Do not take more because it has not worked yet.
+    - topic: build-up
+      drugs: [calcium-channel-blockers, beta-blockers, ace-inhibitors, arbs, alpha-blockers, antiseizure-drugs]
+      instead: The app found nothing in the label on how soon it works, only on its level in the blood. The full benefit can take longer than that, so ask the prescriber what to expect.
   lead: 'On how soon it works, the label for {drug} says:'
+
+build-up:
+  asks: [steady state|build\w* up in .. $body]
+  words: long reach
+  exact: true
+  places:
+    - sections: [pharmacokinetics, clinical_pharmacology]
+      says: steady.state.{0,90}(reached|achieved|attained).{0,50}(days|weeks?)
+      unless: *special-groups
+      alone: true
+  lead: 'On how long its level takes to build up with daily use, the label for {drug} says:'
 
 peak:
   asks: [peaks?|(when|how (long|fast|soon|quickly)) .. absorbed]
@@ -42,8 +67,9 @@ peak:
   exact: true
   places:
     - sections: [pharmacokinetics, clinical_pharmacology]
-      says: (peak|maxim\w+) (\w+ ){0,2}(concentration|level|effect)s?.{0,120}\d.{0,20}(hours?|minutes)
+      says: (peak|maxim\w+) (\w+ ){0,2}(concentration|level|effect)s?((?!half-li).){0,120}\d.{0,20}(hours?|minutes)
       unless: *special-groups
+      alone: true
   lead: 'On when its level is highest, the label for {drug} says:'
 
 way out of the body:
@@ -69,7 +95,7 @@ checkups:
   lead: 'On checkups, the label for {drug} says:'
 
 length of effect:
-  asks: ['how long .. (last|lasts|good for|wear off|wears off)', when .. wears? off]
+  asks: ['how (long|many hours) .. (last|lasts|good for|wear off|wears off)', when .. wears? off, duration of (action|effect)|DRUG duration$]
   words: effect effects
   loose: true
   exact: true
@@ -101,12 +127,20 @@ named effect:
   words: side effect effects problems problem issues high higher low large
   tool: side-effects
 
+serious side effects:
+  asks: ['^(?!.*(SYMPTOM|CONDITION))(\S+ )*(serious|severe|dangerous|worst|major|rare|life threatening) (side (effects?|affects?)|(adverse )?reactions|adverse effects)']
+  notes: [warnings]
+  otherwise: [{topic: warnings}]
+  closesNotes: true
+  closing: These are the main warnings. The label lists more.
+
 common side effects:
   hints: ['effects|reactions?|symptoms|complications']
   asks:
     - ^(?!.*(SYMPTOM|CONDITION)).*(side (effects?|affects?)|adverse (effects?|reactions?|events?))
+    - downsides?|drawbacks?|(negative|bad|unwanted|common) reactions (of|to|with)
     - what .. expect|^(?!.*(SYMPTOM|CONDITION)).*((bad|negative|ill|unwanted|harmful) effects|what are the effects of|reactions? (to|from) DRUG|what (problems|symptoms) .. cause)
-  words: most possible potential list watch look expect know
+  words: associated linked related most possible potential list watch look expect know
   notes: [sideEffects]
   places:
     - sections: [spl_medguide, spl_patient_package_insert, adverse_reactions]

@@ -20,9 +20,17 @@ foods to avoid:
   places:
     - sections: [spl_medguide, spl_patient_package_insert, information_for_patients, drug_interactions, dosage_and_administration]
       says: grapefruit|dairy|leafy|tyramine|salt substitute|(avoid|certain) foods|foods (that|such|high|rich)
-  otherwise: with food
-  instead: The app found no food that the label says to avoid. This is what it says about meals.
+  otherwise:
+    - topic: drinks to avoid
+      instead: The app found no food that the label says to avoid.
+    - topic: with food
+      instead: The app found no food that the label says to avoid. This is what it says about meals.
   lead: 'On food, the label for {drug} says:'
+
+drinks to avoid:
+  asks: ['(drinks|beverages) .. avoid|(avoid|what|which) .. beverages']
+  notes: [alcohol]
+  alsoNote: {note: food}
 
 with food:
   asks:
@@ -41,11 +49,24 @@ with food:
   lead: 'On taking it with food, the label for {drug} says:'
   tool: schedule
 
+packaging:
+  asks: ['how (is |are )?(DRUG )?(supplied|dispensed|packaged|sold)|what sizes? .. (bottles?|tubes?|vials?|box|package)|(bottle|tube|vial|package) sizes?|how many .. in (a|one|the) (bottle|box|pack|package)']
+  words: size sizes
+  exact: true
+  places:
+    - sections: [how_supplied]
+      says: bottle|vial|syringe|tube|carton|blister|pen\b|canister
+      opening: 700
+  otherwise: [{topic: strengths}]
+  lead: 'The label for {drug} describes one maker’s packages:'
+
 strengths:
+  hints: ['available|strength|sizes?']
   asks:
-    - (come|comes|available|supplied|sold) in|strengths|what strength|what sizes? .. (bottle|$pill|DRUG come)|$dose .. available
+    - (what|which|different) ($unit|$dose|forms?) .. (available|there|come|comes|made)|$unit .. available
+    - (come|comes|available|supplied|sold) in|strengths|what strength|what sizes? .. ($pill|DRUG come)|$dose .. available
     - how (many|much) ($unit|DRUG) (is |are )?in|^DRUG $unit$|what (is|are) the $unit (for|of) DRUG|what $unit (is|are) DRUG
-  words: size sizes bottle different
+  words: size sizes bottle different lowest smallest highest largest biggest
   exact: true
   places:
     - sections: [dosage_forms_and_strengths, active_ingredient]
@@ -56,11 +77,11 @@ strengths:
       says: (each .{0,90}contain|contain|available|supplied).{0,120}\d\s?(mg|mcg|g|%|units|mEq)
       fromMatch: true
   lead: 'The label for {drug} lists these strengths:'
-  closing: Other makers may sell other strengths.
+  closing: Other makers may sell other strengths and forms.
 
 highest dose:
   asks:
-    - max|maximum|highest|(high|large|largest|strongest) $dose|upper limit|limit|the most .. $take|most DRUG|too (much|many|high)|how (much|many) .. (safely|in (a|one|24) (day|hours)|(a|per) day|at (once|a time|one time))
+    - max|maximum|highest|(high|large|largest|strongest) $dose|upper limit|limit|the most .. $take|most DRUG|too (much|many|high)|is to (much|many)|how (much|many) .. (safely|in (a|one|24) (day|hours)|(a|per) day|at (once|a time|one time))
     - (can|may) (i|you) $take $amount (\d+ )?(DRUG|$pill|$unit|of)|$take (more|another|extra)
   words: amount allowed recommended
   exact: true
@@ -72,8 +93,9 @@ highest dose:
       says: (maximum|not (to )?exceed|not (take|use) more than|no more than).{0,70}\d
       unless: &not-usual ^.{0,40}(pediatric|renal (?!homo|transplant)|hepatic|creatinine|dialysis|clean|wash|prim(e|ing))|\* (For|Dos)
       opening: 900
-  otherwise: dose
-  instead: The app found no highest dose to quote, so here is the usual one. Do not go above what was prescribed or what the package says.
+  otherwise:
+    - topic: dose
+      instead: The app found no highest dose to quote, so here is the usual one. Do not go above what was prescribed or what the package says.
   lead: 'On the highest dose, the label for {drug} says:'
   closing: &own-directions Your own dose may differ. Follow your prescription or package, and ask a pharmacist if it is unclear.
 
@@ -81,7 +103,7 @@ time of day:
   asks:
     - (what|which|best|right|good) time|time of (the )?day|(morning|night|evening|bedtime|am) or .. (morning|night|evening|bedtime|pm)
     - when (to|should (i|you|one)|do (i|you)|can i|am i supposed to|is (it )?best to) (take|give|apply|inject)|when .. DRUG be (taken|given|used)|DRUG when to take
-    - $take .. (at night|in the morning|at bedtime|before bed|in the evening)
+    - $take .. (at night|in (the )?(morning|evening)|at bedtime|before bed|in the evening)
   words: bed bedtime matter
   exact: true
   dosing: true
@@ -92,8 +114,9 @@ time of day:
       says: (in the|each|every) (morning|evening)|at bedtime|any time of|same time (each|every)|before (breakfast|bed|going to bed)|evening meal
       prefer: ['^\D*$']
       unless: *for-children
-  otherwise: how to take
-  instead: The app found no set time of day for it. This is how it is taken.
+  otherwise:
+    - topic: how to take
+      instead: The app found no set time of day for it. This is how it is taken.
   lead: 'On when to take it, the label for {drug} says:'
   tool: schedule
 
@@ -109,7 +132,7 @@ how often:
       says: (once|twice|times|tablets?|capsules?)[ -](a[ -]day|daily|per day|a week|weekly)|every \d.{0,12}(hours|minutes|days|weeks)|divided doses
       unless: *not-usual
       opening: 900
-  otherwise: dose
+  otherwise: [{topic: dose}]
   lead: 'On how often to take it, the label for {drug} says:'
   closing: *own-directions
   tool: schedule
@@ -119,9 +142,10 @@ dose:
   asks:
     - how (much|many)(?! .. (cost|water))|what $dose|(is|are) .. $amount $unit .. (ok|safe|normal|high|low|lot|enough)
     - (normal|usual|typical|recommended|standard|safe|right|correct|starting|start|average|daily|adult|lowest|low|minimum|proper|effective|therapeutic|what is the) ($dose|amount)
-    - (normal|usual|lowest|right|correct|starting|recommended|daily) does
+    - (normal|usual|lowest|right|correct|starting|recommended|daily|small|low|high|a) does( of|$)|(normal|usual|lowest|right|correct|starting|recommended|daily) does
+    - $dose (schedule|chart|guide|guidelines|range)
     - ^(DRUG )?$dose( (of|for) DRUG)?$|DRUG $dose|$dose (of|for) DRUG
-  words: amount treat recommended lowest smallest minimum standard average
+  words: amount treat recommended small large big high range lowest smallest minimum standard average
   exact: true
   dosing: true
   notes: [dose]
@@ -137,7 +161,7 @@ how to take:
   hints: ['administer\w*|administration|how .. $take']
   asks:
     - how (to|do (i|you|we)|should (i|you|one|we)|can i|am i supposed to) (\w+ ){0,2}($take|put|insert|instill)
-    - how (is|should|are) DRUG .. (taken|given|used|administered|applied|injected)|directions|instructions|(best|right|proper|correct) way to $take
+    - how (is|should|are) DRUG .. (taken|given|used|administered|applied|injected)|directions|instructions|(best|right|proper|correct) way (to|of) $take
     - where .. (inject|apply|put|place)
   words: self prep prepare correctly site
   exact: true
@@ -149,6 +173,6 @@ how to take:
       prefer: [^(take|swallow|apply|inject|administer|instill)]
       unless: pediatric|\d ?mg|dose\b|infusion|surgery|nasogastric|miss|too much|do not take|tell your|renal|side effect
       quotes: 2
-  otherwise: dose
+  otherwise: [{topic: dose}]
   lead: 'On how to use it, the label for {drug} says:'
   closing: *own-directions

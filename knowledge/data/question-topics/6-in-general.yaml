@@ -1,6 +1,6 @@
 appearance:
-  hints: ['look|looks|color|colors|colour|shape|shaped|round|oval|oblong|scored|picture|identify|identification|(blue|white|pink|yellow|orange|green|red|brown|purple|peach) ($pill|DRUG)|DRUG (blue|white|pink|yellow|orange|green|red|brown|purple|peach)']
-  asks: ['looks? like|what (color|colour|shape)|(color|colour|shape) (of|is)|imprint\w*|markings?|appearance']
+  hints: ['^show( me)?( a| the)? DRUG|photos?|images?|look|looks|color|colors|colour|shape|shaped|round|oval|oblong|scored|picture|identify|identification|(blue|white|pink|yellow|orange|green|red|brown|purple|peach) ($pill|DRUG)|DRUG (blue|white|pink|yellow|orange|green|red|brown|purple|peach)']
+  asks: ['looks? like|what (color|colour|shape)|(color|colour|shape) (of|is)|imprint\w*|markings?|appearance|describe .. DRUG $pill']
   exact: true
   places:
     - sections: [dosage_forms_and_strengths, how_supplied]
@@ -16,7 +16,9 @@ appearance:
 ingredients:
   asks:
     - ingredients?|contain|contains|made (of|from|with)|what is in (DRUG|it)|composition|is there .. in DRUG|DRUG have .. in it|(gluten|lactose|dye|sugar) free
+    - fillers|excipients?|additives|DRUG (have|has|include|includes)(?= (any )?(gluten|lactose|dyes?|gelatin|soy|corn|wheat|sugar|aspartame|preservatives?|latex)( |$))
   words: active inactive list
+  wholeList: true
   exact: true
   places:
     - sections: [active_ingredient, inactive_ingredient]
@@ -52,11 +54,11 @@ older adults:
 
 class:
   asks:
-    - (what|which) (kind|type|class|sort|category|family) of|classification|(drug|what|which) class|class (of|is)
-    - ^is DRUG (an?|considered an?) (CLASS|\w+( \w+)?)$
+    - (what|which) (kind|type|class|sort|category|family) of(?! (SYMPTOM|CONDITION))|classification|(drug|what|which) class|class (of|is)
+    - ^is DRUG (an?|considered an?) (CLASS|\w+( \w+)?)$|^is DRUG an? \w+ or
   words: belong belongs
   by: class
-  otherwise: uses
+  otherwise: [{topic: uses}]
   loose: true
   notes: [howItWorks, uses]
   places:
@@ -70,8 +72,9 @@ how it works:
   asks:
     - how (\w+ ){0,2}(DRUG|it) (\w+ )?(work|works|act|acts|help|helps|function|functions)|mechanism|mode of action|action of|therapeutic (effect|action)
     - what (does|do) DRUG do (to|in) .. (body|brain)
+    - (what|which) (receptors?|enzymes?) .. (block|blocks|inhibit|inhibits|act on|acts on|target|targets|bind)
     - how (does |do )?DRUG (lowers?|reduces?|treats?|prevents?|thins?|controls?|relieves?|kills?|fights?)|how (does )?DRUG affects? (in )?the (body|brain|process)
-  words: brain action blood pain
+  words: brain action blood pain acid bacteria
   notes: [howItWorks]
   places:
     - sections: [mechanism_of_action]
@@ -83,6 +86,12 @@ how it works:
       unless: absor|half-life|plasma|pharmacokinetic
       opening: 450
   lead: 'On how it works, the label for {drug} says:'
+
+what it does:
+  asks: ['what (does|do|will) (DRUG|it) do( for (me|you))?$']
+  notes: [howItWorks]
+  alsoNote: {note: uses}
+  otherwise: [{topic: uses}]
 
 use for:
   by: use
@@ -98,6 +107,7 @@ effect:
     - ^(?!.*((can|may|should) (i|you|we|he|she) $take|safe|ok )).*SYMPTOM
     - ^DRUG (and )?CONDITION$|^CONDITION (when |while )?(on|with|and|taking) DRUG$
     - (can|does|will|could|do|is|would) (DRUG|it) (\w+ )?$causes
+    - (SYMPTOM|CONDITION) .. DRUG (cause|causes)$
   words: side effect effects symptom symptoms cause causes caused causing make makes making made reason related linked link associated experience experiencing experienced constantly always lots away problems problem issues trouble risk dry levels level
   tool: side-effects
 
@@ -156,6 +166,7 @@ overview:
   asks:
     - (what (exactly )?(is|are)|tell me( more)? about|(info|information|facts|details) (on|about|for)|explain|define|what (is|are) (the|this|a) ($medicine|$pill)( called)?) DRUG
     - what ($medicine|$pill) is DRUG
+    - (describe|(everything|all|learn|know|more|read) about|(info|information) (regarding|concerning|of)|(overview|summary|description|definition|meaning) of) DRUG|DRUG (overview|summary|description|definition)
     - ^(about )?DRUG|DRUG what is it|^what is (it|this)$
   words: blue white pink yellow orange green
   loose: true

@@ -37,6 +37,11 @@ states-bystander:
   - my ($grown-up|$child) (says?|said|told|tells|thinks?|gave|recommend\w*|suggest\w*|offered|bought)
   - i .. my ($grown-up|$child)s
   - ^(?!.*(give|gave|giving|for my)).*(can|could|should|may) i (take|drink|have)
+states-child-takes-it:
+  - (give|gave|giving|for|can|could|should|may) (my|our) (\S+ ){0,4}?($child|old)
+  - (give|gave|giving) .. to (my|our) (\S+ ){0,4}?($child|old)
+  - (my|our) (\S+ ){0,4}?($child|old) (takes?|took|needs|is (on|taking|\d+)|was (prescribed|given)|started|has)
+states-asker-takes-it: ['i (take|took|use|drink|am (on|taking))']
 states-whole-record:
   - my( (other|current|regular|usual|daily|own))* (medicines|medications|meds|drugs|prescriptions|pills|list)
   - (anything|everything|what|$medicine)( else)?( that)? i( am)?( already| currently)? (take|taking|on)
@@ -61,7 +66,13 @@ fillers:
   - new first last next recently lately usually usual normal normally typical typically common commonly general right correct proper properly best good
   - happen happens happened thing things way ways lot bit little few couple two three four once twice adult adults old man woman
   - show demonstration video picture details fact facts level levels product body make makes made come comes look see find able often long away
+  - occur occurs necessary specifically kindly hoping looking anybody somebody maybe perhaps probably quick called named known md
   - add feel feels feeling felt keep keeps seem seems noticed notice bad well better main mild slight
+
+# Fillers that are dropped for a second reading, since they come between the words of a pattern.
+padding:
+  - medicine medicines medication medications med meds drug pill pills tablet tablets capsule capsules prescription generic
+  - the this my a an please exactly really actually usually normally typically just even called named
 
 # As typed > as read.
 rewrites:
@@ -97,6 +108,23 @@ rewrites:
   - hr > hour
   - hrs > hours
   - tme > time
+  - bp > blood pressure
+  - teh > the
+  - hte > the
+  - waht > what
+  - wut > what
+  - wen > when
+  - shud > should
+  - cud > could
+  - b4 > before
+  - til > until
+  - till > until
+  - pls > please
+  - plz > please
+  - rx > prescription
+  - ween > wean
+  - weening > weaning
+  - longterm > long term
   - vs > versus
 
 # Words that are recognized through one slip of the keys.
@@ -136,6 +164,7 @@ near-symptoms:
   - low-sex-drive > impotence, sexual
   - erection-problems > libido, sexual
   - hair-loss > hair
+  - frequent-urination > diuresis, diuretic, polyuria, urination
   - itching > rash, urticaria
 
 # Words for a form, wherever in the question they stand.

@@ -29,10 +29,19 @@ const placeSchema = z.strictObject({
   disputed: z.tuple([labelPatternSchema, labelPatternSchema]).optional(),
   /** The quote begins where `says` does, since chemistry runs on before it. */
   fromMatch: z.boolean().optional(),
+  /** Only the sentence itself is quoted, since what follows it is on other matters. */
+  alone: z.boolean().optional(),
   /** How many passages are quoted at most. */
   quotes: z.int().positive().optional(),
 });
 export type LabelPlace = z.infer<typeof placeSchema>;
+
+const fallbackSchema = z.strictObject({
+  topic: referenceTo('questionTopics'),
+  drugs: selectorsSchema.optional(),
+  /** Opens the reply, and says how it differs from what was asked. */
+  instead: text.optional(),
+});
 
 /** One thing that people ask about a medicine. Of the topics that a sentence matches, the first wins. */
 const questionTopicSchema = z.strictObject({
@@ -70,14 +79,14 @@ const questionTopicSchema = z.strictObject({
   /** The topics of a summary that answer it, the likeliest first, and what such a note must say to do so. */
   notes: z.array(summaryTopicSchema).optional(),
   noteSays: labelPatternSchema.optional(),
-  /** A further note that is added for these medicines. */
-  alsoNote: z.strictObject({ drugs: selectorsSchema, note: summaryTopicSchema }).optional(),
+  /** Its reply is a whole list, in which the asker can look for whatever the question's other words name. */
+  wholeList: z.boolean().optional(),
+  /** A further note that is added for these medicines, or for all. */
+  alsoNote: z.strictObject({ drugs: selectorsSchema.optional(), note: summaryTopicSchema }).optional(),
   /** Where a label answers it. The first place that does is quoted. */
   places: z.array(placeSchema).optional(),
-  /** The topic that answers it when neither a note nor a place does. */
-  otherwise: referenceTo('questionTopics').optional(),
-  /** Opens the reply of that other topic. */
-  instead: text.optional(),
+  /** The topics that answer it when neither a note nor a place does, the likeliest first. Some hold for certain medicines only. */
+  otherwise: z.array(fallbackSchema).optional(),
   /** Stands before a quote; {drug} is the label's product, {generic} its ingredients, {use} a sentence on its use. */
   lead: text.optional(),
   /** Closes a quote. A summary's note gives its own advice, so it gets this only with `closesNotes`. */

@@ -8,7 +8,7 @@ import { listOf } from '../../wording';
 import { states, wordSetOf } from '../patterns';
 import type { AskedMedicine } from '../types';
 import { classesIn, foodsIn } from './phrases';
-import { isMarked, mark, overlaps, wordsIn, type Token } from './tokens';
+import { isMarked, mark, overlaps, wordsIn, type Place, type Token } from './tokens';
 
 /** A question while its words are being marked. */
 export interface Draft {
@@ -62,7 +62,7 @@ function asAsked(
 }
 
 /** A near spelling is taken only when it can be just one medicine, or just one of those in the record. */
-function likeliest(draft: Draft, typed: string, suggestions: string[]): Recognised | undefined {
+export function likeliest(draft: Draft, typed: string, suggestions: string[]): Recognised | undefined {
   const readings = suggestions.flatMap((name) => recognised(draft.knowledge, name) ?? []);
   const isTaken = ({ product }: Recognised) =>
     takenWhere(draft, (own) => sameIngredients(own, product)).length > 0;
@@ -76,22 +76,39 @@ function likeliest(draft: Draft, typed: string, suggestions: string[]): Recognis
   return others.every(standsOut) ? first : undefined;
 }
 
-/** "Carbidopa levodopa" is one product, where "warfarin aspirin" is two. */
+/** Marks a misspelled name, and says in the answer how it was read. */
+export function markAsMeant(draft: Draft, place: Place, meant: Recognised): void {
+  const typed = draft.text.slice(place.start, place.end);
+  draft.notes.push(`“${typed}” was read as ${meant.displayName}. If you meant another medicine, ask again.`);
+  mark(draft.tokens, place, { word: 'DRUG', medicines: [asAsked(draft, meant.displayName, meant)] });
+}
+
+const WHAT_IS = /^what(?: is|['’]?s) (?: used)?(?: for)?[ ?]*$/i;
+
+/** "Carbidopa levodopa" is one product, where "warfarin aspirin" is two. So is "carbidopa and levodopa" after "what is". */
 function withCombinations({ knowledge, text }: Draft, names: NameInText[]): NameInText[] {
   return names.reduce<NameInText[]>((kept, name) => {
     const last = kept.at(-1);
     const adjoins = last && /^[ -]$/.test(text.slice(last.end, name.start));
-    const resolution = adjoins && recognised(knowledge, text.slice(last.start, name.end));
-    return resolution ? [...kept.slice(0, -1), { ...last, end: name.end, resolution }] : [...kept, name];
+    const isDefined =
+      last &&
+      WHAT_IS.test(text.slice(0, last.start) + text.slice(name.end)) &&
+      /^ (and|with) $/i.test(text.slice(last.end, name.start));
+    const resolution = (adjoins || isDefined) && recognised(knowledge, text.slice(last.start, name.end));
+    return resolution && (adjoins || resolution.product.namedProduct)
+      ? [...kept.slice(0, -1), { ...last, end: name.end, resolution }]
+      : [...kept, name];
   }, []);
 }
 
-/** "Extra strength Tylenol" is another product than Tylenol. */
+/** "Extra strength Tylenol" and "infants' Motrin" are other products than Tylenol and Motrin. */
 function withStrengthWords({ knowledge, text }: Draft, name: NameInText): NameInText {
-  const words = /(?:extra|regular|maximum|max)[ -]strength $/i.exec(
+  const words = /(?:(?:extra|regular|maximum|max)[ -]strength|(?:infants|childrens|kids)['’]) $/i.exec(
     text.slice(Math.max(0, name.start - 20), name.start),
   )?.[0];
-  const resolution = words && recognised(knowledge, `${text.slice(name.start, name.end)} ${words}`);
+  const typed = text.slice(name.start, name.end);
+  const resolution =
+    words && (recognised(knowledge, `${typed} ${words}`) ?? recognised(knowledge, words + typed));
   return resolution ? { ...name, start: name.start - words.length, resolution } : name;
 }
 
@@ -110,7 +127,7 @@ function withFormWords({ knowledge, tokens }: Draft, name: NameInText, typed: st
 
 /** Marks the foods and the medicines that are named. A name that could be several medicines is left without any. */
 export function markNames(draft: Draft): void {
-  const { knowledge, text, tokens, notes } = draft;
+  const { knowledge, text, tokens } = draft;
   const { pack } = knowledge;
   const found = withCombinations(draft, knowledge.resolver.findIn(text)).map((name) =>
     withStrengthWords(draft, name),
@@ -136,9 +153,8 @@ export function markNames(draft: Draft): void {
       continue;
     }
     const meant = likeliest(draft, typed, name.resolution.suggestions);
-    if (meant)
-      notes.push(`“${typed}” was read as ${meant.displayName}. If you meant another medicine, ask again.`);
-    mark(tokens, name, { word: 'DRUG', medicines: meant ? [asAsked(draft, meant.displayName, meant)] : [] });
+    if (meant) markAsMeant(draft, name, meant);
+    else mark(tokens, name, { word: 'DRUG', medicines: [] });
   }
   for (const food of foodsIn(pack, tokens)) mark(tokens, food, { word: 'FOOD', food: food.entries[0] });
 }

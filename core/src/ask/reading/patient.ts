@@ -91,7 +91,6 @@ export function readPatient(
   profiles: readonly Profile[],
   now: Date,
 ): Patient {
-  const conditions = conditionsOf(pack, record);
   const [saysPregnant, saysNursing] = [states(pack, 'pregnancy', words), states(pack, 'lactation', words)];
   const stated = statedAgeInMonths(words);
   // The baby of someone who is pregnant or nursing is not the one who takes the medicine.
@@ -108,11 +107,18 @@ export function readPatient(
   const plain = words.replaceAll('baby aspirin', 'aspirin');
   const isUnderTwo =
     youngest < INFANT_MONTHS || UNDER_TWO.test(words) || (ageUnknown && states(pack, 'infant', plain));
+  const isTheirChild =
+    other !== undefined &&
+    childTakesIt &&
+    states(pack, 'child-takes-it', words) &&
+    !states(pack, 'asker-takes-it', words);
+  const conditions = isTheirChild ? new Set<string>() : conditionsOf(pack, record);
   return {
     pregnant: saysPregnant || conditions.has('pregnancy') || Boolean(other?.profile?.pregnant),
     breastfeeding: saysNursing || conditions.has('breastfeeding') || Boolean(other?.profile?.breastfeeding),
     isChild: isUnderTwo || youngest < ADULT_MONTHS || (ageUnknown && matchesAny(pack, A_CHILD, words)),
     isUnderTwo,
+    isTheirChild,
     someoneElse: other && { who: other.who, profileId: other.profile?.id ?? null },
   };
 }

@@ -1,3 +1,4 @@
+import type { Pack } from '@medq/knowledge';
 import type { Knowledge, PersonRecord } from '../../check/types';
 import type { Profile, ProfileRecord } from '../../contracts/profile';
 import { questionWords, states, wordsMatched } from '../patterns';
@@ -13,7 +14,8 @@ import {
   type Draft,
 } from './medicines';
 import { readPatient } from './patient';
-import { mark, respelled, tokensOf, wordsIn, type Token } from './tokens';
+import { markSplitName } from './split-name';
+import { mark, respelled, tokensOf, withoutPadding, wordsIn, type Token } from './tokens';
 
 const NO_RECORD: PersonRecord = { medications: [], allergies: [], conditions: [] };
 
@@ -35,6 +37,18 @@ function markWholeRecord({ knowledge: { pack }, tokens }: Draft): boolean {
   if (at >= 0)
     mark(tokens, { start: tokens[at]!.start, end: tokens[at + words.length - 1]!.end }, { word: 'MINE' });
   return words.length > 0;
+}
+
+/** The question as typed or, if that leaves words unexplained, with slips mended and padding dropped. */
+function clearestAsks(pack: Pack, tokens: readonly Token[], symptoms: readonly string[]): Ask[] {
+  const isClear = (asks: Ask[]) => asks.length > 0 && asks.every(({ specifics }) => specifics.length === 0);
+  const asTyped = readAsks(pack, tokens, symptoms);
+  if (isClear(asTyped) || asTyped[0]?.topic.by === 'pharmacist') return asTyped;
+  const mended = respelled(pack, tokens);
+  // Fewer words fit looser patterns, so they may not overturn a topic that was found.
+  const hasTopic = asTyped.some(({ topic }) => topic !== pack.questionTopics.overview);
+  const readings = hasTopic ? [mended] : [mended, withoutPadding(pack, mended)];
+  return readings.map((one) => readAsks(pack, one, symptoms)).find(isClear) ?? asTyped;
 }
 
 /** Reads what a question asks, about which medicines and for whom. `profiles` are the account's, if they are loaded. */
@@ -59,6 +73,7 @@ export function readQuestion(
   };
 
   markNames(draft);
+  markSplitName(draft);
   markClasses(draft);
   markTheirMedicine(draft);
   dropRestatedNames(tokens);
@@ -67,11 +82,7 @@ export function readQuestion(
   const topicSymptoms = markAilments(draft);
   markDrinking(draft);
 
-  const asTyped = readAsks(pack, tokens, topicSymptoms);
-  const isClear = (reading: Ask[]) =>
-    reading.length > 0 && reading.every(({ specifics }) => specifics.length === 0);
-  const mended = isClear(asTyped) ? asTyped : readAsks(pack, respelled(pack, tokens), topicSymptoms);
-  const asks = isClear(mended) ? mended : asTyped;
+  const asks = clearestAsks(pack, tokens, topicSymptoms);
   const named = medicinesIn(tokens);
   const meansAll = aboutWholeRecord && named.length === 0 && asks[0]?.topic.by === 'check';
   const all = meansAll ? draft.taken.map((entry) => fromRecord(knowledge, entry)) : [];

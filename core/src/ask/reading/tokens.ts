@@ -4,7 +4,7 @@ import { perPack } from '../../pack/per-pack';
 import { questionWords, wordSetOf } from '../patterns';
 import type { Ailment, AskedClass, AskedFood, AskedMedicine } from '../types';
 
-interface Place {
+export interface Place {
   start: number;
   end: number;
 }
@@ -59,7 +59,11 @@ export function tokensOf(pack: Pack, text: string): Token[] {
 }
 
 const vocabularyOf = perPack((pack) => {
-  const topics = Object.values(pack.questionTopics).flatMap(({ asks, words = '' }) => [...asks, words]);
+  const topics = Object.values(pack.questionTopics).flatMap(({ asks, hints = [], words = '' }) => [
+    ...asks,
+    ...hints,
+    words,
+  ]);
   return new Set([...topics, ...questionWords(pack, 'fillers')].join(' ').match(/[a-z]{4,}/g));
 });
 
@@ -73,6 +77,10 @@ export function respelled(pack: Pack, tokens: readonly Token[]): Token[] {
     return { ...token, word: [...vocabulary].find(isNear) ?? word };
   });
 }
+
+/** "What does this Flomax pill really do" is "what does Flomax do". */
+export const withoutPadding = (pack: Pack, tokens: readonly Token[]): Token[] =>
+  tokens.filter(({ word }) => !wordSetOf(pack, 'padding').has(word));
 
 export const wordsIn = (tokens: readonly Token[]): string => tokens.map(({ word }) => word).join(' ');
 

@@ -13,7 +13,9 @@ export const statesAmount = (text: string): boolean => AMOUNT.test(text);
 /** What the label says about children, in words that hold no amount, since any amount might be an adult's. */
 export function childrenReply(setting: Setting, medicine: AskedMedicine): Reply | undefined {
   const { summary, imported } = setting.sourceOf(medicine);
-  const note = summary?.summary.topics.children;
+  // The age limits of the adult tablets, or of another liquid, are not those of a children's product.
+  const isForChildren = medicine.product.forChildren;
+  const note = isForChildren ? undefined : summary?.summary.topics.children;
   const sentences = note?.text.split(/(?<=\.) (?=[A-Z])/).filter((sentence) => !statesAmount(sentence));
   if (summary && note && sentences?.length) {
     const text = sentences.join(' ');
@@ -23,7 +25,7 @@ export function childrenReply(setting: Setting, medicine: AskedMedicine): Reply 
     ];
     return { text, citations, confidence: CONFIDENCE.summary };
   }
-  if (!imported) return undefined;
+  if (!imported || (isForChildren && !imported.exact)) return undefined;
   const quote = (topicNamed(setting.knowledge.pack, 'children').places ?? [])
     .flatMap((place) => findQuotes(imported.label, { ...place, quotes: 3 }))
     .find(({ sentence }) => !statesAmount(sentence));

@@ -63,8 +63,8 @@ export function namesReply(setting: Setting, medicine: AskedMedicine): Reply | u
 }
 
 /** Whether two names are the same medicine. How two different ones compare is for a pharmacist. */
-export function samenessReply(setting: Setting, [first, second]: AskedMedicine[]): Reply | undefined {
-  if (!first || !second || !sameIngredients(first.product, second.product)) return undefined;
+export function samenessReply(setting: Setting, [first, second, third]: AskedMedicine[]): Reply | undefined {
+  if (!first || !second || third || !sameIngredients(first.product, second.product)) return undefined;
   const opening = `${capitalise(first.name)} and ${second.name} have the same active ingredient: ${genericNameOf(first.product)}. Strengths, forms and directions can differ. Do not take both.`;
   return opened(opening, setting, 'uses', first);
 }

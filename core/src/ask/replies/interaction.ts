@@ -3,12 +3,12 @@ import { checkSafety } from '../../check/check-safety';
 import { notFullyChecked } from '../../check/headline';
 import type { MedicineEntry } from '../../check/types';
 import type { Citation, Finding } from '../../contracts/check';
-import type { Label } from '../../labels/label';
 import { capitalise, listOf } from '../../wording';
 import { anyTerm } from '../patterns';
 import { findQuotes } from '../quotes';
 import { perLabel, setIdsOf } from '../sources';
 import type { AskedMedicine, Reply, Setting } from '../types';
+import { withDuplicateCited } from './duplicate';
 import { CONFIDENCE, holdsAll, otherWarningsReply, paragraphs, quoting, topicReply } from './topic';
 
 const FINDINGS_TOLD = 3;
@@ -34,22 +34,6 @@ export function tell({ kind, severity, involves, mechanism, advice, watchFor }: 
   return [verdict, mechanism, advice, watchFor && `Watch for: ${watchFor}`].filter(Boolean).join(' ');
 }
 
-/** Two products with one ingredient need no warning in a label: its list of active ingredients shows it. */
-function withIngredientCited(
-  setting: Setting,
-  finding: Finding,
-  { product }: AskedMedicine,
-  label?: Label,
-): Finding {
-  if (finding.kind !== 'duplicate' || finding.citations.length > 0 || !label) return finding;
-  const others = setting.question.medicines.filter((other) => other.product !== product);
-  const shared = product.ingredients.filter((id) =>
-    others.some((other) => other.product.ingredients.includes(id)),
-  );
-  const passage = shared.length > 0 ? label.locate('active_ingredient', shared) : undefined;
-  return passage ? { ...finding, citations: [label.cite(passage)] } : finding;
-}
-
 /** The worst finding must rest on a label, or there is no answer. The label of `first` is cited first. */
 export function findingsReply(
   setting: Setting,
@@ -57,9 +41,7 @@ export function findingsReply(
   first: AskedMedicine,
 ): Reply | undefined {
   const source = setting.sourceOf(first);
-  const told = findings
-    .slice(0, FINDINGS_TOLD)
-    .map((finding) => withIngredientCited(setting, finding, first, source.imported?.label));
+  const told = findings.slice(0, FINDINGS_TOLD).map((finding) => withDuplicateCited(setting, finding, first));
   if (!told[0]?.citations.length) return undefined;
   const isFirst = ({ setId }: Citation) => Number(setIdsOf(source).includes(setId));
   return {

@@ -47,7 +47,11 @@ function plainReply(
   const specifics = words.filter((word) => !(uses && holdsAll([word])(uses.text)));
   const general = loose
     ? withDoubts(reply, specifics, DOUBT.looseWord)
-    : withTopicDoubts(reply, specifics, setting.sourceOf(medicine).imported?.label);
+    : withTopicDoubts(
+        reply,
+        topic.wholeList ? specifics.slice(2) : specifics,
+        setting.sourceOf(medicine).imported?.label,
+      );
   const isCovered = general && holdsAll(specifics)(general.text);
   const specific =
     specifics.length > 0 && !isCovered && !loose

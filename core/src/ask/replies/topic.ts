@@ -80,7 +80,8 @@ function fromSummary(setting: Setting, topic: QuestionTopic, medicine: AskedMedi
       ? strength
       : topic.closesNotes && topic.closing;
   const { alsoNote } = topic;
-  const applies = alsoNote && productMatches(setting.knowledge.pack, medicine.product, alsoNote.drugs);
+  const applies =
+    alsoNote && (!alsoNote.drugs || productMatches(setting.knowledge.pack, medicine.product, alsoNote.drugs));
   const told = [note, applies ? summary.summary.topics[alsoNote.note] : undefined].filter(
     (one) => one !== undefined,
   );
@@ -119,11 +120,15 @@ export function topicReply(
   const attempts =
     source.imported?.exact && !source.summary?.exact ? [fromLabel, fromSummary] : [fromSummary, fromLabel];
   const reply = attempts[0]!(setting, topic, medicine) ?? attempts[1]!(setting, topic, medicine);
-  if (reply || !topic.otherwise) return reply;
-  const wider = topicReply(setting, topicNamed(setting.knowledge.pack, topic.otherwise), medicine);
-  return (
-    wider && { ...wider, text: paragraphs(topic.instead, wider.text), confidence: wider.confidence - 0.05 }
-  );
+  if (reply) return reply;
+  const { pack } = setting.knowledge;
+  for (const { topic: other, drugs, instead } of topic.otherwise ?? []) {
+    if (drugs && !productMatches(pack, medicine.product, drugs)) continue;
+    const wider = topicReply(setting, topicNamed(pack, other), medicine);
+    if (wider)
+      return { ...wider, text: paragraphs(instead, wider.text), confidence: wider.confidence - 0.05 };
+  }
+  return undefined;
 }
 
 /** A test for text that holds every one of the words, whatever their endings. */
