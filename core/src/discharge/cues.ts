@@ -26,7 +26,7 @@ const BEFORE: [Cue, RegExp][] = [
   [
     'stop',
     words(
-      `${NOT} (?:take|use|continue|start|give|be taking|be using)|stop(?:ped)?|discontinued?|d/c(?:['’]?d)?|avoid|(?:no longer|${NOT}) need(?: to (?:take|use))?|no longer (?:take|taking|use|needs)|not taking|no more|quit|cease|instead of|in place of|replaces?|replacing|(?:switch|chang|transition)(?:e|ed|ing)?(?: (?:you|him|her|over))? from|(?:taken|took you|come|stay) off`,
+      `${NOT} (?:take|use|continue|start|give|be taking|be using)|stop(?:ped)?|discontinued?|d/c(?:['’]?d)?|avoid|(?:no longer|${NOT}) need(?: to (?:take|use))?|no longer (?:take|taking|use|needs)|not taking|no more|quit|cease|instead of|rather than|in (?:place|lieu) of|replaces?|replacing|(?:switch|chang|transition)(?:e|ed|ing)?(?: (?:you|him|her|over))? from|(?:taken|took you|come|stay) off`,
     ),
   ],
   [

@@ -124,7 +124,14 @@ function mentionsIn(statement: Statement, { details, hasLeft, remarks, unreadHea
     const hasDose = strengthOf({ resolution }) !== undefined || DOSE.test(rest);
     const role = roleOf(
       { ...statement, text: sentence },
-      { cue, isBare, isFirst: position === 0, hasDose, hasLeft },
+      {
+        cue,
+        isBare,
+        isFirst: position === 0,
+        isUnderUnreadHeading: Boolean(unreadHeading),
+        hasDose,
+        hasLeft,
+      },
     );
     if (!role) return [];
     const after = `${own.slice(0, MAX_REST)} ${next ? saidOfAll : ''}`.trim();

@@ -44,6 +44,7 @@ interface Reading {
   /** Nothing but list punctuation leads up to the name. */
   isBare: boolean;
   isFirst: boolean;
+  isUnderUnreadHeading: boolean;
   hasDose: boolean;
   /** An earlier sentence of the hospital course said that the patient went home. */
   hasLeft: boolean;
@@ -74,6 +75,7 @@ export function roleOf({ section, text }: Statement, reading: Reading): Role | u
   const listRole = ROLE_OF_LIST[section];
   if (IN_HOSPITAL.test(text) && !isForHome && !(listRole && cue !== 'given')) return 'hospital';
   const said = cue === 'given' ? (isForHome ? 'listed' : 'hospital') : cue;
+  if (listRole === 'hospital' && reading.isUnderUnreadHeading) return 'doubt';
   if (listRole) return roleInList(listRole, text, said, reading);
   if (isForHome) return said ?? 'listed';
   if (section === 'instructions') return said ?? (hasDose || wordAgainstTaking(text) ? 'listed' : undefined);

@@ -24,6 +24,11 @@ describe('a reading that the paper does not bear out', () => {
     ['a status on a line of its own', `${TAKE}Warfarin 5 mg daily\nSTOP`],
     ['a condition', `${TAKE}Warfarin 5 mg daily if the clinic agrees`],
     ['a stop said of several names', `${TAKE}Warfarin and naproxen were discontinued.`],
+    ['a word that leaves it out', 'Take aspirin 81 mg daily without warfarin.'],
+    [
+      'an unknown heading after the hospital’s list',
+      'Medications given: heparin\nYour order:\nWarfarin 5 mg',
+    ],
     ['a stop that is denied', 'There is no need to stop warfarin.'],
     ['two places that disagree', `Hospital course: Warfarin was stopped.\n${TAKE}Warfarin 5 mg daily`],
   ])('is unclear and has no action, given %s', (_, text) => {

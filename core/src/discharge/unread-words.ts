@@ -64,6 +64,8 @@ export const wordAgainstEnding = (text: string) => leftOver(text, HARMLESS_TO_EN
 
 const FILLER =
   /^(?:your|his|her|their|the|a|an|home|usual|regular|new|also|and|plus|oral|low|dose|course|of|otc|refills|baby|tab|cap|p|o|iv)$/;
+/** These occur in directions too, but before a name they leave it out. */
+const EXCLUDES = /^(?:than|without|except|before|after|until)$/;
 const LEADS_TO_TAKING = anyOf([
   `${CARRIES_ON}|tak(?:e|ing)|us(?:e|ing)|give|apply|inject|inhale|finish|complete|start(?:ing)?|begin|add|cont(?:inue)?|resume|restart|increase|decrease|reduce|lower|raise|double|halve|cut|change|same|includes?|rx`,
 ]);
@@ -72,6 +74,7 @@ const LEADS_TO_TAKING = anyOf([
 export function strangeWordBefore(before: string): string | undefined {
   const words = before.toLowerCase().match(/[a-z]+/g) ?? [];
   const last = words.filter((word) => !FILLER.test(word)).at(-1);
+  if (last && EXCLUDES.test(last)) return last;
   return last && !LEADS_TO_TAKING.test(last) && !isDirectionsWord(last) && !/^(?:on|with|for|to)$/.test(last)
     ? last
     : undefined;
