@@ -275,6 +275,8 @@ describe('routine or complex', () => {
   it.each([
     'how much does lisinopril cost',
     'how much is lisinopril',
+    'does lisinopril lower calcium',
+    'signs of too much lisinopril',
     'how long do lisinopril side effects last',
     'why do I have a rash',
     'what is losartan for',

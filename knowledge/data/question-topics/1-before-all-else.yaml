@@ -56,6 +56,7 @@ overdose:
   hints: ['too (much|many)|toxic']
   asks:
     - overdos\w*|over dose|od on|poisoning|toxicity
+    - (signs?|symptoms?|effects?) of (taking )?too (much|many)
     - (happens?|if) .. (too (much|many)|double (dose|does|the dose)|extra (dose|$pill))
   symptoms: [overdose, extra-dose]
   words: signs symptoms sign
@@ -76,7 +77,7 @@ overdose:
 
 breastfeeding:
   asks: [$states-lactation, breast FOOD|FOOD supply]
-  words: baby newborn infant milk pass passes affect harm hurt
+  words: risk risks danger dangerous harmful effect effects baby newborn infant milk pass passes affect harm hurt
   notes: [breastfeeding]
   places:
     - sections: [pregnancy_or_breast_feeding]
@@ -88,7 +89,7 @@ breastfeeding:
 
 pregnancy:
   asks: [$states-pregnancy]
-  words: baby affect harm hurt second third early found stop continue cause
+  words: risk risks danger dangerous harmful effect effects baby affect harm hurt second third early found stop continue cause
   notes: [pregnancy]
   places:
     - sections: [pregnancy_or_breast_feeding]

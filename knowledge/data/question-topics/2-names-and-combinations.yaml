@@ -42,6 +42,12 @@ named food:
   asks: [FOOD]
   words: eat eating ate drink drinking drank drinks glass cup avoid mix mixing interact interacts interaction interactions interfere interferes affect affects effect effects dangerous harmful together soon long wait party dinner weekend wedding okay allowed side consume
 
+# "Does it lower potassium?" is about the blood's own, not the supplement.
+effect on a level:
+  by: check
+  noAllClear: true
+  asks: ['DRUG (lowers?|raises?|increases?|decreases?|depletes?|drops?|affects?|cause (low|high)) (my |your |the )?DRUG( levels?)?$']
+
 interaction:
   by: check
   asks:

@@ -79,6 +79,8 @@ const questionTopicSchema = z.strictObject({
   /** The topics of a summary that answer it, the likeliest first, and what such a note must say to do so. */
   notes: z.array(summaryTopicSchema).optional(),
   noteSays: labelPatternSchema.optional(),
+  /** The check may answer it with a finding, but not with the lack of one. */
+  noAllClear: z.boolean().optional(),
   /** Its reply is a whole list, in which the asker can look for whatever the question's other words name. */
   wholeList: z.boolean().optional(),
   /** A further note that is added for these medicines, or for all. */

@@ -138,6 +138,7 @@ function anyReply(setting: Setting, ask: Ask): Reply | undefined {
       question.classes.length > 0
         ? withClassReply(setting)
         : interactionReply(setting, topicNamed(knowledge.pack, 'interaction'));
+    if (topic.noAllClear && !reply?.told) return undefined;
     // An unexplained word may be a medicine that was not recognized, and so was not checked.
     return withDoubts(reply, specifics, reply?.told ? DOUBT.word : DOUBT.looseWord);
   }
