@@ -3,9 +3,12 @@ import { precompiled } from '../db/precompiled';
 import type { Database } from '../db/tables';
 import type { Assessment } from './rows';
 
+/** The emergency screen reads phrases and misses some, so no wait is announced without this. */
+const IF_SERIOUS = 'If someone feels very ill or may have taken too much, do not wait: call 911.';
+
 const NOTICES = {
   due: {
-    text: `A pharmacist will read this and reply, usually within ${HOURS_TO_REPLY} hours.`,
+    text: `A pharmacist will read this and reply, usually within ${HOURS_TO_REPLY} hours. ${IF_SERIOUS}`,
     urgent: false,
   },
   time_sensitive: {
@@ -14,7 +17,7 @@ const NOTICES = {
   },
   overdue: { text: 'A reply is overdue. Do not keep waiting: phone your pharmacy now.', urgent: true },
   no_pharmacist: {
-    text: 'No verified pharmacist is on this server yet, so nobody may reply. Phone your pharmacy with this question.',
+    text: `No verified pharmacist is on this server yet, so nobody may reply. Phone your pharmacy with this question. ${IF_SERIOUS}`,
     urgent: true,
   },
 } satisfies Record<ThreadNotice['code'], Omit<ThreadNotice, 'code'>>;
