@@ -28,6 +28,7 @@ bleeding:
       source: FDA labeling of ketorolac
     - {a: [btk-inhibitors, dasatinib, ponatinib], b: ["bleeding:moderate"], severity: major}
     - {a: [btk-inhibitors, tipranavir], b: ["bleeding & !topical-nsaids"], severity: moderate, advice: "Tell the prescriber about both, and report any unusual bleeding or bruising."}
+    - {a: [prasugrel], b: [nsaids], severity: major, advice: Ask what to take for pain instead. Acetaminophen is usually the safer choice., source: FDA's boxed warning for prasugrel}
     - a: [aspirin]
       b: [antiplatelets]
       severity: moderate
