@@ -10,7 +10,16 @@ export const field = (page: Page, label: string) =>
 /** Text on the screen that is showing; the screens behind it stay in the document. */
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export async function openTab(page: Page, name: string) {
+  const tab = page.getByRole('tab', { name });
+  await tab.click();
+  // A top tab fades its plain label out and its bold one in, and axe would judge the blend.
+  const opacities = () =>
+    tab
+      .locator('[style*="opacity"]')
+      .evaluateAll((layers) => layers.map(({ style }) => style.opacity).join());
+  await expect.poll(opacities).toMatch(/^(0,1)?$/);
+}
 
 export async function signIn(page: Page, { email, password }: Credentials, url = '/') {
   await page.goto(url);
