@@ -125,7 +125,7 @@ describe('the paper’s own words', () => {
     ['Allergies: aspirin', ['aspirin unclear']],
     ['Allergies: amoxicillin\nNew medications: amoxicillin 500 mg tid', ['amoxicillin unclear']],
     ['Instructions: Your doctor may consider starting spironolactone.', ['spironolactone unclear']],
-    ['Hospital course: The germ was sensitive to Bactrim and she was discharged on p.o. Bactrim.', ['bactrim new add']],
+    ['Hospital course: Cultures favored Keflex, so he is discharged on p.o. Keflex.', ['keflex new add']],
     ['Medication | Dose | Frequency | Status\nNaproxen | 500 mg | bid | Stop', ['naproxen stopped']],
   ])('reads "%s"', (text, expected) => {
     expect(changes(text, ...TAKING)).toEqual(expected);

@@ -11,7 +11,7 @@ Settings (environment variables):
   DATABASE_URL           use this PostgreSQL instead
   LABELS_DIR             import the label files under this folder at start
   ADMIN_EMAIL, ADMIN_PASSWORD
-                         create the first admin, if there is none
+                         become the admin's sign-in while the server has no admin
   RATE_LIMIT_PER_MINUTE  per client (1200); 0 turns every rate limit and quota off
   TRUST_PROXY            addresses or ranges of the proxies in front, with commas
   CORS_ORIGINS           other origins whose pages may call the API, with commas

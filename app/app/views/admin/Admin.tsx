@@ -1,8 +1,6 @@
 import { Eye, Mail, Users } from 'react-native-feather';
-import { Row, RowGroup } from '@/app/components/cards/Row';
+import { PageLinks } from '@/app/components/cards/PageLinks';
 import { Screen } from '@/app/components/layout/Screen';
-import { Icon } from '@/app/components/text/Icon';
-import { useAppNavigation } from '@/app/hooks/navigation';
 import { Licenses } from './Licenses';
 
 const PAGES = [
@@ -12,19 +10,9 @@ const PAGES = [
 ] as const;
 
 export function Admin() {
-  const navigation = useAppNavigation();
   return (
     <Screen title="Admin" back={false}>
-      <RowGroup>
-        {PAGES.map(({ route, title, icon }) => (
-          <Row
-            key={route}
-            leading={<Icon glyph={icon} color="accent" />}
-            title={title}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
-      </RowGroup>
+      <PageLinks pages={PAGES} />
       <Licenses />
     </Screen>
   );

@@ -2,13 +2,11 @@ import type { User } from '@medq/core';
 import { View } from 'react-native';
 import { Info, Key, Users } from 'react-native-feather';
 import { SignOutButton } from '@/app/components/buttons/SignOutButton';
-import { Row, RowGroup } from '@/app/components/cards/Row';
+import { PageLinks } from '@/app/components/cards/PageLinks';
 import { OutboxNotice } from '@/app/components/feedback/OutboxNotice';
 import { Screen } from '@/app/components/layout/Screen';
 import { Avatar } from '@/app/components/profile/Avatar';
-import { Icon } from '@/app/components/text/Icon';
 import { Text } from '@/app/components/text/Text';
-import { useAppNavigation } from '@/app/hooks/navigation';
 import { useUser } from '@/data/hooks';
 import { DeleteAccount } from './DeleteAccount';
 import { Preferences } from './Preferences';
@@ -26,7 +24,6 @@ function roleOf({ role, credential }: User): string {
 }
 
 export function Settings() {
-  const navigation = useAppNavigation();
   const user = useUser();
   if (!user) return null;
 
@@ -43,16 +40,7 @@ export function Settings() {
       </View>
       <OutboxNotice />
       <Preferences user={user} />
-      <RowGroup>
-        {PAGES.map(({ route, title, icon }) => (
-          <Row
-            key={route}
-            leading={<Icon glyph={icon} color="accent" />}
-            title={title}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
-      </RowGroup>
+      <PageLinks pages={PAGES} />
       <View className="gap-item">
         <SignOutButton />
         <DeleteAccount role={user.role} />
