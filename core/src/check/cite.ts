@@ -108,7 +108,9 @@ function summaryNoteFor(pack: Pack, medicine: Medicine, claim: Claim): Support |
   return note && { citation: summaryCitation(summary, note), score: cued ? 0.5 : 0.25 };
 }
 
-const quotesFound = memoised((_: LabelEvidence['mentions']) => new WeakMap<Claim, Support | undefined>());
+const quotesFound = memoised<LabelEvidence['mentions'], WeakMap<Claim, Support | undefined>>(
+  () => new WeakMap(),
+);
 
 /** The passage of this medicine's label that best supports the claim, or our summary of it if no label is imported. */
 export function supportIn(pack: Pack, medicine: Medicine, claim: Claim): Support | undefined {

@@ -20,7 +20,7 @@ export interface RuleSide {
   related: () => readonly string[];
 }
 
-const claimsOf = perTraits(() => memoised((_: readonly string[]): { claim?: Claim } => ({})));
+const claimsOf = perTraits(() => memoised<readonly string[], { claim?: Claim }>(() => ({})));
 
 /** What another label would have to name for its passage to be about this ingredient on this side of a rule. */
 export function claimAbout(

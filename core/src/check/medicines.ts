@@ -68,7 +68,9 @@ function noteOn(medicine: Medicine, resolution: Resolution): string | undefined 
 
 type Description = Pick<Medicine, 'parts' | 'label'> & Pick<CheckedItem, 'coverage'>;
 
-const descriptions = memoised((_: Knowledge) => new WeakMap<Product, Description & { key: string }>());
+const descriptions = memoised<Knowledge, WeakMap<Product, Description & { key: string }>>(
+  () => new WeakMap(),
+);
 
 /** A product is met again at every check, nearly always under the same name, so its last description is kept. */
 function describe(
